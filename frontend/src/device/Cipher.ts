@@ -1,0 +1,3 @@
+export interface Cipher {
+  randomBytes: (length: number) => Uint8Array;
+}

@@ -1,0 +1,5 @@
+export type HapticCue = 'tick' | 'success' | 'warning';
+
+export interface Haptics {
+  play: (cue: HapticCue) => void;
+}
