@@ -1,3 +1,1 @@
-export interface Cipher {
-  randomBytes: (length: number) => Uint8Array;
-}
+export type { Cipher } from '@pado/core/sync/cipher';
