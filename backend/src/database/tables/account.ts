@@ -1,0 +1,11 @@
+import { pgTable, uuid } from 'drizzle-orm/pg-core';
+import { bytes, instant } from '../columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey(),
+  /** Both are null while the account has only a passkey. */
+  emailHash: bytes().unique('users_email_hash_unique'),
+  sealedEmail: bytes(),
+  premiumUntil: instant(),
+  createdAt: instant().notNull(),
+});

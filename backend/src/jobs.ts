@@ -1,0 +1,7 @@
+import type { Job } from './scheduler';
+import { deleteExpired } from './services/auth/deleteExpired';
+
+/** Housekeeping, by name. Each runs every ten minutes, on one server at a time. */
+export const jobs: Record<string, Job> = {
+  deleteExpired,
+};

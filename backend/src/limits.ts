@@ -1,0 +1,11 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@pado/core/time/localTime';
+
+/** Figures per IP are loose, because a mobile carrier puts many phones behind one address. */
+export const DEFAULT_LIMITS = {
+  codesPerAddress: { max: 5, windowMs: 15 * MINUTE_MS },
+  dailyCodesPerAddress: { max: 20, windowMs: DAY_MS },
+  codesPerIp: { max: 60, windowMs: HOUR_MS },
+  signInsPerIp: { max: 300, windowMs: 15 * MINUTE_MS },
+};
+
+export type Limits = typeof DEFAULT_LIMITS;

@@ -1,0 +1,31 @@
+import { sql } from 'drizzle-orm';
+import { rateLimits } from '../../database/tables/server';
+import type { Dependencies } from '../../dependencies';
+import { ApiError } from '../../http/ApiError';
+import type { Limits } from '../../limits';
+
+/** Counts one use by `subject` (an address, a user's id), and refuses it when over the limit. */
+export async function spendLimit(
+  { db, keys, limits, now }: Dependencies,
+  name: keyof Limits,
+  subject: string,
+): Promise<void> {
+  const { max, windowMs } = limits[name];
+  const time = now();
+  const isOver = sql`${rateLimits.expiresAt} <= ${time}`;
+  const [window] = await db
+    .insert(rateLimits)
+    .values({ key: keys.hash(name, subject), count: 1, expiresAt: time + windowMs })
+    .onConflictDoUpdate({
+      target: rateLimits.key,
+      set: {
+        count: sql`case when ${isOver} then 1 else ${rateLimits.count} + 1 end`,
+        expiresAt: sql`case when ${isOver} then excluded.expires_at else ${rateLimits.expiresAt} end`,
+      },
+    })
+    .returning();
+  if (window && window.count > max) {
+    const retryAfterMs = window.expiresAt - time;
+    throw new ApiError('rate_limited', 'Too many requests. Try again later.', { retryAfterMs });
+  }
+}

@@ -1,0 +1,24 @@
+import { hash } from 'node:crypto';
+import type { Site } from '../../backend/src/dependencies';
+import type { KeyMaterial } from '../../backend/src/keys';
+import { DEFAULT_LIMITS, type Limits } from '../../backend/src/limits';
+
+/** Fixed and public, so that the dev database opens again after a restart. */
+export const DEV_KEYS: KeyMaterial = {
+  encryption: new Map([[1, hash('sha256', 'pado dev encryption', 'buffer')]]),
+  hash: hash('sha256', 'pado dev hash', 'buffer'),
+};
+
+export const DEV_SITE: Omit<Site, 'origin'> = {
+  supportEmail: 'support@pado.example',
+  proxyHops: 0,
+  appleTeamId: 'PADODEV000',
+  iosBundleId: 'app.pado',
+  androidPackage: 'app.pado',
+  androidCertificates: [Array(32).fill('AB').join(':')],
+};
+
+/** Still counted, but never reached. */
+export const GENEROUS_LIMITS = Object.fromEntries(
+  Object.entries(DEFAULT_LIMITS).map(([name, limit]) => [name, { ...limit, max: Infinity }]),
+) as Limits;
