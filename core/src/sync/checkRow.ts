@@ -1,0 +1,39 @@
+import type { z } from 'zod';
+import { ROW_BYTES, ROW_DEPTH } from './limits';
+import { privateFieldsOf } from './privateParts';
+import { isKnownRow, parseContent, syncRowSchema, type SyncRow } from './syncRow';
+
+export type CheckedRow = { row: SyncRow } | { fault: string };
+
+const offeredRowSchema = syncRowSchema.strict();
+
+/** A server's check of one pushed row. A fault names the field, never its value. */
+export function checkRow(offered: unknown): CheckedRow {
+  if (nestsDeeperThan(ROW_DEPTH, offered)) return { fault: `Nested over ${ROW_DEPTH} deep` };
+  if (JSON.stringify(offered).length > ROW_BYTES) return { fault: `Over ${ROW_BYTES} characters` };
+  const { data: row, error } = offeredRowSchema.safeParse(offered);
+  if (error) return { fault: describe(error) };
+  const fault = contentFault(row);
+  return fault ? { fault } : { row };
+}
+
+function contentFault(row: SyncRow): string | null {
+  if (!isKnownRow(row)) return 'kind: Unknown';
+  if (row.deleted) {
+    const isBare = Object.keys({ ...row.fields, ...row.sealed }).length === 0;
+    return isBare ? null : 'A deleted row carries no content';
+  }
+  const exposed = privateFieldsOf(row.kind).find((field) => field in row.fields);
+  if (exposed) return `${exposed}: Must be sealed`;
+  const { error } = parseContent(row);
+  return error ? describe(error) : null;
+}
+
+function describe({ issues: [issue] }: z.ZodError): string {
+  return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ').slice(0, 200);
+}
+
+function nestsDeeperThan(depth: number, value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return depth === 0 || Object.values(value).some((inner) => nestsDeeperThan(depth - 1, inner));
+}
