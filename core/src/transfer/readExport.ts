@@ -1,28 +1,69 @@
 import { z } from 'zod';
-import { entrySchema, type Entry } from '../model/entry';
-import { healthDaySchema, type HealthDay } from '../model/health';
-import { localDateAt, MINUTE_MS } from '../time/localTime';
+import { healthDaySchema } from '../model/health';
+import { namedPlaceSchema } from '../model/place';
+import { ownSituationSchema } from '../model/situation';
+import { EXPORT_FORMAT, EXPORT_VERSION, type Reading } from './archive';
+import { check, createEntryReader } from './exportedEntry';
+import { RefusedFile, sift, type Flaw } from './problems';
+import { createSituationList } from './stableIds';
 
-const exportedEntrySchema = entrySchema
-  .omit({ utcOffset: true, localDate: true })
-  .extend({
-    accuracy: entrySchema.shape.accuracy.default(null),
-    createdAt: z.iso.datetime({ offset: true }),
-  })
-  .transform((entry): Entry => {
-    const createdAt = Date.parse(entry.createdAt);
-    const wallClock = Date.parse(entry.createdAt.replace(/(Z|[+-]\d\d:\d\d)$/, 'Z'));
-    const utcOffset = (wallClock - createdAt) / MINUTE_MS;
-    return { ...entry, createdAt, utcOffset, localDate: localDateAt(createdAt, utcOffset) };
-  });
+const headSchema = z.object({ format: z.literal(EXPORT_FORMAT), version: z.number() });
 
-const exportSchema = z.object({
-  format: z.literal('pado-export'),
-  entries: z.array(exportedEntrySchema),
-  healthDays: z.array(healthDaySchema).default([]),
+const listSchema = z.array(z.unknown());
+const listsSchema = z.object({
+  entries: listSchema,
+  healthDays: listSchema.nullish(),
+  situations: listSchema.nullish(),
+  places: listSchema.nullish(),
 });
 
-/** Reads the text of a Pado JSON export. Throws if it is not one. */
-export function readExport(text: string): { entries: Entry[]; healthDays: HealthDay[] } {
-  return exportSchema.parse(JSON.parse(text));
+const exportedDaySchema = healthDaySchema.extend({
+  steps: healthDaySchema.shape.steps.default(null),
+  sleepHours: healthDaySchema.shape.sleepHours.default(null),
+});
+const exportedSituationSchema = ownSituationSchema.extend({
+  name: ownSituationSchema.shape.name.unwrap(),
+});
+
+/** Reads the text of a Pado JSON export. Throws `RefusedFile` if it is not one. */
+export function readExport(text: string): Reading {
+  const lists = openLists(parseJson(text));
+  const own = readList(lists.situations, (row) =>
+    check(exportedSituationSchema, row, 'situations'),
+  );
+  const situationList = createSituationList(own.kept);
+  const entries = readList(lists.entries, createEntryReader(situationList));
+  const days = readList(lists.healthDays, (row) => check(exportedDaySchema, row, 'healthDays'));
+  const places = readList(lists.places, (row) => check(namedPlaceSchema, row, 'places'));
+  return {
+    entries: entries.kept,
+    healthDays: days.kept,
+    situations: situationList.situations,
+    places: places.kept,
+    skipped: [entries, days, own, places].flatMap((list) => list.skipped),
+  };
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text.trim());
+  } catch {
+    throw new RefusedFile('damagedJson');
+  }
+}
+
+function openLists(json: unknown): z.infer<typeof listsSchema> {
+  const head = headSchema.safeParse(json);
+  if (!head.success) throw new RefusedFile('unknownFormat');
+  if (head.data.version > EXPORT_VERSION) throw new RefusedFile('newerVersion');
+  const lists = listsSchema.safeParse(json);
+  if (!lists.success) throw new RefusedFile('damagedJson');
+  return lists.data;
+}
+
+function readList<Value>(
+  list: unknown[] | null | undefined,
+  read: (row: unknown) => Value | Flaw,
+): ReturnType<typeof sift<Value>> {
+  return sift((list ?? []).map((row, index) => [index + 1, read(row)]));
 }
