@@ -30,3 +30,11 @@ export const entrySchema = z.object({
   localDate: localDateSchema,
 });
 export type Entry = z.infer<typeof entrySchema>;
+
+/** An entry as lists show it. */
+export interface ListedEntry extends Entry {
+  updatedAt: number;
+  syncState: 'local' | 'synced' | 'conflict';
+  /** Its note or place is sealed with a key that this phone lacks. */
+  isLocked: boolean;
+}

@@ -28,6 +28,8 @@ export interface Device {
   clock: Clock;
   online: Watched<boolean>;
   visibility: Watched<Visibility>;
+  /** The system's text size, where 1 is the default. */
+  textScale: Watched<number>;
   /** The platform keystore, for tokens and keys. A failure rejects; it never reads as missing. */
   keystore: KeyValueStore;
   /** Plain storage, for what must be known before sign-in. */

@@ -1,0 +1,9 @@
+import { keepProfileFresh } from './account/profile';
+import { followAccountAppearance } from './account/settings';
+import type { Session } from './session/Session';
+
+/** Each task starts with the session and stops itself through `session.onEnd`. */
+export function startBackgroundWork(session: Session): void {
+  followAccountAppearance(session);
+  keepProfileFresh(session);
+}

@@ -1,0 +1,57 @@
+import { createStore } from 'zustand/vanilla';
+import type { Device } from '../../device/Device';
+import type { Watched } from '../../device/Watched';
+import { createApi, type Api } from '../api/createApi';
+import { startBackgroundWork } from '../background';
+import { loadPreferences, type PreferenceStore } from '../preferences';
+import { beginSession, resumeSession, type SessionHost, type SignedIn } from './openSession';
+import type { Session, SessionEnding } from './Session';
+
+export interface SignInState {
+  session: Session | null;
+  /** Why the last session ended, for Welcome to explain. */
+  lastEnding: SessionEnding | null;
+}
+
+/** What exists whether or not anyone is signed in. */
+export interface RunningApp {
+  device: Device;
+  preferences: PreferenceStore;
+  /** For the routes that need no token. */
+  api: Api;
+  signInState: Watched<SignInState>;
+  signIn: (signedIn: SignedIn) => Promise<void>;
+}
+
+export async function launchApp(device: Device): Promise<RunningApp> {
+  const preferences = await loadPreferences(device);
+  const signInState = createStore<SignInState>(() => ({ session: null, lastEnding: null }));
+  let lastCleanUp = Promise.resolve();
+
+  const host: SessionHost = {
+    device,
+    preferences,
+    onEnding: (lastEnding, cleanedUp) => {
+      lastCleanUp = cleanedUp;
+      signInState.setState({ session: null, lastEnding });
+    },
+  };
+
+  function enter(session: Session | null): void {
+    if (session) startBackgroundWork(session);
+    signInState.setState({ session, lastEnding: null });
+  }
+
+  enter(await resumeSession(host));
+
+  return {
+    device,
+    preferences,
+    api: createApi(device),
+    signInState,
+    signIn: async (signedIn) => {
+      await Promise.allSettled([lastCleanUp]);
+      enter(await beginSession(host, signedIn));
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { defineLocalValue } from '../../database/localValue';
+
+export const awaitsFirstPull = defineLocalValue('awaitsFirstPull', false);
