@@ -12,9 +12,15 @@ const NONCE_BYTES = 12;
 const HEADER_BYTES = 1 + NONCE_BYTES;
 const TAG_BYTES = 16;
 
+export interface VersionedKey {
+  /** From 1 to 255. */
+  version: number;
+  key: Buffer;
+}
+
 export interface KeyMaterial {
-  /** By version, 1 to 255. The highest seals; all of them open. */
-  encryption: Map<number, Buffer>;
+  /** The first seals and all of them open, so every server can learn a key before any uses it. */
+  encryption: [VersionedKey, ...VersionedKey[]];
   hash: Buffer;
 }
 
@@ -28,10 +34,8 @@ export interface Keys {
 
 /** A sealed value is the key's version, a nonce, the ciphertext and the tag. */
 export function createKeys({ encryption, hash }: KeyMaterial): Keys {
-  const versions = new Map(
-    [...encryption].map(([version, key]) => [version, createSecretKey(key)]),
-  );
-  const newest = Math.max(...versions.keys());
+  const versions = new Map(encryption.map(({ version, key }) => [version, createSecretKey(key)]));
+  const current = encryption[0].version;
   const hashKey = createSecretKey(hash);
 
   function keyOf(version: number): KeyObject {
@@ -43,9 +47,9 @@ export function createKeys({ encryption, hash }: KeyMaterial): Keys {
   return {
     seal(text, context) {
       const nonce = randomBytes(NONCE_BYTES);
-      const cipher = createCipheriv(CIPHER, keyOf(newest), nonce).setAAD(Buffer.from(context));
+      const cipher = createCipheriv(CIPHER, keyOf(current), nonce).setAAD(Buffer.from(context));
       const body = [cipher.update(text, 'utf8'), cipher.final()];
-      return Buffer.concat([Buffer.of(newest), nonce, ...body, cipher.getAuthTag()]);
+      return Buffer.concat([Buffer.of(current), nonce, ...body, cipher.getAuthTag()]);
     },
     open(sealed, context) {
       const key = keyOf(sealed.readUInt8(0));

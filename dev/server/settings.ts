@@ -5,7 +5,7 @@ import { DEFAULT_LIMITS, type Limits } from '../../backend/src/limits';
 
 /** Fixed and public, so that the dev database opens again after a restart. */
 export const DEV_KEYS: KeyMaterial = {
-  encryption: new Map([[1, hash('sha256', 'pado dev encryption', 'buffer')]]),
+  encryption: [{ version: 1, key: hash('sha256', 'pado dev encryption', 'buffer') }],
   hash: hash('sha256', 'pado dev hash', 'buffer'),
 };
 
