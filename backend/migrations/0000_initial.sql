@@ -53,7 +53,31 @@ CREATE TABLE "rate_limits" (
 	"expires_at" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sync_pushes" (
+	"user_id" uuid NOT NULL,
+	"position" bigint NOT NULL,
+	"token" uuid NOT NULL,
+	CONSTRAINT "sync_pushes_key" PRIMARY KEY("user_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_rows" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"id" text NOT NULL,
+	"position" bigint NOT NULL,
+	"updated_at" bigint NOT NULL,
+	"install_id" text NOT NULL,
+	"deleted" boolean NOT NULL,
+	"sealed_body" "bytea",
+	"purge_at" bigint,
+	CONSTRAINT "sync_rows_key" PRIMARY KEY("user_id","kind","id")
+);
+--> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_pushes" ADD CONSTRAINT "sync_pushes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_rows" ADD CONSTRAINT "sync_rows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "passkeys_user" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sync_rows_position" ON "sync_rows" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "sync_rows_purge" ON "sync_rows" USING btree ("purge_at") WHERE "sync_rows"."purge_at" is not null;

@@ -1,7 +1,9 @@
 import type { Job } from './scheduler';
 import { deleteExpired } from './services/auth/deleteExpired';
+import { purgeTombstones } from './services/sync/purgeTombstones';
 
 /** Housekeeping, by name. Each runs every ten minutes, on one server at a time. */
 export const jobs: Record<string, Job> = {
   deleteExpired,
+  purgeTombstones,
 };

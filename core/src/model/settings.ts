@@ -26,3 +26,11 @@ export const settingSchema = z.object({
   value: z.union([z.string().max(200), z.number(), z.boolean()]),
 });
 export type Setting = z.infer<typeof settingSchema>;
+
+/** A value that only a newer version of the app understands reads as the default. */
+export function settingsFrom(rows: { id: string; value: unknown }[]): Settings {
+  const understood = rows.filter(
+    ({ id, value }) => settingsSchema.safeParse({ [id]: value }).success,
+  );
+  return settingsSchema.parse(Object.fromEntries(understood.map(({ id, value }) => [id, value])));
+}

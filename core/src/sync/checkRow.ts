@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { ROW_BYTES, ROW_DEPTH } from './limits';
+import { ROW_BYTES } from './limits';
 import { privateFieldsOf } from './privateParts';
 import { isKnownRow, parseContent, syncRowSchema, type SyncRow } from './syncRow';
 
@@ -9,7 +9,6 @@ const offeredRowSchema = syncRowSchema.strict();
 
 /** A server's check of one pushed row. A fault names the field, never its value. */
 export function checkRow(offered: unknown): CheckedRow {
-  if (nestsDeeperThan(ROW_DEPTH, offered)) return { fault: `Nested over ${ROW_DEPTH} deep` };
   if (JSON.stringify(offered).length > ROW_BYTES) return { fault: `Over ${ROW_BYTES} characters` };
   const { data: row, error } = offeredRowSchema.safeParse(offered);
   if (error) return { fault: describe(error) };
@@ -31,9 +30,4 @@ function contentFault(row: SyncRow): string | null {
 
 function describe({ issues: [issue] }: z.ZodError): string {
   return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ').slice(0, 200);
-}
-
-function nestsDeeperThan(depth: number, value: unknown): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  return depth === 0 || Object.values(value).some((inner) => nestsDeeperThan(depth - 1, inner));
 }

@@ -10,7 +10,7 @@ export interface Cursor {
 
 export const cursorSchema = z
   .string()
-  .regex(/^\d{1,15}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, 'Not a cursor from /sync/pull');
+  .regex(/^[1-9]\d{0,14}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, 'Not a cursor from /sync/pull');
 
 export function formatCursor({ position, token }: Cursor): string {
   return `${position}_${token}`;

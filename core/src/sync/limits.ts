@@ -8,7 +8,6 @@ export const PAGE_BYTES = MEGABYTE;
 
 /** Room for the longest imported note once it is sealed. */
 export const ROW_BYTES = MEGABYTE;
-export const ROW_DEPTH = 16;
 export const PUSH_BODY_BYTES = 4 * MEGABYTE;
 
 export const CLOCK_LEAD_MS = 5 * MINUTE_MS;
