@@ -11,6 +11,7 @@ import { migrateDatabase } from '../../backend/src/migrate';
 import { scheduleJobs } from '../../backend/src/scheduler';
 import { createFakeClock, type FakeClock } from '../../test/fakes/clock';
 import { type Mailbox, startMailbox } from '../../test/fakes/mailbox';
+import { startStoreStandIn, type StoreStandIn } from '../../test/fakes/store/storeStandIn';
 import { serverControls } from './controls';
 import { DEV_KEYS, DEV_SITE } from './settings';
 
@@ -28,6 +29,7 @@ export interface Stack {
   dependencies: Dependencies;
   mailbox: Mailbox;
   clock: FakeClock;
+  store: StoreStandIn;
   close: () => Promise<void>;
 }
 
@@ -42,6 +44,7 @@ export async function startStack({
   await migrateDatabase(db);
   const mailbox = await startMailbox();
   const clock = createFakeClock();
+  const store = await startStoreStandIn(clock.now);
 
   const dependencies: Dependencies = {
     db,
@@ -49,6 +52,7 @@ export async function startStack({
     now: clock.now,
     keys: createKeys(DEV_KEYS),
     mailer: createMailer(mailbox.url, 'Pado <hello@pado.example>'),
+    stores: store.stores,
     site: { ...DEV_SITE, origin },
     limits: { ...DEFAULT_LIMITS, ...limits },
   };
@@ -56,6 +60,7 @@ export async function startStack({
 
   const app = createApp(dependencies);
   app.use('/dev', json());
+  app.use('/dev/store', store.phoneRoutes);
   app.use('/dev', serverControls(dependencies, mailbox, clock));
 
   return {
@@ -63,8 +68,10 @@ export async function startStack({
     dependencies,
     mailbox,
     clock,
+    store,
     async close() {
       await stopJobs();
+      store.close();
       await mailbox.stop();
       await db.$client.end();
     },
