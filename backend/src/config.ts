@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { appStoreSettings, playSettings } from './services/purchases/storeSettings';
 import { commaList, secretKey, smtpUrl, versionedKeys } from './startup/settingTypes';
 import { StartupError } from './startup/StartupError';
 
@@ -30,6 +31,9 @@ export const configSchema = z.object({
   IOS_BUNDLE_ID: z.string(),
   ANDROID_PACKAGE: z.string(),
   ANDROID_CERTIFICATES: commaList.pipe(z.array(certificate)),
+
+  ...appStoreSettings.partial().shape,
+  ...playSettings.partial().shape,
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -6,6 +6,7 @@ import { createKeys } from './keys';
 import { DEFAULT_LIMITS } from './limits';
 import { createMailer } from './mailer';
 import { migrateDatabase } from './migrate';
+import { connectStores } from './services/purchases/connectStores';
 import { checkKeys } from './startup/checkKeys';
 
 /** Builds the real clients from the settings, on a database that is ready to serve. */
@@ -21,6 +22,7 @@ export async function connect(config: Config, logger: Logger): Promise<Dependenc
     now: Date.now,
     keys: createKeys(keyMaterial),
     mailer: createMailer(config.SMTP_URL, config.MAIL_FROM),
+    stores: connectStores(config),
     site: {
       origin: config.PUBLIC_ORIGIN,
       supportEmail: config.SUPPORT_EMAIL,
