@@ -7,6 +7,13 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_hash_unique" UNIQUE("email_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "ai_usage" (
+	"user_id" uuid NOT NULL,
+	"local_date" date NOT NULL,
+	"calls" integer NOT NULL,
+	CONSTRAINT "ai_usage_user_id_local_date_pk" PRIMARY KEY("user_id","local_date")
+);
+--> statement-breakpoint
 CREATE TABLE "deleted_tokens" (
 	"token_hash" "bytea" PRIMARY KEY NOT NULL
 );
@@ -94,6 +101,7 @@ CREATE TABLE "sync_rows" (
 	CONSTRAINT "sync_rows_key" PRIMARY KEY("user_id","kind","id")
 );
 --> statement-breakpoint
+ALTER TABLE "ai_usage" ADD CONSTRAINT "ai_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -27,6 +27,10 @@ export const configSchema = z.object({
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address.'),
   SUPPORT_EMAIL: z.email('must be an e-mail address.'),
 
+  OPENAI_API_KEY: z.string(),
+  OPENAI_MODEL: z.string().default('gpt-5.6-luna'),
+  OPENAI_REASONING_EFFORT: z.enum(['none', 'minimal', 'low', 'medium', 'high']).default('none'),
+
   APPLE_TEAM_ID: z.string().regex(/^[0-9A-Z]{10}$/, 'must be ten capitals and digits.'),
   IOS_BUNDLE_ID: z.string(),
   ANDROID_PACKAGE: z.string(),

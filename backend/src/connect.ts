@@ -6,6 +6,7 @@ import { createKeys } from './keys';
 import { DEFAULT_LIMITS } from './limits';
 import { createMailer } from './mailer';
 import { migrateDatabase } from './migrate';
+import { createAiGateway } from './services/ai/gateway';
 import { connectStores } from './services/purchases/connectStores';
 import { checkKeys } from './startup/checkKeys';
 
@@ -23,6 +24,7 @@ export async function connect(config: Config, logger: Logger): Promise<Dependenc
     keys: createKeys(keyMaterial),
     mailer: createMailer(config.SMTP_URL, config.MAIL_FROM),
     stores: connectStores(config),
+    ai: createAiGateway(config),
     site: {
       origin: config.PUBLIC_ORIGIN,
       supportEmail: config.SUPPORT_EMAIL,

@@ -3,6 +3,7 @@ import type { Database } from './database/connection';
 import type { Keys } from './keys';
 import type { Limits } from './limits';
 import type { Mailer } from './mailer';
+import type { AiGateway } from './services/ai/gateway';
 import type { Stores } from './services/purchases/Store';
 
 /** Where this server stands, and which apps are its own. */
@@ -26,6 +27,7 @@ export interface Dependencies {
   now: () => number;
   keys: Keys;
   mailer: Mailer;
+  ai: AiGateway;
   stores: Stores;
   site: Site;
   limits: Limits;

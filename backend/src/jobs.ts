@@ -1,4 +1,5 @@
 import type { Job } from './scheduler';
+import { deletePastUsage } from './services/ai/quota';
 import { deleteExpired } from './services/auth/deleteExpired';
 import { followPurchases } from './services/purchases/followPurchases';
 import { mailWaitingTickets } from './services/support/support.service';
@@ -10,4 +11,5 @@ export const jobs: Record<string, Job> = {
   mailWaitingTickets,
   followPurchases,
   purgeTombstones,
+  deletePastUsage,
 };

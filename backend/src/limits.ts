@@ -8,6 +8,8 @@ export const DEFAULT_LIMITS = {
   signInsPerIp: { max: 300, windowMs: 15 * MINUTE_MS },
   storeChecksPerUser: { max: 60, windowMs: HOUR_MS },
   ticketsPerUser: { max: 10, windowMs: DAY_MS },
+  /** Failed AI calls are refunded to the user but may still be billed to us. */
+  aiAttemptsPerUser: { max: 60, windowMs: 6 * HOUR_MS },
 };
 
 export type Limits = typeof DEFAULT_LIMITS;

@@ -1,5 +1,6 @@
 import type { Route } from './http/route';
 import { accountRoutes } from './services/account/account.routes';
+import { aiRoutes } from './services/ai/ai.routes';
 import { authRoutes } from './services/auth/auth.routes';
 import { purchaseRoutes } from './services/purchases/purchases.routes';
 import { supportRoutes } from './services/support/support.routes';
@@ -12,4 +13,5 @@ export const routes: Route[] = [
   ...purchaseRoutes,
   ...supportRoutes,
   ...syncRoutes,
+  ...aiRoutes,
 ];

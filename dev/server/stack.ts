@@ -11,7 +11,9 @@ import { migrateDatabase } from '../../backend/src/migrate';
 import { scheduleJobs } from '../../backend/src/scheduler';
 import { createFakeClock, type FakeClock } from '../../test/fakes/clock';
 import { type Mailbox, startMailbox } from '../../test/fakes/mailbox';
+import type { OpenAiStandIn } from '../../test/fakes/openAi/server';
 import { startStoreStandIn, type StoreStandIn } from '../../test/fakes/store/storeStandIn';
+import { startAi } from './ai';
 import { serverControls } from './controls';
 import { DEV_KEYS, DEV_SITE } from './settings';
 
@@ -21,6 +23,8 @@ export interface StackOptions {
   logger?: Logger;
   /** Laid over the production figures. */
   limits?: Partial<Limits>;
+  /** With `OPENAI_API_KEY` in it, the real service answers in place of the stand-in. */
+  environment?: NodeJS.ProcessEnv;
 }
 
 export interface Stack {
@@ -28,6 +32,7 @@ export interface Stack {
   app: Express;
   dependencies: Dependencies;
   mailbox: Mailbox;
+  openAi: OpenAiStandIn;
   clock: FakeClock;
   store: StoreStandIn;
   close: () => Promise<void>;
@@ -39,10 +44,12 @@ export async function startStack({
   origin,
   logger = pino({ level: 'error' }),
   limits,
+  environment = {},
 }: StackOptions): Promise<Stack> {
   const db = openDatabase(databaseUrl, logger);
   await migrateDatabase(db);
   const mailbox = await startMailbox();
+  const ai = await startAi(environment);
   const clock = createFakeClock();
   const store = await startStoreStandIn(clock.now);
 
@@ -53,6 +60,7 @@ export async function startStack({
     keys: createKeys(DEV_KEYS),
     mailer: createMailer(mailbox.url, 'Pado <hello@pado.example>'),
     stores: store.stores,
+    ai: ai.gateway,
     site: { ...DEV_SITE, origin },
     limits: { ...DEFAULT_LIMITS, ...limits },
   };
@@ -62,17 +70,20 @@ export async function startStack({
   app.use('/dev', json());
   app.use('/dev/store', store.phoneRoutes);
   app.use('/dev', serverControls(dependencies, mailbox, clock));
+  app.use('/dev', ai.controls);
 
   return {
     app,
     dependencies,
     mailbox,
+    openAi: ai.standIn,
     clock,
     store,
     async close() {
       await stopJobs();
       store.close();
       await mailbox.stop();
+      ai.standIn.close();
       await db.$client.end();
     },
   };

@@ -1,0 +1,48 @@
+import { sort } from 'd3-array';
+import { ACTIONS, type ActionKey } from './catalogue';
+import { MIN_TIMES_EACH, type ActionRecord } from './whatHelps';
+
+export const MAX_ACTIONS_SHOWN = 3;
+
+// Scores are in units of Pleasure.
+const HEAD_START = { rule: 0.3, default: 0.1, premium: 0 };
+const COST_OF = { done: 0, shown: 0.02, dismissed: 0.12 };
+/** Only the latest offers count against an action. */
+const RECENT_OFFERS = 5;
+
+/** The gain seen so far, shrunk towards nothing while there is little behind it. */
+function likelyGain({ afterDoing, afterSkipping }: ActionRecord): number {
+  if (!afterDoing || !afterSkipping) return 0;
+  const times = Math.min(afterDoing.count, afterSkipping.count);
+  return ((afterDoing.mean - afterSkipping.mean) * times) / (times + MIN_TIMES_EACH);
+}
+
+function scoreOf(action: ActionKey, record: ActionRecord | undefined): number {
+  const start = HEAD_START[ACTIONS[action].group];
+  if (!record) return start;
+  const recent = record.statuses.slice(0, RECENT_OFFERS);
+  return recent.reduce((score, status) => score - COST_OF[status], start + likelyGain(record));
+}
+
+/** Best first: the rule table leads until the user's own results and dismissals say otherwise. */
+export function rankActions(candidates: ActionKey[], records: ActionRecord[]): ActionKey[] {
+  const recordOf = new Map(records.map((record) => [record.action, record]));
+  return sort(candidates, (action) => -scoreOf(action, recordOf.get(action)));
+}
+
+/** The cards to show for a ranking. The rule is "meditation or music", so only one gets a card. */
+export function actionsToShow(ranked: ActionKey[]): ActionKey[] {
+  const [, runnerUp] = ranked.filter((action) => action === 'meditation' || action === 'music');
+  return ranked.filter((action) => action !== runnerUp).slice(0, MAX_ACTIONS_SHOWN);
+}
+
+/** The cards after a new ranking. Each one that the user has touched keeps its place. */
+export function rearrange(
+  shown: ActionKey[],
+  touched: ReadonlySet<ActionKey>,
+  ranked: ActionKey[],
+): ActionKey[] {
+  const kept = shown.filter((action) => touched.has(action));
+  const arrivals = actionsToShow([...new Set([...kept, ...ranked, ...shown])]).slice(kept.length);
+  return shown.map((action) => (touched.has(action) ? action : (arrivals.shift() ?? action)));
+}

@@ -1,0 +1,81 @@
+import { pairs, range } from 'd3-array';
+import { expect, it } from 'vitest';
+import { anEntry } from '../../../test/support/entries';
+import { findTriggers } from '../analysis/findTriggers';
+import { addDays } from '../time/localTime';
+import { chooseFinding } from './chooseFinding';
+import { observationSchema } from './observation';
+
+const TODAY = '2027-01-07';
+const OWN = '7b0c2f0e-52a3-4a6c-9d0e-0d6f1b1f7a11';
+
+const entryOn = (daysAgo, hour, fields) =>
+  anEntry({ at: `${addDays(TODAY, -daysAgo)}T${hour}:00:00+09:00`, ...fields });
+
+function lifeOf(allEntries, today = TODAY) {
+  const entries = allEntries.filter(({ localDate }) => localDate <= today);
+  return { today, entries, triggers: findTriggers(entries, []), healthDays: [], tendencies: [] };
+}
+
+/** Sixty days at three a day, with one low check-in a day in this situation. */
+const historyWith = (situation) =>
+  range(180).map((index) => {
+    const day = Math.floor(index / 3);
+    const isLow = index % 3 === day % 3;
+    return entryOn(59 - day, 10 + 4 * (index % 3), {
+      pleasure: (isLow ? -0.4 : 0.3) + 0.1 * Math.sin(index ** 2),
+      situations: isLow ? [situation] : [],
+      label: isLow ? 'tense' : 'calm',
+    });
+  });
+
+it('has nothing to say about an empty app', () => {
+  expect(chooseFinding(lifeOf([]), [])).toBeNull();
+});
+
+it('reflects a first check-in back, and does not say it again the next day', () => {
+  const entries = [entryOn(0, 14, { label: 'happy' })];
+  const { topic, observation } = chooseFinding(lifeOf(entries), []);
+  expect(observation).toMatchObject({ weekday: 'thu', dayPart: 'afternoon', feeling: 'happy' });
+  expect(chooseFinding(lifeOf(entries, addDays(TODAY, 1)), [{ topic, date: TODAY }])).toBeNull();
+});
+
+it('leads with a strong pattern, and how often it held', () => {
+  expect(chooseFinding(lifeOf(historyWith('meeting')), []).observation).toEqual({
+    kind: 'pattern',
+    subject: { situation: 'meeting' },
+    direction: 'lower',
+    grade: 'strong',
+    times: 60,
+    checkIns: 60,
+  });
+});
+
+it('keeps an own situation out of the observation', () => {
+  expect(chooseFinding(lifeOf(historyWith(OWN)), [])).toMatchObject({
+    observation: { subject: { situation: 'other' } },
+    ownSituationId: OWN,
+  });
+});
+
+it('compares this week with the last', () => {
+  const entries = range(14).map((day) => entryOn(day, 12, { pleasure: day < 7 ? 0.456 : 0.1 }));
+  expect(chooseFinding(lifeOf(entries), []).observation).toEqual({
+    kind: 'weekShift',
+    direction: 'higher',
+    pleasure: 0.46,
+    earlierPleasure: 0.1,
+  });
+});
+
+it("never repeats yesterday's topic over a month, and moves through several", () => {
+  const entries = historyWith('meeting');
+  const told = [];
+  for (const date of range(-29, 1).map((days) => addDays(TODAY, days))) {
+    const { topic, observation } = chooseFinding(lifeOf(entries, date), told);
+    expect(observationSchema.safeParse(observation).success).toBe(true);
+    told.push({ topic, date });
+  }
+  expect(pairs(told).filter(([before, after]) => before.topic === after.topic)).toEqual([]);
+  expect(new Set(told.map(({ topic }) => topic)).size).toBeGreaterThan(5);
+});

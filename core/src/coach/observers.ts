@@ -1,0 +1,129 @@
+import { greatest, group, least, mean } from 'd3-array';
+import type { Tendency } from '../actions/whatHelps';
+import type { Trigger } from '../analysis/trigger';
+import type { HealthDay } from '../model/health';
+import { isBuiltInSituation, type SituationKey } from '../model/situation';
+import { periodStatistics, type CountedEntry } from '../statistics/periodStatistics';
+import { addDays, dayPartAt, weekdayOf, type LocalDate } from '../time/localTime';
+import { toDirection, toFigure, toSituation, toSubject } from './facts';
+import { healthLinks } from './healthLinks';
+import type { Finding, Observation } from './observation';
+
+/** The days that the triggers were found in, ending today. */
+export interface RecentLife {
+  today: LocalDate;
+  entries: (CountedEntry & { id: string })[];
+  healthDays: HealthDay[];
+  triggers: Trigger[];
+  tendencies: Tendency[];
+}
+export type Observer = (life: RecentLife) => Finding[];
+
+/** A comparison is worth a mention from this many entries a side and this gap between them. */
+const MIN_ENTRIES = 4;
+const MIN_GAP = 0.2;
+
+const found = (observation: Observation): Finding[] => [{ topic: observation.kind, observation }];
+const ownId = (key?: SituationKey) => (key && !isBuiltInSituation(key) ? key : undefined);
+
+function daysAgo({ today, entries }: RecentLife, from: number, to = 0) {
+  const [start, end] = [addDays(today, -from), addDays(today, -to)];
+  return entries.filter(({ localDate }) => localDate >= start && localDate <= end);
+}
+
+function timeOf({ localDate, createdAt, utcOffset }: CountedEntry) {
+  return { weekday: weekdayOf(localDate), dayPart: dayPartAt(createdAt, utcOffset) };
+}
+
+function shift(kind: 'weekShift' | 'yesterday', later: CountedEntry[], earlier: CountedEntry[]) {
+  const pleasure = toFigure(mean(later, (entry) => entry.pleasure) ?? 0);
+  const earlierPleasure = toFigure(mean(earlier, (entry) => entry.pleasure) ?? 0);
+  const gap = toFigure(pleasure - earlierPleasure);
+  if (earlier.length < MIN_ENTRIES || Math.abs(gap) < MIN_GAP) return [];
+  return found({ kind, direction: toDirection(gap), pleasure, earlierPleasure });
+}
+
+export const patterns =
+  (grade: 'strong' | 'early'): Observer =>
+  ({ triggers, entries }) =>
+    triggers
+      .filter((trigger) => trigger.grade === grade)
+      .flatMap((trigger) => {
+        const ids = new Set(trigger.entryIds);
+        const { length: times } = entries.filter(
+          ({ id, pleasure }) =>
+            ids.has(id) && (pleasure - trigger.meanWithout) * trigger.effect > 0,
+        );
+        // An effect that shows only after adjustment would be contradicted by its own count.
+        if (times <= trigger.n / 2) return [];
+        const [subject, direction] = [toSubject(trigger), toDirection(trigger.effect)];
+        return {
+          topic: trigger.id,
+          observation: { kind: 'pattern', subject, direction, grade, times, checkIns: trigger.n },
+          ownSituationId: trigger.kind === 'situation' ? ownId(trigger.key) : undefined,
+        };
+      });
+
+export const helpfulActions: Observer = ({ tendencies }) =>
+  tendencies
+    .filter(({ direction }) => direction === 'higher')
+    .map(({ action, afterDoing }) => ({
+      topic: action,
+      observation: { kind: 'helpfulAction', action, times: afterDoing.count },
+    }));
+
+export const health: Observer = (life) =>
+  healthLinks(periodStatistics(daysAgo(life, 29), life.healthDays)).map((link) => ({
+    topic: link.measure,
+    observation: { kind: 'healthLink', ...link },
+  }));
+
+export const weekShift: Observer = (life) => {
+  const week = daysAgo(life, 6);
+  return week.length < MIN_ENTRIES ? [] : shift('weekShift', week, daysAgo(life, 13, 7));
+};
+
+export const yesterday: Observer = (life) => {
+  const day = daysAgo(life, 1, 1);
+  return day.length < 2 ? [] : shift('yesterday', day, daysAgo(life, 29, 2));
+};
+
+export const energyRhythm: Observer = (life) => {
+  const rated = daysAgo(life, 29).filter(({ arousal }) => arousal !== null);
+  const parts = [...group(rated, (entry) => dayPartAt(entry.createdAt, entry.utcOffset))]
+    .filter(([, entries]) => entries.length >= 2 * MIN_ENTRIES)
+    .map(([part, entries]) => ({ part, level: mean(entries, ({ arousal }) => arousal) ?? 0 }));
+  const top = greatest(parts, ({ level }) => level);
+  const bottom = least(parts, ({ level }) => level);
+  if (!top || !bottom || top.level - bottom.level < 1.5 * MIN_GAP) return [];
+  return found({ kind: 'energyRhythm', liveliest: top.part, stillest: bottom.part });
+};
+
+export const commonFeeling: Observer = (life) => {
+  const { topLabel, count: checkIns } = periodStatistics(daysAgo(life, 6));
+  if (!topLabel || topLabel.count < 3) return [];
+  return found({ kind: 'commonFeeling', feeling: topLabel.label, times: topLabel.count, checkIns });
+};
+
+export const brightestMoment: Observer = (life) => {
+  const week = daysAgo(life, 6);
+  const best = greatest(week, ({ pleasure }) => pleasure);
+  if (!best || best.pleasure < MIN_GAP || week.length < MIN_ENTRIES) return [];
+  const key = best.situations.find((situation) => situation !== 'other');
+  const situation = key ? toSituation(key) : null;
+  const observation = { kind: 'brightestMoment', ...timeOf(best), situation } as const;
+  return [{ topic: best.id, observation, ownSituationId: ownId(key) }];
+};
+
+export const recentMoment: Observer = (life) => {
+  const latest = greatest(daysAgo(life, 6), ({ createdAt }) => createdAt);
+  if (!latest) return [];
+  const mood = { feeling: latest.label, pleasure: toFigure(latest.pleasure) };
+  return [{ topic: latest.id, observation: { kind: 'recentMoment', ...timeOf(latest), ...mood } }];
+};
+
+export const progress: Observer = (life) => {
+  const month = daysAgo(life, 29);
+  const days = new Set(month.map(({ localDate }) => localDate)).size;
+  return days < 2 ? [] : found({ kind: 'progress', checkIns: month.length, days });
+};

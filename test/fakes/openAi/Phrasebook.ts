@@ -1,0 +1,26 @@
+import type { ActionKey } from '@pado/core/actions/catalogue';
+import type { MomentFacts, PeriodFacts, TriggerFacts, writeReport } from '@pado/core/api/ai';
+import type { ResponseOf } from '@pado/core/api/contract';
+import type { Observation } from '@pado/core/coach/observation';
+
+/** The stand-in's wording in one language. */
+export interface Phrasebook {
+  observation: (observation: Observation) => string;
+  trigger: (trigger: TriggerFacts) => string;
+  reason: (action: ActionKey, moment: MomentFacts) => string;
+  report: (period: PeriodFacts) => ResponseOf<typeof writeReport>;
+}
+
+export const signed = (value: number): string =>
+  `${value < 0 ? '−' : '+'}${Math.abs(value).toFixed(2)}`;
+
+/** Picks the wording for a low, a middling or a high value. */
+export function byLevel(value: number | null, low: string, middling: string, high: string): string {
+  if (value === null || Math.abs(value) < 0.15) return middling;
+  return value < 0 ? low : high;
+}
+
+export const paragraph = (...sentences: (string | false | null | undefined)[]): string =>
+  sentences.filter(Boolean).join(' ');
+
+export const feelingWord = (_locale: string, feeling: string): string => feeling;
