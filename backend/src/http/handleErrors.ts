@@ -7,9 +7,12 @@ import { describeError } from '../describeError';
 import { ApiError } from './ApiError';
 import { REQUEST_ID_HEADER } from './logRequests';
 
+/** A missing owner and a deadlock: what a write meets while its account is being deleted. */
+const LOST_RACE_CODES = ['23503', '40P01'];
+
 function toApiError(cause: unknown): ApiError {
   if (cause instanceof ApiError) return cause;
-  return isOutage(cause)
+  return isOutage(cause) || LOST_RACE_CODES.includes(describeError(cause).code ?? '')
     ? new ApiError('unavailable', 'The service is unavailable. Try again shortly.', { cause })
     : new ApiError('internal', 'Something went wrong on the server.', { cause });
 }

@@ -11,7 +11,7 @@ export async function readProfile({ db, keys, now }: Dependencies, id: string): 
     .select({ user: users, passkeyCount: db.$count(passkeys, eq(passkeys.userId, id)) })
     .from(users)
     .where(eq(users.id, id));
-  if (!found) throw new ApiError('unauthenticated', 'This account no longer exists.');
+  if (!found) throw new ApiError('account_deleted', 'This account was just deleted.');
 
   const { sealedEmail, premiumUntil, createdAt } = found.user;
   return {

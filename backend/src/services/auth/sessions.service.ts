@@ -1,8 +1,9 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
+import type { Phone } from '@pado/core/api/account';
 import type { SignIn } from '@pado/core/api/auth';
 import { type Tier, tierAt } from '@pado/core/model/profile';
 import { HOUR_MS } from '@pado/core/time/localTime';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { type Database, prepared } from '../../database/connection';
 import { users } from '../../database/tables/account';
 import { deletedTokens, sessions } from '../../database/tables/auth';
@@ -73,6 +74,20 @@ export async function startSession(
     lastSeenAt: time,
   });
   return { token, profile: await readProfile(dependencies, userId), isNew };
+}
+
+export function readSessions({ db }: Dependencies, user: User): Promise<Phone[]> {
+  const isCurrent = eq(sessions.id, user.sessionId).mapWith(Boolean);
+  return db
+    .select({
+      id: sessions.id,
+      name: sessions.phoneName,
+      lastSeenAt: sessions.lastSeenAt,
+      isCurrent,
+    })
+    .from(sessions)
+    .where(eq(sessions.userId, user.id))
+    .orderBy(desc(isCurrent), desc(sessions.lastSeenAt));
 }
 
 export async function endSession(

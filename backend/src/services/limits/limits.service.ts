@@ -1,8 +1,10 @@
-import { sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
+import type { Queryable } from '../../database/connection';
 import { rateLimits } from '../../database/tables/server';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import type { Limits } from '../../limits';
+import { networkOf } from './networkOf';
 
 /** Counts one use by `subject` (an address, a user's id), and refuses it when over the limit. */
 export async function spendLimit(
@@ -28,4 +30,21 @@ export async function spendLimit(
     const retryAfterMs = window.expiresAt - time;
     throw new ApiError('rate_limited', 'Too many requests. Try again later.', { retryAfterMs });
   }
+}
+
+export function spendIpLimit(
+  dependencies: Dependencies,
+  name: keyof Limits,
+  ip: string,
+): Promise<void> {
+  return spendLimit(dependencies, name, networkOf(ip));
+}
+
+export async function forgetLimits(
+  { keys, limits }: Dependencies,
+  tx: Queryable,
+  subject: string,
+): Promise<void> {
+  const counters = Object.keys(limits).map((name) => keys.hash(name, subject));
+  await tx.delete(rateLimits).where(inArray(rateLimits.key, counters));
 }
