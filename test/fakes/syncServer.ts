@@ -60,11 +60,12 @@ export function createFakeSyncServer(now: () => number = Date.now): FakeSyncServ
     const { since } = pullRows.request.parse(input);
     const start = positionOf(since);
     const changed = [...store.rows.values()].filter(({ position }) => position > (start ?? 0));
-    const page = pageOf(changed.sort((a, b) => a.position - b.position));
-    const end = page.at(-1)?.position ?? start ?? 0;
+    changed.sort((a, b) => a.position - b.position);
+    const rows = pageOf(changed, ({ position, storedAt, ...row }) => row);
+    const end = changed[rows.length - 1]?.position ?? start ?? 0;
     const newest = store.pushes.at(-1);
     return {
-      rows: page.map(({ position, storedAt, ...row }) => row),
+      rows,
       cursor: newest ? formatCursor({ position: end, token: newest.token }) : null,
       remaining: (newest?.position ?? 0) - end,
       restarted: start === null,

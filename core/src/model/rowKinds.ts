@@ -7,6 +7,7 @@ import { promptWindowSchema } from './promptWindow';
 import { recommendationSchema } from './recommendation';
 import { settingSchema } from './settings';
 import { ownSituationSchema } from './situation';
+import { wrappedKeySchema } from './wrappedKey';
 
 /** Everything that syncs, by its name on the wire. */
 export const ROW_SCHEMAS = {
@@ -18,6 +19,7 @@ export const ROW_SCHEMAS = {
   health: healthReadingSchema,
   recommendation: recommendationSchema,
   insight: insightSchema,
+  key: wrappedKeySchema,
 };
 
 export type RowKind = keyof typeof ROW_SCHEMAS;

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { ROW_BYTES } from './limits';
 import { privateFieldsOf } from './privateParts';
-import { isKnownRow, parseContent, syncRowSchema, type SyncRow } from './syncRow';
+import { contentError, isKnownRow, syncRowSchema, type SyncRow } from './syncRow';
 
 export type CheckedRow = { row: SyncRow } | { fault: string };
 
@@ -24,7 +24,7 @@ function contentFault(row: SyncRow): string | null {
   }
   const exposed = privateFieldsOf(row.kind).find((field) => field in row.fields);
   if (exposed) return `${exposed}: Must be sealed`;
-  const { error } = parseContent(row);
+  const error = contentError(row);
   return error ? describe(error) : null;
 }
 

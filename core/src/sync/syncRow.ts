@@ -33,9 +33,14 @@ export function rowKey({ kind, id }: Pick<SyncRow, 'kind' | 'id'>): string {
   return `${kind}/${id}`;
 }
 
-/** Checks a live row against its kind's model. Private fields that are absent read as null. */
-export function parseContent({ kind, id, fields }: KnownRow): z.ZodSafeParseResult<RowOf<RowKind>> {
+/** A live row as the rest of the app sees it, unchecked. Absent private fields read as null. */
+export function contentOf({ kind, id, fields }: KnownRow): RowOf<RowKind> {
   const content: Record<string, unknown> = { ...fields, id };
   for (const field of privateFieldsOf(kind)) content[field] ??= null;
-  return ROW_SCHEMAS[kind].safeParse(content);
+  return content as RowOf<RowKind>;
+}
+
+/** How a row breaks its kind's model, if it does. */
+export function contentError(row: KnownRow): z.ZodError | undefined {
+  return row.deleted ? undefined : ROW_SCHEMAS[row.kind].safeParse(contentOf(row)).error;
 }

@@ -5,8 +5,11 @@ import type { Unsubscribe, Watched } from '../device/Watched';
 
 export type Sql = SqliteRemoteDatabase;
 
-/** What a write changed: a kind of row, the rows' sync state, or one local value. */
-export type Topic = RowKind | 'versions' | `local:${string}`;
+/**
+ * What a write changed: a kind of row, the rows' sync state, or one local value. `edits` is any
+ * row changed on this phone, as opposed to pulled.
+ */
+export type Topic = RowKind | 'versions' | 'edits' | `local:${string}`;
 
 /** One open transaction. */
 export interface Writer {

@@ -1,11 +1,9 @@
 import { ROW_SCHEMAS, type RowKind, type RowOf } from '@pado/core/model/rowKinds';
-import { getTableColumns, getTableName, sql as fragment, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql as fragment, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import type { SqlValue } from '../device/Sql';
 import type { Sql, Writer } from './Database';
 import { CONTENT_TABLES } from './tables/content';
-
-const ROWS_PER_STATEMENT = 250;
+import { upsertMany } from './upsertMany';
 
 /** Matches any number of ids with one parameter. */
 export function isOneOf(column: SQLiteColumn, ids: readonly string[]): SQL {
@@ -38,23 +36,8 @@ export async function storeContent<Kind extends RowKind>(
   kind: Kind,
   rows: readonly RowOf<Kind>[],
 ): Promise<void> {
-  const columns = columnsOf(kind);
-  const names = columns.map(([, column]) => `"${column.name}"`);
-  const insert = `insert into ${getTableName(CONTENT_TABLES[kind])} (${names.join()})`;
-  const placeholders = `(${names.map(() => '?').join()})`;
-  const updates = names.map((name) => `${name} = excluded.${name}`).join();
-
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const batch: Record<string, unknown>[] = rows.slice(start, start + ROWS_PER_STATEMENT);
-    const params = batch.flatMap((row) =>
-      columns.map(([field, column]) =>
-        row[field] === null ? null : (column.mapToDriverValue(row[field]) as SqlValue),
-      ),
-    );
-    const values = batch.map(() => placeholders).join();
-    await writer.run(`${insert} values ${values} on conflict do update set ${updates}`, params);
-    writer.touch(kind);
-  }
+  await upsertMany(writer, CONTENT_TABLES[kind], columnsOf(kind), rows);
+  if (rows.length > 0) writer.touch(kind);
 }
 
 export async function removeContent(

@@ -41,7 +41,7 @@ export function listEntries(sql: Sql, where: SQL | undefined, limit = -1): Promi
       ...entryColumns,
       updatedAt: rowVersions.updatedAt,
       syncState: fragment<ListedEntry['syncState']>`case
-        when ${rowVersions.rival} is not null then 'conflict'
+        when ${rowVersions.rivals} is not null then 'conflict'
         when ${rowVersions.unsent} then 'local'
         else 'synced' end`,
       isLocked: fragment`${rowVersions.locked} is not null`.mapWith(Boolean),

@@ -1,9 +1,11 @@
 import { keepProfileFresh } from './account/profile';
 import { followAccountAppearance } from './account/settings';
 import type { Session } from './session/Session';
+import { keepInSync } from './sync/syncNow';
 
 /** Each task starts with the session and stops itself through `session.onEnd`. */
 export function startBackgroundWork(session: Session): void {
   followAccountAppearance(session);
   keepProfileFresh(session);
+  keepInSync(session);
 }

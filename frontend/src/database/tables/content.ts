@@ -107,6 +107,11 @@ export const insights = sqliteTable(
   (table) => [index('insights_by_period').on(table.kind, table.periodEnd)],
 );
 
+export const wrappedKeys = sqliteTable('wrapped_keys', {
+  id: text('id').primaryKey(),
+  envelope: text('envelope').notNull(),
+});
+
 /** Live rows only: a deleted row leaves nothing but its version. */
 export const CONTENT_TABLES = {
   setting: settings,
@@ -117,4 +122,5 @@ export const CONTENT_TABLES = {
   health: healthReadings,
   recommendation: recommendations,
   insight: insights,
+  key: wrappedKeys,
 } satisfies Record<RowKind, SQLiteTable>;

@@ -1,8 +1,13 @@
 import type { RowKind } from '@pado/core/model/rowKinds';
+import type { KnownRow } from '@pado/core/sync/syncRow';
 import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/** What sync knows about each row, living or deleted. */
+// SQLite uses a partial index only for a query that spells out the same condition.
+export const isUnsent = sql`unsent = 1`;
+export const isLocked = sql`locked is not null`;
+
+/** What sync knows about each row, living or deleted. An empty JSON column is null. */
 export const rowVersions = sqliteTable(
   'row_versions',
   {
@@ -12,17 +17,17 @@ export const rowVersions = sqliteTable(
     installId: text('install_id').notNull(),
     deleted: integer('deleted', { mode: 'boolean' }).notNull(),
     unsent: integer('unsent', { mode: 'boolean' }).notNull(),
-    /** Envelopes that this phone has no key for. */
-    locked: text('locked', { mode: 'json' }),
+    lineage: text('lineage', { mode: 'json' }).$type<KnownRow['lineage']>(),
+    /** Envelopes that this phone has no key for, by part. */
+    locked: text('locked', { mode: 'json' }).$type<KnownRow['sealed']>(),
     /** Fields written by a newer version of the app. */
-    unknown: text('unknown', { mode: 'json' }),
-    /** The losing copy of a row that was also changed on another phone. */
-    rival: text('rival', { mode: 'json' }),
+    unknown: text('unknown', { mode: 'json' }).$type<KnownRow['fields']>(),
+    /** The losing copies of an entry that was also changed on another phone. */
+    rivals: text('rivals', { mode: 'json' }).$type<KnownRow[]>(),
   },
   (table) => [
     primaryKey({ columns: [table.kind, table.id] }),
-    index('row_versions_unsent')
-      .on(table.kind, table.id)
-      .where(sql`unsent = 1`),
+    index('row_versions_unsent').on(table.kind, table.id).where(isUnsent),
+    index('row_versions_locked').on(table.kind, table.id).where(isLocked),
   ],
 );

@@ -1,0 +1,39 @@
+import { PAGE_ROWS } from '@pado/core/sync/limits';
+import type { LocalCopy } from '@pado/core/sync/mergePulled';
+import type { KnownRow } from '@pado/core/sync/syncRow';
+import { and, count, sql as fragment, like, or } from 'drizzle-orm';
+import { findCopies } from './copies';
+import type { Sql } from './Database';
+import { isLocked, rowVersions } from './tables/rowVersions';
+
+const { kind, id, locked } = rowVersions;
+
+export interface LockedCounts {
+  notes: number;
+  places: number;
+}
+
+/** How many entries have a note, and how many a place, that this phone cannot open. */
+export async function countLocked(sql: Sql): Promise<LockedCounts> {
+  const [counts = { notes: 0, places: 0 }] = await sql
+    .select({
+      notes: count(fragment`${locked} -> 'note'`),
+      places: count(fragment`${locked} -> 'location'`),
+    })
+    .from(rowVersions)
+    .where(and(isLocked, fragment`${kind} = 'entry'`));
+  return counts;
+}
+
+/** Whether anything is locked; with `keyIds`, anything that names one of those keys. */
+export async function hasLocked(sql: Sql, keyIds: string[] = []): Promise<boolean> {
+  const namesKey = or(...keyIds.map((keyId) => like(locked, `%.${keyId}.%`)));
+  const found = await sql.select({ id }).from(rowVersions).where(and(isLocked, namesKey)).limit(1);
+  return found.length > 0;
+}
+
+/** A page of the rows that have a locked part. */
+export function readLocked(sql: Sql, after: KnownRow | undefined): Promise<LocalCopy[]> {
+  const isNext = after && fragment`(${kind}, ${id}) > (${after.kind}, ${after.id})`;
+  return findCopies(sql, and(isLocked, isNext), PAGE_ROWS);
+}

@@ -1,0 +1,35 @@
+import { PAGE_ROWS } from '@pado/core/sync/limits';
+import type { LocalCopy } from '@pado/core/sync/mergePulled';
+import type { KnownRow } from '@pado/core/sync/syncRow';
+import { and, eq, sql as fragment } from 'drizzle-orm';
+import { findCopies } from './copies';
+import type { Sql, Writer } from './Database';
+import { isUnsent, rowVersions } from './tables/rowVersions';
+
+const { kind, id, updatedAt } = rowVersions;
+
+/** Changes of every kind that the server is not yet known to hold. */
+export async function countUnsent(sql: Sql): Promise<number> {
+  return sql.$count(rowVersions, isUnsent);
+}
+
+/** The next page of them, without those whose `rowKey` is in `except`. */
+export function readUnsent(sql: Sql, except: string[]): Promise<LocalCopy[]> {
+  const excluded = fragment`select value from json_each(${JSON.stringify(except)})`;
+  const isWanted = and(isUnsent, fragment`${kind} || '/' || ${id} not in (${excluded})`);
+  return findCopies(sql, isWanted, PAGE_ROWS);
+}
+
+export async function markAllUnsent(writer: Writer): Promise<void> {
+  await writer.sql.update(rowVersions).set({ unsent: true });
+  writer.touch('versions');
+}
+
+/** Does nothing to a row that has been edited since it was offered. */
+export async function restamp(writer: Writer, offered: KnownRow, stamp: number): Promise<void> {
+  await writer.sql
+    .update(rowVersions)
+    .set({ updatedAt: stamp })
+    .where(and(eq(kind, offered.kind), eq(id, offered.id), eq(updatedAt, offered.updatedAt)));
+  writer.touch('versions');
+}

@@ -1,0 +1,80 @@
+import { type PulledPage, pullRows } from '@pado/core/api/sync';
+import { mergePulled } from '@pado/core/sync/mergePulled';
+import { openRow } from '@pado/core/sync/sealing';
+import { contentError, isKnownRow, type KnownRow, rowKey } from '@pado/core/sync/syncRow';
+import { readCopies, storeCopies, storeVersions } from '../../database/copies';
+import type { Writer } from '../../database/Database';
+import { defineLocalValue } from '../../database/localValue';
+import { markAllUnsent } from '../../database/unsentRows';
+import type { Session } from '../session/Session';
+import { readKeyRing } from './keys';
+
+interface Bookmark {
+  since?: string;
+  /** The version of the app that last had to pass over a row which it could not read. */
+  skippedBy?: string;
+}
+export const bookmark = defineLocalValue<Bookmark>('syncBookmark', {});
+
+export interface PullProgress {
+  entries: number;
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+export async function pullToEnd(
+  session: Session,
+  onProgress?: (progress: PullProgress) => void,
+): Promise<void> {
+  const { api, db } = session;
+  let rows = 0;
+  let entries = 0;
+  let page: PulledPage;
+  do {
+    const { since } = await db.read(bookmark.read);
+    page = await api.call(pullRows, { since });
+    await applyPage(session, page);
+    rows += page.rows.length;
+    entries += page.rows.filter((row) => row.kind === 'entry' && !row.deleted).length;
+    if (rows > 0) onProgress?.({ entries, fraction: rows / (rows + page.remaining) });
+  } while (page.remaining > 0);
+}
+
+/** After an update, the rows that the old version passed over deserve another look. */
+export async function rewindIfUpdated({ db, device }: Session): Promise<void> {
+  const { skippedBy } = await db.read(bookmark.read);
+  if (!skippedBy || skippedBy === device.info.appVersion) return;
+  await db.write(async (writer) => {
+    // Without the cursor a restored server would go unnoticed, so act as if it had been.
+    await markAllUnsent(writer);
+    await bookmark.write(writer, {});
+  });
+}
+
+/** The rows and their cursor commit together. Rows that are absent are left alone. */
+function applyPage(session: Session, page: PulledPage): Promise<void> {
+  return session.db.write(async (writer) => {
+    if (page.restarted) await markAllUnsent(writer);
+    const ring = await readKeyRing(session, writer.sql);
+    const readable = page.rows
+      .filter(isKnownRow)
+      .map((row) => openRow(ring, row))
+      .filter((row) => !contentError(row));
+    await mergeRows(writer, readable);
+
+    const { skippedBy } = await bookmark.read(writer.sql);
+    await bookmark.write(writer, {
+      since: page.cursor ?? undefined,
+      skippedBy: readable.length < page.rows.length ? session.device.info.appVersion : skippedBy,
+    });
+  });
+}
+
+async function mergeRows(writer: Writer, pulled: KnownRow[]): Promise<void> {
+  const copies = await readCopies(writer.sql, pulled);
+  const merged = pulled.map((row) => mergePulled(copies.get(rowKey(row)), row));
+  const replaced = merged.filter((copy, index) => copy.row === pulled[index]);
+  const kept = merged.filter((copy, index) => copy.row !== pulled[index]);
+  await storeCopies(writer, replaced);
+  await storeVersions(writer, kept);
+}

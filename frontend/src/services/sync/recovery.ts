@@ -1,0 +1,60 @@
+import { deriveKey } from '@pado/core/sync/envelope';
+import { linkKeys } from '@pado/core/sync/keyRing';
+import { formatRecoveryCode, parseRecoveryCode } from '@pado/core/sync/recoveryCode';
+import { hasLocked } from '../../database/lockedRows';
+import { putRows } from '../../database/rows';
+import type { Session } from '../session/Session';
+import { codeState, ensureSecret, readKeyRing, ringOpenedBy } from './keys';
+import { openLocked } from './openLocked';
+import { syncNow } from './syncNow';
+
+/** `known` is a code that this phone already has; `foreign` opens nothing in this account. */
+export type CodeRefusal = 'mistyped' | 'known' | 'foreign';
+
+export async function readRecoveryCode(session: Session): Promise<string> {
+  return formatRecoveryCode(session.device.cipher, await ensureSecret(session));
+}
+
+export function markCodeSaved({ db }: Session): Promise<void> {
+  return db.write((writer) => codeState.write(writer, 'saved'));
+}
+
+/** Opens everything that a recovery code can. A refused code changes nothing. */
+export async function unlock(session: Session, typed: string): Promise<CodeRefusal | null> {
+  const secret = parseRecoveryCode(session.device.cipher, typed);
+  if (!secret) return 'mistyped';
+
+  let refusal = await refusalOf(session, secret);
+  if (refusal === 'foreign') {
+    // What it opens may not have been pulled yet.
+    await syncNow(session).catch(() => undefined);
+    refusal = await refusalOf(session, secret);
+  }
+  if (refusal) return refusal;
+
+  await addToRing(session, secret);
+  await openLocked(session);
+  return null;
+}
+
+function refusalOf(session: Session, secret: Uint8Array): Promise<CodeRefusal | null> {
+  return session.db.read(async (sql) => {
+    const held = (await readKeyRing(session, sql)).keys.map((key) => key.id);
+    const offered = (await ringOpenedBy(session, sql, secret)).keys.map((key) => key.id);
+    const gained = offered.filter((id) => !held.includes(id));
+    if (gained.length === 0) return 'known';
+    return (await hasLocked(sql, gained)) ? null : 'foreign';
+  });
+}
+
+async function addToRing(session: Session, secret: Uint8Array): Promise<void> {
+  const { db, userId } = session;
+  const { cipher } = session.device;
+  const entered = deriveKey(cipher, secret);
+  const own = deriveKey(cipher, await ensureSecret(session, secret));
+  const links = own.id === entered.id ? [] : linkKeys({ cipher, userId }, own, entered);
+  await db.write(async (writer) => {
+    await putRows(writer, 'key', links);
+    await codeState.write(writer, 'saved');
+  });
+}

@@ -1,0 +1,87 @@
+import { createStore } from 'zustand/vanilla';
+import { defineLocalValue } from '../../database/localValue';
+import type { Watched } from '../../device/Watched';
+import { type FailureCode, failureCodeOf } from '../api/ApiError';
+import { perSession } from '../session/perSession';
+import type { Session } from '../session/Session';
+import { whenAwake } from '../session/whenAwake';
+import { exchangeRows } from './exchangeRows';
+import { forgetSecret } from './keys';
+import type { PullProgress } from './pull';
+import { retryDelay } from './retryDelay';
+
+export interface SyncStatus {
+  isSyncing: boolean;
+  /** Why the last sync failed; `phone` is its own storage or keystore. It stays through retries. */
+  failure: FailureCode | 'phone' | null;
+  progress: PullProgress | null;
+}
+
+export const lastSyncedAt = defineLocalValue<number | null>('lastSyncedAt', null);
+
+const runnerOf = perSession((session) => {
+  const status = createStore<SyncStatus>(() => ({
+    isSyncing: false,
+    failure: null,
+    progress: null,
+  }));
+  let settled: Promise<unknown> = Promise.resolve();
+  let waiting: Promise<void> | null = null;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
+
+  async function run(): Promise<void> {
+    waiting = null;
+    clearTimeout(retry);
+    if (session.signal.aborted) throw new Error('The session has ended.');
+    status.setState({ isSyncing: true });
+    try {
+      await exchangeRows(session, (progress) => status.setState({ progress }));
+      await session.db.write((writer) => lastSyncedAt.write(writer, writer.now));
+      failures = 0;
+      status.setState({ isSyncing: false, failure: null, progress: null });
+    } catch (error) {
+      const failure = failureCodeOf(error) ?? 'phone';
+      status.setState({ isSyncing: false, failure });
+      // An offline phone needs no timer: the returning connection starts the next sync.
+      if (failure !== 'offline') scheduleRetry();
+      throw error;
+    }
+  }
+
+  function scheduleRetry(): void {
+    const delay = retryDelay(++failures, session.device.visibility.getState());
+    retry = setTimeout(() => void request(), delay);
+  }
+
+  /** Syncs run one at a time, and all who ask during one share the next. */
+  function request(): Promise<void> {
+    waiting ??= settled.then(run);
+    settled = waiting.catch(() => undefined);
+    return waiting;
+  }
+
+  session.onEnd(async (ending) => {
+    await settled;
+    clearTimeout(retry);
+    if (ending === 'deleted') await forgetSecret(session);
+  });
+  return { status, request };
+});
+
+/**
+ * Resolves once the server holds everything saved before the call, and this phone everything the
+ * server held. A failure rejects, shows in the status and is retried, so it need not be handled.
+ */
+export function syncNow(session: Session): Promise<void> {
+  return runnerOf(session).request();
+}
+
+export function syncStatusOf(session: Session): Watched<SyncStatus> {
+  return runnerOf(session).status;
+}
+
+export function keepInSync(session: Session): void {
+  session.onEnd(session.db.onChange(['edits'], () => void syncNow(session)));
+  whenAwake(session, () => syncNow(session));
+}
