@@ -78,6 +78,11 @@ CREATE TABLE `settings` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `wrapped_keys` (
+	`id` text PRIMARY KEY NOT NULL,
+	`envelope` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `local_values` (
 	`name` text PRIMARY KEY NOT NULL,
 	`value` text
@@ -90,10 +95,12 @@ CREATE TABLE `row_versions` (
 	`install_id` text NOT NULL,
 	`deleted` integer NOT NULL,
 	`unsent` integer NOT NULL,
+	`lineage` text,
 	`locked` text,
 	`unknown` text,
-	`rival` text,
+	`rivals` text,
 	PRIMARY KEY(`kind`, `id`)
 );
 --> statement-breakpoint
-CREATE INDEX `row_versions_unsent` ON `row_versions` (`kind`,`id`) WHERE unsent = 1;
+CREATE INDEX `row_versions_unsent` ON `row_versions` (`kind`,`id`) WHERE unsent = 1;--> statement-breakpoint
+CREATE INDEX `row_versions_locked` ON `row_versions` (`kind`,`id`) WHERE locked is not null;

@@ -1,12 +1,12 @@
 import { PAGE_ROWS } from '@pado/core/sync/limits';
 import type { LocalCopy } from '@pado/core/sync/mergePulled';
 import type { KnownRow } from '@pado/core/sync/syncRow';
-import { and, count, sql as fragment, like, or } from 'drizzle-orm';
+import { and, count, sql as fragment, like, or, type SQL } from 'drizzle-orm';
 import { findCopies } from './copies';
 import type { Sql } from './Database';
 import { isLocked, rowVersions } from './tables/rowVersions';
 
-const { kind, id, locked } = rowVersions;
+const { kind, id, locked, rivals } = rowVersions;
 
 export interface LockedCounts {
   notes: number;
@@ -25,11 +25,19 @@ export async function countLocked(sql: Sql): Promise<LockedCounts> {
   return counts;
 }
 
-/** Whether anything is locked; with `keyIds`, anything that names one of those keys. */
-export async function hasLocked(sql: Sql, keyIds: string[] = []): Promise<boolean> {
-  const namesKey = or(...keyIds.map((keyId) => like(locked, `%.${keyId}.%`)));
-  const found = await sql.select({ id }).from(rowVersions).where(and(isLocked, namesKey)).limit(1);
+async function exists(sql: Sql, where: SQL | undefined): Promise<boolean> {
+  const found = await sql.select({ id }).from(rowVersions).where(where).limit(1);
   return found.length > 0;
+}
+
+export function hasLocked(sql: Sql): Promise<boolean> {
+  return exists(sql, isLocked);
+}
+
+/** Whether a locked envelope, in a row or in one of its rivals, names any of these keys. */
+export function awaitsAnyKey(sql: Sql, keyIds: string[]): Promise<boolean> {
+  const patterns = keyIds.map((keyId) => `%.${keyId}.%`);
+  return exists(sql, or(...patterns.flatMap((key) => [like(locked, key), like(rivals, key)])));
 }
 
 /** A page of the rows that have a locked part. */

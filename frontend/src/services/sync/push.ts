@@ -22,7 +22,7 @@ export async function pushPage(session: Session, unsent: KnownRow[]): Promise<Of
 
   const rows = pageOf(unsent, (row) => sealRow(ring, row));
   const { answers } = await api.call(pushRows, { since, rows });
-  const answered = rows.map((row, index) => ({ row, ...answers[index] }));
+  const answered = answers.map((answer, index) => ({ ...answer, row: rows[index] as KnownRow }));
 
   const ahead = answered.filter((answer) => answer.status === 'restamp');
   if (ahead.length > 0) {

@@ -1,7 +1,7 @@
 import { deriveKey } from '@pado/core/sync/envelope';
 import { linkKeys } from '@pado/core/sync/keyRing';
 import { formatRecoveryCode, parseRecoveryCode } from '@pado/core/sync/recoveryCode';
-import { hasLocked } from '../../database/lockedRows';
+import { awaitsAnyKey } from '../../database/lockedRows';
 import { putRows } from '../../database/rows';
 import type { Session } from '../session/Session';
 import { codeState, ensureSecret, readKeyRing, ringOpenedBy } from './keys';
@@ -19,19 +19,20 @@ export function markCodeSaved({ db }: Session): Promise<void> {
   return db.write((writer) => codeState.write(writer, 'saved'));
 }
 
-/** Opens everything that a recovery code can. A refused code changes nothing. */
+/** Works offline. A code that opens nothing gets a second try, after a pull. */
 export async function unlock(session: Session, typed: string): Promise<CodeRefusal | null> {
+  const refusal = await applyCode(session, typed);
+  if (refusal !== 'foreign') return refusal;
+  await syncNow(session).catch(() => undefined);
+  return applyCode(session, typed);
+}
+
+/** Opens everything on this phone that a recovery code can. A refused code changes nothing. */
+export async function applyCode(session: Session, typed: string): Promise<CodeRefusal | null> {
   const secret = parseRecoveryCode(session.device.cipher, typed);
   if (!secret) return 'mistyped';
-
-  let refusal = await refusalOf(session, secret);
-  if (refusal === 'foreign') {
-    // What it opens may not have been pulled yet.
-    await syncNow(session).catch(() => undefined);
-    refusal = await refusalOf(session, secret);
-  }
+  const refusal = await refusalOf(session, secret);
   if (refusal) return refusal;
-
   await addToRing(session, secret);
   await openLocked(session);
   return null;
@@ -43,7 +44,7 @@ function refusalOf(session: Session, secret: Uint8Array): Promise<CodeRefusal | 
     const offered = (await ringOpenedBy(session, sql, secret)).keys.map((key) => key.id);
     const gained = offered.filter((id) => !held.includes(id));
     if (gained.length === 0) return 'known';
-    return (await hasLocked(sql, gained)) ? null : 'foreign';
+    return (await awaitsAnyKey(sql, gained)) ? null : 'foreign';
   });
 }
 
