@@ -12,7 +12,7 @@ const clockSchema = z.object({ skewMs: z.number().transform(Math.round) });
 const premiumSchema = z.object({ email: emailSchema, until: z.int().nullable() });
 
 export async function grantPremium(
-  { db, keys }: Dependencies,
+  { db, keys }: Pick<Dependencies, 'db' | 'keys'>,
   { email, until }: z.infer<typeof premiumSchema>,
 ): Promise<void> {
   const isThatUser = eq(users.emailHash, hashEmail(keys, email));

@@ -5,13 +5,15 @@ import { getProfile } from '@pado/core/api/account';
 import { DAY_MS } from '@pado/core/time/localTime';
 import type { Express } from 'express';
 import { grantPremium } from '../../dev/server/controls';
-import { createThrowawayDatabase } from '../../dev/server/postgres';
+import { createThrowawayDatabase, execute } from '../../dev/server/postgres';
 import { GENEROUS_LIMITS } from '../../dev/server/settings';
 import { type Stack, type StackOptions, startStack } from '../../dev/server/stack';
 import { type Call, createCall, signInByMail, type TestUser } from './apiClient';
 
 interface TestServerOptions extends Pick<StackOptions, 'logger' | 'limits'> {
   mount?: (app: Express) => void;
+  /** SQL to restore before the server starts. */
+  backup?: string;
 }
 
 export interface TestServer extends Stack {
@@ -25,10 +27,12 @@ export interface TestServer extends Stack {
 /** The whole stack on a database and a port of its own. Only the limits given can be reached. */
 export async function startTestServer({
   mount,
+  backup,
   logger,
   limits,
 }: TestServerOptions = {}): Promise<TestServer> {
   const database = await createThrowawayDatabase();
+  if (backup) await execute(database.url, backup);
   const http = createServer().listen(0, '127.0.0.1');
   await once(http, 'listening');
   const url = `http://localhost:${(http.address() as AddressInfo).port}`;
