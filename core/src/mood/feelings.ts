@@ -32,7 +32,7 @@ export interface Mood {
   dominance: number | null;
 }
 
-const NEUTRAL_REACH = 0.15;
+export const NEUTRAL_REACH = 0.15;
 
 export function octantOf(pleasure: number, arousal: number, dominance: number): Octant {
   'worklet';

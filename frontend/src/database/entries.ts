@@ -8,6 +8,7 @@ import {
   eq,
   getTableColumns,
   isNull,
+  ne,
   sql as fragment,
   type SQL,
 } from 'drizzle-orm';
@@ -59,6 +60,12 @@ export function listEntriesOn(sql: Sql, date: LocalDate): Promise<ListedEntry[]>
 
 export function listEntriesById(sql: Sql, ids: readonly string[]): Promise<ListedEntry[]> {
   return listEntries(sql, isOneOf(entries.id, ids));
+}
+
+/** What the free limit counts: entries awaiting Undo too, but none that were imported. */
+export async function countCheckInsOn(sql: Sql, date: LocalDate): Promise<number> {
+  const isCheckIn = and(eq(entries.localDate, date), ne(entries.source, 'import'));
+  return (await sql.select({ id: entries.id }).from(entries).where(isCheckIn)).length;
 }
 
 /** How many entries there are, counting no further than `limit`. */

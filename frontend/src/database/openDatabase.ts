@@ -10,8 +10,8 @@ import migrations from './migrations.json';
 import { inTransaction } from './transaction';
 
 interface Listener {
-  topics: readonly Topic[];
-  notify: () => void;
+  topics: readonly Topic[] | 'anything';
+  notify: (touched: ReadonlySet<Topic>) => void;
 }
 
 interface Mirror {
@@ -66,7 +66,7 @@ export async function openDatabase(connection: SqlConnection, clock: Clock): Pro
     });
     for (const publish of publishers) publish();
     for (const { topics, notify } of [...listeners]) {
-      if (topics.some((topic) => touched.has(topic))) notify();
+      if (topics === 'anything' || topics.some((topic) => touched.has(topic))) notify(touched);
     }
     return result;
   }

@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { radius, space } from '../theme/sizes';
+import { themedStyles } from '../theme/themedStyles';
+import { Button, type Action } from './Button';
+import { Icon } from './Icon';
+import { Column } from './Stack';
+import { Text } from './Text';
+import { WaveGlyph } from './wave/WaveGlyph';
+
+const PICTURE_SIZE = 88;
+
+interface EmptyStateProps {
+  title: string;
+  body: string;
+  /** Without one, Pado's own wave is shown. */
+  icon?: LucideIcon;
+  action?: Action;
+  children?: ReactNode;
+}
+
+/** Says what will appear here, and offers one action. */
+export function EmptyState({ title, body, icon, action, children }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.state}>
+      {icon ? (
+        <View style={styles.disc}>
+          <Icon of={icon} tone="primary" size={space.section} />
+        </View>
+      ) : (
+        <WaveGlyph mood={null} size={PICTURE_SIZE} />
+      )}
+      <Column gap="sm" style={styles.wide}>
+        <Text role="heading" variant="heading" centred>
+          {title}
+        </Text>
+        <Text tone="muted" centred>
+          {body}
+        </Text>
+      </Column>
+      {children}
+      {action && <Button {...action} style={styles.wide} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xl, padding: space.xl },
+  wide: { alignSelf: 'stretch' },
+  disc: {
+    width: PICTURE_SIZE,
+    height: PICTURE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colours.primaryTint,
+  },
+}));

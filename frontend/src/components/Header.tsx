@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../i18n/useT';
+import { size } from '../theme/sizes';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface TabHeaderProps {
+  title: string;
+  right?: ReactNode;
+}
+
+export function TabHeader({ title, right }: TabHeaderProps): ReactElement {
+  return (
+    <Row spread style={styles.bar}>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      {right}
+    </Row>
+  );
+}
+
+export function BackButton({ onPress }: { onPress?: () => void }): ReactElement {
+  const t = useT('common');
+  const navigation = useNavigation();
+  return <IconButton icon={ChevronLeft} label={t('back')} onPress={onPress ?? (() => navigation.goBack())} />;
+}
+
+interface HeaderProps extends Partial<TabHeaderProps> {
+  /** Replaces Back. */
+  left?: ReactNode;
+}
+
+export function Header({ title, left = <BackButton />, right }: HeaderProps): ReactElement {
+  return (
+    <Row spread style={styles.bar}>
+      <View style={styles.side}>{left}</View>
+      {title !== undefined && (
+        <Text role="heading" variant="subheading" maxScale={1.4} centred>
+          {title}
+        </Text>
+      )}
+      <View style={styles.side}>{right}</View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: size.touch },
+  side: { minWidth: size.touch },
+});

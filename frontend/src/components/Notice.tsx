@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { radius, space } from '../theme/sizes';
+import { themedStyles } from '../theme/themedStyles';
+import { Button, type Action } from './Button';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+interface NoticeProps {
+  text: string;
+  isError?: boolean;
+  icon?: LucideIcon;
+  action?: Action;
+}
+
+/** A quiet line in the page: offline, a warning, or a failure beside what caused it. */
+export function Notice({ text, isError, icon, action }: NoticeProps): ReactElement {
+  const styles = useStyles();
+  useAnnouncement(isError ? text : null);
+  return (
+    <Column gap="md" style={[styles.notice, isError && styles.error]}>
+      <Row gap="md">
+        <Icon of={icon ?? (isError ? CircleAlert : Info)} tone={isError ? 'danger' : 'muted'} />
+        <Text role={isError ? 'alert' : 'status'} variant="caption" tone={isError ? 'danger' : 'ink'}>
+          {text}
+        </Text>
+      </Row>
+      {action && <Button {...action} compact />}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  notice: { padding: space.md, borderRadius: radius.control, backgroundColor: colours.soft },
+  error: { backgroundColor: colours.dangerTint },
+}));

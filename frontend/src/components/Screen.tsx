@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../theme/sizes';
+import { themedStyles } from '../theme/themedStyles';
+
+interface ScreenProps {
+  /** Stays put above the content. */
+  header?: ReactNode;
+  /** Stays put below the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** The tab bar below it already keeps clear of the home bar. */
+  isTab?: boolean;
+  /** The content scrolls by itself and sets its own padding: a list or a map. */
+  isFixed?: boolean;
+  children: ReactNode;
+}
+
+/** The ground of every screen: safe areas, gutters, scrolling and the keyboard. */
+export function Screen({ header, footer, isTab, isFixed, children }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const safeArea = { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom };
+  return (
+    <View style={[styles.ground, safeArea]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header && <View style={styles.header}>{header}</View>}
+        {isFixed ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, isTab && styles.aboveTabs]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours, gutter }) => ({
+  ground: { flex: 1, backgroundColor: colours.background },
+  fill: { flex: 1 },
+  header: { gap: space.md, paddingHorizontal: gutter, paddingVertical: space.xs },
+  content: { flexGrow: 1, gap: space.md, paddingHorizontal: gutter, paddingVertical: space.sm },
+  aboveTabs: { paddingBottom: space.section },
+  footer: { gap: space.sm, paddingHorizontal: gutter, paddingVertical: space.sm },
+}));

@@ -1,0 +1,7 @@
+export { common } from './common';
+export { errors } from './errors';
+export { home } from './home';
+export { insights } from './insights';
+export { mood } from './mood';
+export { onboarding } from './onboarding';
+export { settings } from './settings';
