@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import type { AdSlot } from './AdSlot';
 import type { Billing } from './Billing';
 import type { Cipher } from './Cipher';
@@ -48,4 +49,6 @@ export interface Device {
   mapTiles: MapTiles;
   adSlot: AdSlot;
   DateTimeField: DateTimeField;
+  /** Keeps the status bar and the system's own controls in step with the app's theme. */
+  SystemBars: ComponentType;
 }

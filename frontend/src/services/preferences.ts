@@ -20,15 +20,14 @@ function isLocale(language: string): language is Locale {
   return LOCALES.some((locale) => locale === language);
 }
 
+export function defaultPreferences({ languages }: Device['info']): Preferences {
+  return { locale: languages.find(isLocale) ?? 'en', theme: 'system', haptics: true };
+}
+
 export async function loadPreferences({ storage, info }: Device): Promise<PreferenceStore> {
   // Only choices are saved, so an untouched language keeps following the phone's.
   let chosen = JSON.parse((await storage.get(STORAGE_KEY)) ?? '{}') as Partial<Preferences>;
-  const store = createStore<Preferences>(() => ({
-    locale: info.languages.find(isLocale) ?? 'en',
-    theme: 'system',
-    haptics: true,
-    ...chosen,
-  }));
+  const store = createStore<Preferences>(() => ({ ...defaultPreferences(info), ...chosen }));
 
   return {
     ...store,

@@ -4,7 +4,6 @@ export const home = defineMessages({
   en: {
     greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening', night: 'A quiet hour' },
     settings: 'Settings',
-    latest: 'Latest check-in: {{feeling}}',
     continueDraft: 'Continue your check-in',
     left_one: '{{count}} free check-in left today',
     left_other: '{{count}} free check-ins left today',
@@ -16,7 +15,6 @@ export const home = defineMessages({
   ko: {
     greeting: { morning: '좋은 아침이에요', afternoon: '오후는 어떤가요?', evening: '오늘도 수고했어요', night: '고요한 밤이에요' },
     settings: '설정',
-    latest: '최근 기록: {{feeling}}',
     continueDraft: '이어서 기록',
     left_other: '오늘 무료 기록이 {{count}}회 남았어요',
     noneLeft: '무료 기록은 내일 다시 채워져요',

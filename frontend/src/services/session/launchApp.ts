@@ -1,10 +1,11 @@
+import type { SignIn } from '@pado/core/api/auth';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from '../../device/Device';
 import type { Watched } from '../../device/Watched';
 import { createApi, type Api } from '../api/createApi';
 import { startBackgroundWork } from '../background';
 import { loadPreferences, type PreferenceStore } from '../preferences';
-import { beginSession, resumeSession, type SessionHost, type SignedIn } from './openSession';
+import { beginSession, resumeSession, type SessionHost } from './openSession';
 import type { Session, SessionEnding } from './Session';
 
 export interface SignInState {
@@ -20,7 +21,7 @@ export interface RunningApp {
   /** For the routes that need no token. */
   api: Api;
   signInState: Watched<SignInState>;
-  signIn: (signedIn: SignedIn) => Promise<void>;
+  signIn: (signedIn: SignIn) => Promise<void>;
 }
 
 export async function launchApp(device: Device): Promise<RunningApp> {

@@ -1,3 +1,4 @@
+import type { SignIn } from '@pado/core/api/auth';
 import type { Profile } from '@pado/core/model/profile';
 import { readRows } from '../../database/content';
 import type { Database, Writer } from '../../database/Database';
@@ -15,12 +16,6 @@ export interface SessionHost {
   device: Device;
   preferences: PreferenceStore;
   onEnding: (ending: SessionEnding, cleanedUp: Promise<void>) => void;
-}
-
-export interface SignedIn {
-  token: string;
-  profile: Profile;
-  isNew: boolean;
 }
 
 async function assemble(
@@ -72,13 +67,13 @@ async function assemble(
   };
 }
 
-async function recordSignIn(writer: Writer, { profile, isNew }: SignedIn): Promise<void> {
+async function recordSignIn(writer: Writer, { profile, isNew }: SignIn): Promise<void> {
   const isNewPhone = (await savedProfile.read(writer.sql)) === null;
   if (isNewPhone && !isNew) await awaitsFirstPull.write(writer, true);
   await savedProfile.write(writer, profile);
 }
 
-export async function beginSession(host: SessionHost, signedIn: SignedIn): Promise<Session> {
+export async function beginSession(host: SessionHost, signedIn: SignIn): Promise<Session> {
   const { token, profile } = signedIn;
   const db = await openAccountStore(host.device, profile.id);
   await db.write((writer) => recordSignIn(writer, signedIn));

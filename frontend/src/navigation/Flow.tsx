@@ -1,0 +1,37 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { SheetHost } from '../components/SheetHost';
+import { ToastHost } from '../components/Toast';
+import type { Routes } from '../screens/routes';
+import { useTheme } from '../theme/Theme';
+
+export const Stack = createNativeStackNavigator<Routes>();
+
+export interface FlowProps {
+  ref?: Ref<NavigationContainerRef<Routes>>;
+  initialState?: InitialState;
+  onReady?: () => void;
+  /** Floats above every screen of the flow. */
+  toast?: ReactElement;
+  children: ReactNode;
+}
+
+/** A stack of screens, with sheets and toasts above it. */
+export function Flow({ toast, children, ...container }: FlowProps): ReactElement {
+  const { background } = useTheme().colours;
+  const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }), [background]);
+  return (
+    <NavigationContainer {...container} theme={theme} documentTitle={{ enabled: false }}>
+      <SheetHost>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+      </SheetHost>
+      <ToastHost>{toast}</ToastHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,4 @@
+// SEED
+export function CalendarSegment(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEED
+export function LowMoodCard(): null {
+  return null;
+}

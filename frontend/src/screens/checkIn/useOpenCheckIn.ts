@@ -1,0 +1,13 @@
+import { checkInsLeft } from '../../services/checkIn/limit';
+import { useRouter } from '../routes';
+import { useAction } from '../shared/useAction';
+
+/** Opens Check-in, or the Paywall for a free user who has had today's three. */
+export function useOpenCheckIn(): () => void {
+  const router = useRouter();
+  const open = useAction(async (session) => {
+    if ((await checkInsLeft(session)) > 0) router.navigate('CheckIn', { source: 'manual' });
+    else router.navigate('Paywall', { atLimit: 'manual' });
+  });
+  return () => open.mutate();
+}

@@ -1,0 +1,4 @@
+// SEED
+export function AiConsentRow(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEED
+export function InsightCard(): null {
+  return null;
+}

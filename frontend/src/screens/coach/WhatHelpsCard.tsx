@@ -1,0 +1,4 @@
+// SEED
+export function WhatHelpsCard(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEED
+export function HealthPills(): null {
+  return null;
+}

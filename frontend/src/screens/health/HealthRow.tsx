@@ -1,0 +1,4 @@
+// SEED
+export function HealthRow(): null {
+  return null;
+}

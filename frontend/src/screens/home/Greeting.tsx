@@ -1,0 +1,47 @@
+import { dayPartAt } from '@pado/core/time/localTime';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { HeroWave } from '../../components/wave/HeroWave';
+import { listEntries } from '../../database/entries';
+import { useFormat, useT } from '../../i18n/useT';
+import { currentMoment } from '../../services/time';
+import { useClockReading, useToday } from '../../store/useClock';
+import { useLocalQuery } from '../../store/useLocalQuery';
+import { space } from '../../theme/sizes';
+
+const WAVE_SHARE_OF_HEIGHT = 0.17;
+
+/** The latest check-in as moving water, over the date and a greeting. */
+export function Greeting(): ReactElement {
+  const t = useT('home');
+  const format = useFormat();
+  const today = useToday();
+  const size = Math.round(useWindowDimensions().height * WAVE_SHARE_OF_HEIGHT);
+  const dayPart = useClockReading((clock) => {
+    const { createdAt, utcOffset } = currentMoment(clock);
+    return dayPartAt(createdAt, utcOffset);
+  });
+  const latest = useLocalQuery({
+    key: ['latestEntry'],
+    topics: ['entry'],
+    read: ({ db }) => db.read((sql) => listEntries(sql, undefined, 1)),
+  });
+
+  return (
+    <Column centred>
+      <View style={[styles.wave, { height: size }]}>
+        {!latest.isPending && <HeroWave mood={latest.data?.[0] ?? null} size={size} />}
+      </View>
+      <Text variant="caption" tone="muted" centred>
+        {format.date(today, 'long')}
+      </Text>
+      <Text role="heading" variant="title" centred>
+        {t(`greeting.${dayPart}`)}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ wave: { marginTop: space.lg, marginBottom: space.lg } });

@@ -1,0 +1,6 @@
+// SEED
+import type { ReactNode } from 'react';
+
+export function AppLock({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}

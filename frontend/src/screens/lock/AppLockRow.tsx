@@ -1,0 +1,4 @@
+// SEED
+export function AppLockRow(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEED
+export function LocationRow(): null {
+  return null;
+}

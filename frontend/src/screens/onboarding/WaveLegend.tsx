@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Card } from '../../components/Card';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { WaveGlyph } from '../../components/wave/WaveGlyph';
+import { useT } from '../../i18n/useT';
+
+const AXES = ['pleasure', 'arousal', 'dominance'] as const;
+const ORDINARY = { pleasure: 0.7, arousal: 0, dominance: 0 };
+
+/** Shows each axis at its two ends, so the wave can be read from the first check-in on. */
+export function WaveLegend(): ReactElement {
+  const t = useT('onboarding');
+  return (
+    <Card>
+      <Text role="heading" weight="semibold">
+        {t('wave.title')}
+      </Text>
+      {AXES.map((axis) => (
+        <Row key={axis} gap="md">
+          <Row gap="xs">
+            <WaveGlyph mood={{ ...ORDINARY, [axis]: -0.9 }} />
+            <WaveGlyph mood={{ ...ORDINARY, [axis]: 0.9 }} />
+          </Row>
+          <Column grow>
+            <Text variant="caption" tone="muted">
+              {t(`wave.${axis}`)}
+            </Text>
+          </Column>
+        </Row>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,4 @@
+// SEED
+export function AdBanner(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEED
+export function NotificationsOffNotice(): null {
+  return null;
+}

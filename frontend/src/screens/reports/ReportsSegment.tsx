@@ -1,0 +1,4 @@
+// SEED
+export function ReportsSegment(): null {
+  return null;
+}

@@ -1,0 +1,59 @@
+import type { DateRange } from '@pado/core/time/localTime';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type InsightSegment = 'trend' | 'space' | 'calendar' | 'reports' | 'triggers';
+export type CheckInSource = 'manual' | 'notification';
+
+export type TabRoutes = {
+  Home: undefined;
+  History: undefined;
+  Insights: { segment: InsightSegment } | undefined;
+  Map: undefined;
+};
+
+export type Routes = {
+  Welcome: undefined;
+  EmailSignIn: undefined;
+  Account: undefined;
+
+  Restoring: undefined;
+  RecoveryCode: undefined;
+  Unlock: undefined;
+
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Settings: undefined;
+  Prompts: undefined;
+
+  CheckIn: { source: CheckInSource };
+  EntryDetail: { entryId: string };
+  EntryList: { title: string; of: DateRange | string[] };
+  Situations: undefined;
+
+  Recommendation: { entryId: string };
+  Guide: { actionKey: string; recommendationId?: string };
+  AiSettings: undefined;
+  AiRequestPreview: undefined;
+
+  TriggerDetail: { triggerId: string };
+
+  /** `atLimit` is the check-in that the free limit held back. */
+  Paywall: { atLimit: CheckInSource } | undefined;
+  Subscription: undefined;
+  Support: undefined;
+  HelpLines: undefined;
+  About: undefined;
+  Legal: { page: 'privacy' | 'terms' };
+  Licences: undefined;
+
+  Export: undefined;
+  Import: undefined;
+  ShareReport: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export function useRouter(): NativeStackNavigationProp<Routes> {
+  return useNavigation<NativeStackNavigationProp<Routes>>();
+}

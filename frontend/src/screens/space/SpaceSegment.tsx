@@ -1,0 +1,4 @@
+// SEED
+export function SpaceSegment(): null {
+  return null;
+}

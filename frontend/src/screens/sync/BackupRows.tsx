@@ -1,0 +1,4 @@
+// SEED
+export function BackupRows(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEED
+export function ConflictCard(_props: { entryId: string }): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEED
+export function LockedNote(_props: { entryId: string }): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEED
+export function SyncCards(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEED
+export function TrendSegment(): null {
+  return null;
+}

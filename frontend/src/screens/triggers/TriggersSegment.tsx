@@ -1,0 +1,4 @@
+// SEED
+export function TriggersSegment(): null {
+  return null;
+}
