@@ -29,7 +29,7 @@ export function serverControls(
       response.json(mailbox.messages);
     })
     .post('/clock', (request, response) => {
-      clock.setting.skewMs = clockSchema.parse(request.body).skewMs;
+      clock.state.setState(clockSchema.parse(request.body));
       response.json({ now: clock.now() });
     })
     .post('/premium', async (request, response) => {

@@ -1,5 +1,7 @@
 import { MINUTE_MS } from '@pado/core/time/localTime';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Clock } from '../../frontend/src/device/Clock';
+import { createMemory, type Memory } from './memory';
 
 export interface ClockSetting {
   /** How far the phone's clock is from the real one. */
@@ -8,7 +10,7 @@ export interface ClockSetting {
 }
 
 export interface FakeClock extends Clock {
-  setting: ClockSetting;
+  state: StoreApi<ClockSetting>;
   setTime: (time: string | number) => void;
   advance: (ms: number) => void;
   flyTo: (zone: string) => void;
@@ -26,21 +28,14 @@ export function zoneOffset(timeZone: string, instant: number): number {
 }
 
 /** A clock that keeps running from wherever it is put. */
-export function createFakeClock(
-  setting: ClockSetting = { skewMs: 0, zone: 'Asia/Seoul' },
-): FakeClock {
+export function createFakeClock(memory: Memory = createMemory()): FakeClock {
+  const state = memory<ClockSetting>('clock', { skewMs: 0, zone: 'Asia/Seoul' });
   return {
-    setting,
-    now: () => Date.now() + setting.skewMs,
-    utcOffsetAt: (instant) => zoneOffset(setting.zone, instant),
-    setTime: (time) => {
-      setting.skewMs = new Date(time).getTime() - Date.now();
-    },
-    advance: (ms) => {
-      setting.skewMs += ms;
-    },
-    flyTo: (zone) => {
-      setting.zone = zone;
-    },
+    state,
+    now: () => Date.now() + state.getState().skewMs,
+    utcOffsetAt: (instant) => zoneOffset(state.getState().zone, instant),
+    setTime: (time) => state.setState({ skewMs: new Date(time).getTime() - Date.now() }),
+    advance: (ms) => state.setState(({ skewMs }) => ({ skewMs: skewMs + ms })),
+    flyTo: (zone) => state.setState({ zone }),
   };
 }

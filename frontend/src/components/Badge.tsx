@@ -25,7 +25,12 @@ export function Badge({ label, tone = 'muted', icon }: BadgeProps): ReactElement
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  badge: { maxWidth: '100%', paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.card },
+  badge: {
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+  },
   primary: { backgroundColor: colours.primaryTint },
   muted: { backgroundColor: colours.soft },
 }));

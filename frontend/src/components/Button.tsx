@@ -47,9 +47,18 @@ export function Button({
       {...rest}
       aria-busy={busy}
       onPress={() => busy || onPress()}
-      style={[styles.button, compact && styles.compact, fill && { backgroundColor: colours[fill] }, style]}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        fill && { backgroundColor: colours[fill] },
+        style,
+      ]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={colours[tone]} /> : icon && <Icon of={icon} tone={tone} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colours[tone]} />
+      ) : (
+        icon && <Icon of={icon} tone={tone} />
+      )}
       <Text variant={compact ? 'body' : 'subheading'} weight="semibold" tone={tone} centred>
         {label}
       </Text>

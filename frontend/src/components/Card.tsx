@@ -13,7 +13,11 @@ interface CardProps extends Pick<ViewProps, 'children' | 'style' | 'aria-label' 
 export function Card({ look = 'plain', onPress, style, ...rest }: CardProps): ReactElement {
   const styles = useStyles();
   const cardStyle = [styles.card, styles[look], style];
-  return onPress ? <Press {...rest} onPress={onPress} style={cardStyle} /> : <View {...rest} style={cardStyle} />;
+  return onPress ? (
+    <Press {...rest} onPress={onPress} style={cardStyle} />
+  ) : (
+    <View {...rest} style={cardStyle} />
+  );
 }
 
 const useStyles = themedStyles(({ colours }) => ({

@@ -16,7 +16,14 @@ interface ChipProps extends Action {
   leading?: ReactNode;
 }
 
-export function Chip({ label, selected, exclusive, icon, leading, onPress }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  selected,
+  exclusive,
+  icon,
+  leading,
+  onPress,
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const tone = selected ? 'primary' : 'ink';
   const choiceRole = exclusive ? 'radio' : 'checkbox';

@@ -12,7 +12,15 @@ interface ConfirmSheetProps extends SheetProps {
   busy?: boolean;
 }
 
-export function ConfirmSheet({ body, confirm, cancelLabel, isDestructive, busy, children, ...sheet }: ConfirmSheetProps): ReactElement {
+export function ConfirmSheet({
+  body,
+  confirm,
+  cancelLabel,
+  isDestructive,
+  busy,
+  children,
+  ...sheet
+}: ConfirmSheetProps): ReactElement {
   const t = useT('common');
   return (
     <Sheet {...sheet}>

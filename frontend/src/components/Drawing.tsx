@@ -14,7 +14,9 @@ interface DrawingProps {
 
 /** A Skia canvas. If the GPU refuses one, the rest of the screen still works. */
 export function Drawing({ width, height, label, children }: DrawingProps): ReactElement {
-  const meaning = label ? ({ accessible: true, role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
+  const meaning = label
+    ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
+    : { 'aria-hidden': true };
   return (
     <View {...meaning} style={{ width, height }}>
       <ErrorBoundary fallback={() => null}>

@@ -47,7 +47,13 @@ export function EmptyState({ title, body, icon, action, children }: EmptyStatePr
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xl, padding: space.xl },
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xl,
+    padding: space.xl,
+  },
   wide: { alignSelf: 'stretch' },
   disc: {
     width: PICTURE_SIZE,

@@ -27,7 +27,13 @@ export function TabHeader({ title, right }: TabHeaderProps): ReactElement {
 export function BackButton({ onPress }: { onPress?: () => void }): ReactElement {
   const t = useT('common');
   const navigation = useNavigation();
-  return <IconButton icon={ChevronLeft} label={t('back')} onPress={onPress ?? (() => navigation.goBack())} />;
+  return (
+    <IconButton
+      icon={ChevronLeft}
+      label={t('back')}
+      onPress={onPress ?? (() => navigation.goBack())}
+    />
+  );
 }
 
 interface HeaderProps extends Partial<TabHeaderProps> {

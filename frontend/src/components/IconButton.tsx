@@ -23,6 +23,12 @@ export function IconButton({ label, icon, bare, ...rest }: IconButtonProps): Rea
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  target: { width: size.touch, height: size.touch, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    width: size.touch,
+    height: size.touch,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   ring: { borderWidth: 1, borderColor: colours.hairline, backgroundColor: colours.card },
 }));

@@ -40,7 +40,13 @@ export function ListGroup({ label, footnote, children }: ListGroupProps): ReactE
 const useStyles = themedStyles(({ colours }) => ({
   label: { marginTop: space.sm, paddingHorizontal: space.xs },
   footnote: { paddingHorizontal: space.xs },
-  border: { overflow: 'hidden', borderRadius: radius.card, borderWidth: 1, borderColor: colours.hairline, backgroundColor: colours.card },
+  border: {
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colours.hairline,
+    backgroundColor: colours.card,
+  },
   // Every row draws a line above itself. This tucks the first one out of sight.
   rows: { marginTop: -1 },
 }));

@@ -9,7 +9,9 @@ import { Press, type PressProps } from './Press';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-export interface ListRowProps extends Partial<Pick<PressProps, 'onPress' | 'disabled' | 'role' | 'aria-checked' | 'haptic'>> {
+export interface ListRowProps extends Partial<
+  Pick<PressProps, 'onPress' | 'disabled' | 'role' | 'aria-checked' | 'haptic'>
+> {
   label: string;
   icon?: LucideIcon;
   /** A line under the label. */
@@ -23,7 +25,17 @@ export interface ListRowProps extends Partial<Pick<PressProps, 'onPress' | 'disa
   children?: ReactNode;
 }
 
-export function ListRow({ label, icon, detail, value, isDestructive, trailing, children, onPress, ...press }: ListRowProps): ReactElement {
+export function ListRow({
+  label,
+  icon,
+  detail,
+  value,
+  isDestructive,
+  trailing,
+  children,
+  onPress,
+  ...press
+}: ListRowProps): ReactElement {
   const styles = useStyles();
   const content = (
     <>
@@ -41,7 +53,11 @@ export function ListRow({ label, icon, detail, value, isDestructive, trailing, c
           </Text>
         )}
       </Column>
-      {trailing === undefined && onPress ? <Icon of={ChevronRight} tone="muted" size={size.smallIcon} /> : trailing}
+      {trailing === undefined && onPress ? (
+        <Icon of={ChevronRight} tone="muted" size={size.smallIcon} />
+      ) : (
+        trailing
+      )}
     </>
   );
   return (
@@ -60,7 +76,14 @@ export function ListRow({ label, icon, detail, value, isDestructive, trailing, c
 
 const useStyles = themedStyles(({ colours }) => ({
   divided: { borderTopWidth: 1, borderTopColor: colours.hairline },
-  row: { minHeight: size.button, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: {
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
   line: { rowGap: 0 },
   below: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));

@@ -25,7 +25,11 @@ export function Notice({ text, isError, icon, action }: NoticeProps): ReactEleme
     <Column gap="md" style={[styles.notice, isError && styles.error]}>
       <Row gap="md">
         <Icon of={icon ?? (isError ? CircleAlert : Info)} tone={isError ? 'danger' : 'muted'} />
-        <Text role={isError ? 'alert' : 'status'} variant="caption" tone={isError ? 'danger' : 'ink'}>
+        <Text
+          role={isError ? 'alert' : 'status'}
+          variant="caption"
+          tone={isError ? 'danger' : 'ink'}
+        >
           {text}
         </Text>
       </Row>

@@ -13,13 +13,26 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement
   const styles = useStyles();
   const percent = Math.round(fraction * 100);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  track: { alignSelf: 'stretch', height: 6, borderRadius: radius.pill, backgroundColor: colours.hairline },
+  track: {
+    alignSelf: 'stretch',
+    height: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colours.hairline,
+  },
   fill: { height: '100%', borderRadius: radius.pill, backgroundColor: colours.primary },
 }));

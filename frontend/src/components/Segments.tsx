@@ -59,7 +59,12 @@ const useStyles = themedStyles(({ colours, isTextLarge }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colours.soft,
   },
-  target: { flexGrow: 1, minHeight: size.touch, paddingVertical: space.xs, borderRadius: radius.sheet },
+  target: {
+    flexGrow: 1,
+    minHeight: size.touch,
+    paddingVertical: space.xs,
+    borderRadius: radius.sheet,
+  },
   pill: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -28,11 +28,18 @@ export interface SheetProps {
 const TIMING = { duration: motion.calmMs };
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} {...UNLABELLED} />;
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} {...UNLABELLED} />
+  );
 }
 
 /** The library's own labels are English, and would make the whole sheet one control. */
-const UNLABELLED = { accessible: false, accessibilityRole: null, accessibilityLabel: null, accessibilityHint: null };
+const UNLABELLED = {
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+  accessibilityHint: null,
+};
 
 /**
  * A bottom sheet, as tall as its content. It is drawn above the navigator, so its content gets
@@ -76,7 +83,12 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
       style={styles.sheet}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+        >
           <View style={styles.handle} />
           <Row spread>
             <Text role="heading" variant="heading">

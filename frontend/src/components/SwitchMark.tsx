@@ -22,7 +22,12 @@ export function SwitchMark({ isOn }: { isOn: boolean }): ReactElement {
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  track: { width: KNOB + TRAVEL + 2 * RIM, padding: RIM, borderRadius: radius.pill, backgroundColor: colours.hairline },
+  track: {
+    width: KNOB + TRAVEL + 2 * RIM,
+    padding: RIM,
+    borderRadius: radius.pill,
+    backgroundColor: colours.hairline,
+  },
   trackOn: { backgroundColor: colours.primary },
   knob: { width: KNOB, height: KNOB, borderRadius: radius.pill, backgroundColor: colours.muted },
   knobOn: { backgroundColor: colours.onPrimary },

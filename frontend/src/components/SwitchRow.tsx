@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { ListRow, type ListRowProps } from './ListRow';
 import { SwitchMark } from './SwitchMark';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'label' | 'icon' | 'detail' | 'disabled' | 'children'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'label' | 'icon' | 'detail' | 'disabled' | 'children'
+> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
@@ -10,6 +13,13 @@ interface SwitchRowProps extends Pick<ListRowProps, 'label' | 'icon' | 'detail' 
 /** The whole row is the switch, which makes it easy to hit and one stop for a screen reader. */
 export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactElement {
   return (
-    <ListRow {...row} role="switch" aria-checked={isOn} haptic="tick" onPress={() => onChange(!isOn)} trailing={<SwitchMark isOn={isOn} />} />
+    <ListRow
+      {...row}
+      role="switch"
+      aria-checked={isOn}
+      haptic="tick"
+      onPress={() => onChange(!isOn)}
+      trailing={<SwitchMark isOn={isOn} />}
+    />
   );
 }

@@ -18,7 +18,14 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   isInSheet?: boolean;
 }
 
-export function TextField({ label, error, counter, isInSheet, style, ...input }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  error,
+  counter,
+  isInSheet,
+  style,
+  ...input
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colours, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -49,7 +56,13 @@ export function TextField({ label, error, counter, isInSheet, style, ...input }:
           setIsFocused(false);
           input.onBlur?.(event);
         }}
-        style={[styles.input, input.multiline && styles.multiline, isFocused && styles.focused, error !== undefined && styles.refused, style]}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          isFocused && styles.focused,
+          error !== undefined && styles.refused,
+          style,
+        ]}
       />
       {error !== undefined && (
         <Text role="alert" variant="caption" tone="danger">
@@ -73,6 +86,11 @@ const useStyles = themedStyles(({ colours, font }) => ({
     color: colours.ink,
   },
   multiline: { minHeight: 2.5 * size.button, textAlignVertical: 'top' },
-  focused: { borderColor: colours.primary, outlineStyle: 'solid', outlineWidth: 1, outlineColor: colours.primary },
+  focused: {
+    borderColor: colours.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineColor: colours.primary,
+  },
   refused: { borderColor: colours.danger, outlineColor: colours.danger },
 }));

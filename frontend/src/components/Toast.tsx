@@ -64,10 +64,27 @@ export function ToastHost({ children }: { children?: ReactElement | null }): Rea
 }
 
 const useStyles = themedStyles(({ colours, gutter }) => ({
-  host: { position: 'absolute', left: gutter, right: gutter, gap: space.sm, pointerEvents: 'box-none' },
-  toast: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.control, backgroundColor: colours.ink, boxShadow: `0 6px 16px ${colours.shadow}` },
+  host: {
+    position: 'absolute',
+    left: gutter,
+    right: gutter,
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colours.ink,
+    boxShadow: `0 6px 16px ${colours.shadow}`,
+  },
   untouchable: { pointerEvents: 'none' },
-  text: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md, color: colours.background },
+  text: {
+    flex: 1,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    color: colours.background,
+  },
   action: { minHeight: size.button, justifyContent: 'center', paddingHorizontal: space.lg },
   actionText: { color: colours.primaryTint, textDecorationLine: 'underline' },
 }));

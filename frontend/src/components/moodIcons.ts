@@ -1,5 +1,9 @@
 import type { PlaceCategory } from '@pado/core/model/place';
-import { isBuiltInSituation, type BuiltInSituation, type SituationKey } from '@pado/core/model/situation';
+import {
+  isBuiltInSituation,
+  type BuiltInSituation,
+  type SituationKey,
+} from '@pado/core/model/situation';
 import type { DayPart } from '@pado/core/time/localTime';
 import type { LucideIcon } from 'lucide-react-native';
 import Briefcase from 'lucide-react-native/icons/briefcase';
@@ -20,7 +24,14 @@ import Trees from 'lucide-react-native/icons/trees';
 import Users from 'lucide-react-native/icons/users';
 
 const SITUATION_ICONS: Record<BuiltInSituation, LucideIcon> = {
-  work: Briefcase, commute: TrainFront, meeting: Users, exercise: Dumbbell, social: MessageCircle, home: House, cafe: Coffee, other: Ellipsis,
+  work: Briefcase,
+  commute: TrainFront,
+  meeting: Users,
+  exercise: Dumbbell,
+  social: MessageCircle,
+  home: House,
+  cafe: Coffee,
+  other: Ellipsis,
 };
 
 export function situationIcon(key: SituationKey): LucideIcon {
@@ -28,9 +39,19 @@ export function situationIcon(key: SituationKey): LucideIcon {
 }
 
 export const PLACE_ICONS: Record<PlaceCategory, LucideIcon> = {
-  home: House, work: Briefcase, school: GraduationCap, cafe: Coffee, gym: Dumbbell, outdoors: Trees, transit: TrainFront, other: MapPin,
+  home: House,
+  work: Briefcase,
+  school: GraduationCap,
+  cafe: Coffee,
+  gym: Dumbbell,
+  outdoors: Trees,
+  transit: TrainFront,
+  other: MapPin,
 };
 
 export const DAY_PART_ICONS: Record<DayPart, LucideIcon> = {
-  morning: Sunrise, afternoon: Sun, evening: Sunset, night: MoonStar,
+  morning: Sunrise,
+  afternoon: Sun,
+  evening: Sunset,
+  night: MoonStar,
 };

@@ -26,7 +26,10 @@ export interface Database {
   installId: string;
   read: <Result>(query: (sql: Sql) => Promise<Result>) => Promise<Result>;
   write: <Result>(change: (writer: Writer) => Promise<Result>) => Promise<Result>;
-  onChange: (topics: readonly Topic[] | 'anything', listener: (touched: ReadonlySet<Topic>) => void) => Unsubscribe;
+  onChange: (
+    topics: readonly Topic[] | 'anything',
+    listener: (touched: ReadonlySet<Topic>) => void,
+  ) => Unsubscribe;
   /** Keeps a small result in memory. It is current by the time a write resolves. */
   mirror: <Value>(topic: Topic, query: (sql: Sql) => Promise<Value>) => Promise<Watched<Value>>;
   close: () => Promise<void>;

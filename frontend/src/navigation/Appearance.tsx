@@ -17,7 +17,9 @@ export function Appearance({ device, preferences, children }: AppearanceProps): 
   return (
     <LocaleContext value={preferences.locale}>
       <ThemeProvider choice={preferences.theme} textScale={useWatched(device.textScale)}>
-        <HapticsContext value={preferences.haptics ? device.haptics : null}>{children}</HapticsContext>
+        <HapticsContext value={preferences.haptics ? device.haptics : null}>
+          {children}
+        </HapticsContext>
         <device.SystemBars />
       </ThemeProvider>
     </LocaleContext>

@@ -25,7 +25,10 @@ export interface FlowProps {
 /** A stack of screens, with sheets and toasts above it. */
 export function Flow({ toast, children, ...container }: FlowProps): ReactElement {
   const { background } = useTheme().colours;
-  const theme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }), [background]);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
   return (
     <NavigationContainer {...container} theme={theme} documentTitle={{ enabled: false }}>
       <SheetHost>

@@ -27,7 +27,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     const isCurrent = state.routes[state.index]?.name === name;
     const tone = isCurrent ? 'primary' : 'muted';
     return (
-      <Press role="tab" aria-selected={isCurrent} haptic="tick" onPress={() => navigation.navigate(name)} style={[styles.tab, isCurrent && styles.current]}>
+      <Press
+        role="tab"
+        aria-selected={isCurrent}
+        haptic="tick"
+        onPress={() => navigation.navigate(name)}
+        style={[styles.tab, isCurrent && styles.current]}
+      >
         <Icon of={ICONS[name]} tone={tone} />
         <Text variant="micro" weight={isCurrent ? 'semibold' : 'medium'} tone={tone} maxScale={1.2}>
           {t(`tabs.${name}`)}
@@ -53,9 +59,22 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  bar: { paddingTop: space.sm, paddingHorizontal: space.md, borderTopWidth: 1, borderTopColor: colours.hairline, backgroundColor: colours.card },
+  bar: {
+    paddingTop: space.sm,
+    paddingHorizontal: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colours.hairline,
+    backgroundColor: colours.card,
+  },
   tabs: { flexDirection: 'row' },
-  tab: { flex: 1, minHeight: size.button, alignItems: 'center', justifyContent: 'center', gap: space.xs, borderRadius: radius.control },
+  tab: {
+    flex: 1,
+    minHeight: size.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderRadius: radius.control,
+  },
   current: { backgroundColor: colours.primaryTint },
   gap: { width: RAISED_SIZE + space.lg },
   raised: {

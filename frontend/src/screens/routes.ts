@@ -1,6 +1,9 @@
 import type { DateRange } from '@pado/core/time/localTime';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 export type InsightSegment = 'trend' | 'space' | 'calendar' | 'reports' | 'triggers';
 export type CheckInSource = 'manual' | 'notification';

@@ -12,7 +12,12 @@ declare module '@tanstack/react-query' {
 export function createQueryClient(session: Session | null): QueryClient {
   const client = new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false, structuralSharing: false },
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnWindowFocus: false,
+        structuralSharing: false,
+      },
       mutations: { networkMode: 'always' },
     },
   });

@@ -7,7 +7,7 @@ import { useDevice } from './useApp';
 
 const TICK_MS = 1000;
 
-function onTick(listener: () => void): Unsubscribe {
+export function onTick(listener: () => void): Unsubscribe {
   const timer = setInterval(listener, TICK_MS);
   return () => clearInterval(timer);
 }
@@ -16,7 +16,9 @@ function onTick(listener: () => void): Unsubscribe {
  * A plain value worked out from the clock, which renders again only when it changes. Looking
  * every second catches midnight, travel and a clock that was set, which no timer could foresee.
  */
-export function useClockReading<Reading extends string | number | boolean>(read: (clock: Clock) => Reading): Reading {
+export function useClockReading<Reading extends string | number | boolean>(
+  read: (clock: Clock) => Reading,
+): Reading {
   const { clock } = useDevice();
   return useSyncExternalStore(onTick, () => read(clock));
 }

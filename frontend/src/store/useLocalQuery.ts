@@ -1,5 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { Topic } from '../database/Database';
 import type { LocalValue } from '../database/localValue';
 import type { Session } from '../services/session/Session';
@@ -15,7 +20,12 @@ interface LocalQuery<Data> {
 }
 
 /** Live data from this phone. A covered screen reads nothing until it is shown again. */
-export function useLocalQuery<Data>({ key, topics, read, keepsPrevious }: LocalQuery<Data>): UseQueryResult<Data> {
+export function useLocalQuery<Data>({
+  key,
+  topics,
+  read,
+  keepsPrevious,
+}: LocalQuery<Data>): UseQueryResult<Data> {
   const session = useSession();
   return useQuery({
     queryKey: key,

@@ -1,4 +1,13 @@
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, section: 32, hero: 40 } as const;
+export const space = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 20,
+  xxl: 24,
+  section: 32,
+  hero: 40,
+} as const;
 export type Space = keyof typeof space;
 
 export const radius = { control: 14, card: 20, sheet: 24, pill: 999 } as const;

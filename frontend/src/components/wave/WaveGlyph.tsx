@@ -19,7 +19,10 @@ export function WaveGlyph({ mood, size = sizes.glyph }: WaveGlyphProps): ReactEl
   const fill = mood ? pleasureColour(mood.pleasure, colours.pleasure) : colours.primary;
   const shape = mood ?? RESTING_MOOD;
   return (
-    <View aria-hidden style={{ width: size, height: size, borderRadius: size / 2, overflow: 'hidden' }}>
+    <View
+      aria-hidden
+      style={{ width: size, height: size, borderRadius: size / 2, overflow: 'hidden' }}
+    >
       <Svg width={size} height={size} viewBox={`0 0 ${WAVE_BOX} ${WAVE_BOX}`}>
         <Rect width={WAVE_BOX} height={WAVE_BOX} fill={fill} opacity={SKY_OPACITY} />
         <Path d={wavePath(shape, 'back', 0)} fill={fill} opacity={BACK_WAVE_OPACITY} />

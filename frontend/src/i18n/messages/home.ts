@@ -2,7 +2,12 @@ import { defineMessages } from '../defineMessages';
 
 export const home = defineMessages({
   en: {
-    greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening', night: 'A quiet hour' },
+    greeting: {
+      morning: 'Good morning',
+      afternoon: 'Good afternoon',
+      evening: 'Good evening',
+      night: 'A quiet hour',
+    },
     settings: 'Settings',
     continueDraft: 'Continue your check-in',
     left_one: '{{count}} free check-in left today',
@@ -13,7 +18,12 @@ export const home = defineMessages({
     emptyBody: 'It takes a few seconds. Today’s will gather here.',
   },
   ko: {
-    greeting: { morning: '좋은 아침이에요', afternoon: '오후는 어떤가요?', evening: '오늘도 수고했어요', night: '고요한 밤이에요' },
+    greeting: {
+      morning: '좋은 아침이에요',
+      afternoon: '오후는 어떤가요?',
+      evening: '오늘도 수고했어요',
+      night: '고요한 밤이에요',
+    },
     settings: '설정',
     continueDraft: '이어서 기록',
     left_other: '오늘 무료 기록이 {{count}}회 남았어요',

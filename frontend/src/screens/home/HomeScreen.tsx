@@ -21,7 +21,11 @@ export function HomeScreen(): ReactElement {
       <Row grow wrap>
         <HealthPills />
       </Row>
-      <IconButton icon={Settings} label={t('settings')} onPress={() => router.navigate('Settings')} />
+      <IconButton
+        icon={Settings}
+        label={t('settings')}
+        onPress={() => router.navigate('Settings')}
+      />
     </Row>
   );
 

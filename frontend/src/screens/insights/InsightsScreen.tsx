@@ -25,12 +25,18 @@ const SEGMENTS: Record<InsightSegment, ComponentType> = {
   triggers: TriggersSegment,
 };
 
-export function InsightsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Insights'>): ReactElement {
+export function InsightsScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Insights'>): ReactElement {
   const t = useT('insights');
   const title = useT('common')('tabs.Insights');
   const current = route.params?.segment ?? 'trend';
   const Segment = SEGMENTS[current];
-  const options = (Object.keys(SEGMENTS) as InsightSegment[]).map((value) => ({ value, label: t(`segment.${value}`) }));
+  const options = (Object.keys(SEGMENTS) as InsightSegment[]).map((value) => ({
+    value,
+    label: t(`segment.${value}`),
+  }));
   const logged = useLocalQuery({
     key: ['entriesTowardsPatterns'],
     topics: ['entry'],
@@ -39,9 +45,16 @@ export function InsightsScreen({ route, navigation }: BottomTabScreenProps<TabRo
 
   return (
     <Screen isTab header={<TabHeader title={title} />}>
-      <Segments label={title} options={options} value={current} onChange={(segment) => navigation.setParams({ segment })} />
+      <Segments
+        label={title}
+        options={options}
+        value={current}
+        onChange={(segment) => navigation.setParams({ segment })}
+      />
       <Loaded query={logged}>
-        {(count) => (count < MIN_ENTRIES_FOR_PATTERNS ? <TooFewEntries count={count} /> : <Segment />)}
+        {(count) =>
+          count < MIN_ENTRIES_FOR_PATTERNS ? <TooFewEntries count={count} /> : <Segment />
+        }
       </Loaded>
       <AdBanner />
     </Screen>

@@ -27,10 +27,16 @@ export function OnboardingScreen(): ReactElement {
         </OnboardingStep>
       );
     case 'prompts':
-      return <PromptsStep onBack={() => setStep('appearance')} onDone={() => setStep('permissions')} />;
+      return (
+        <PromptsStep onBack={() => setStep('appearance')} onDone={() => setStep('permissions')} />
+      );
     case 'permissions':
       return (
-        <OnboardingStep step={step} onBack={() => setStep('prompts')} onContinue={() => save.mutate({ locale, theme, onboarded: true })}>
+        <OnboardingStep
+          step={step}
+          onBack={() => setStep('prompts')}
+          onContinue={() => save.mutate({ locale, theme, onboarded: true })}
+        >
           <ListGroup>
             <HealthRow />
             <LocationRow />

@@ -21,7 +21,13 @@ interface OnboardingStepProps {
   children?: ReactNode;
 }
 
-export function OnboardingStep({ step, onBack, onContinue, isBlocked, children }: OnboardingStepProps): ReactElement {
+export function OnboardingStep({
+  step,
+  onBack,
+  onContinue,
+  isBlocked,
+  children,
+}: OnboardingStepProps): ReactElement {
   const t = useT('onboarding');
   const common = useT('common');
   const number = STEPS.indexOf(step) + 1;
@@ -36,7 +42,11 @@ export function OnboardingStep({ step, onBack, onContinue, isBlocked, children }
     </>
   );
   return (
-    <Screen key={step} header={header} footer={<Button label={label} onPress={onContinue} disabled={isBlocked} />}>
+    <Screen
+      key={step}
+      header={header}
+      footer={<Button label={label} onPress={onContinue} disabled={isBlocked} />}
+    >
       <Column gap="sm" style={styles.introduction}>
         <Text role="heading" variant="title">
           {t(`${step}.title`)}

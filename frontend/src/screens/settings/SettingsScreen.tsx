@@ -46,7 +46,14 @@ function PageRow({ to, ...row }: PageRowProps): ReactElement {
 function HapticsRow(): ReactElement {
   const t = useT('settings');
   const change = useAction(({ preferences }, haptics: boolean) => preferences.change({ haptics }));
-  return <SwitchRow icon={Vibrate} label={t('haptics')} isOn={usePreferences().haptics} onChange={change.mutate} />;
+  return (
+    <SwitchRow
+      icon={Vibrate}
+      label={t('haptics')}
+      isOn={usePreferences().haptics}
+      onChange={change.mutate}
+    />
+  );
 }
 
 export function SettingsScreen(): ReactElement {

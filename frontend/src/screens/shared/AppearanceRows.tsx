@@ -18,10 +18,20 @@ export function AppearanceRows(): ReactElement {
   return (
     <>
       <ListRow icon={Languages} label={t('language')}>
-        <Segments label={t('language')} options={LANGUAGES} value={locale} onChange={(chosen) => save.mutate({ locale: chosen })} />
+        <Segments
+          label={t('language')}
+          options={LANGUAGES}
+          value={locale}
+          onChange={(chosen) => save.mutate({ locale: chosen })}
+        />
       </ListRow>
       <ListRow icon={SunMoon} label={t('theme')}>
-        <Segments label={t('theme')} options={themes} value={theme} onChange={(chosen) => save.mutate({ theme: chosen })} />
+        <Segments
+          label={t('theme')}
+          options={themes}
+          value={theme}
+          onChange={(chosen) => save.mutate({ theme: chosen })}
+        />
       </ListRow>
     </>
   );

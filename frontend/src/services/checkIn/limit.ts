@@ -13,6 +13,9 @@ export async function readAllowance(sql: Sql, tier: Tier, date: LocalDate): Prom
 }
 
 /** How many more check-ins a date allows. Infinity on premium. */
-export function checkInsLeft(session: Session, date: LocalDate = today(session.device.clock)): Promise<number> {
+export function checkInsLeft(
+  session: Session,
+  date: LocalDate = today(session.device.clock),
+): Promise<number> {
   return session.db.read((sql) => readAllowance(sql, currentTier(session), date));
 }

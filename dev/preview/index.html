@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Pado preview</title>
+    <link rel="icon" href="./mark.svg" />
+    <link rel="stylesheet" href="./fonts.css" />
+    <link rel="stylesheet" href="./panel/panel.css" />
+  </head>
+  <body>
+    <main></main>
+    <script type="module" src="./panel/main.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,6 @@
+// SEED
+import type { SectionProps } from './controls';
+
+export function AiSection(_props: SectionProps): null {
+  return null;
+}

@@ -1,0 +1,85 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import type { FakeDevice } from '../../../test/fakes/device';
+import { devApi } from '../devApi';
+import mark from '../mark.svg';
+import { phoneNumber } from '../phone/thisPhone';
+import { AiSection } from './AiSection';
+import { ClockSection } from './ClockSection';
+import { Choice, type SectionProps } from './controls';
+import { HealthSection } from './HealthSection';
+import { LocationSection } from './LocationSection';
+import { LockSection } from './LockSection';
+import { LoginsSection } from './LoginsSection';
+import { MailboxSection } from './MailboxSection';
+import { NotificationsSection } from './NotificationsSection';
+import { PhoneSection } from './PhoneSection';
+import { StoreSection } from './StoreSection';
+
+const SCREENS = {
+  Small: { width: 320, height: 568 },
+  Medium: { width: 390, height: 844 },
+  Large: { width: 430, height: 932 },
+};
+const FRAME_MARGIN = 60;
+
+function useStartedPhone(): FakeDevice | null {
+  const [phone, setPhone] = useState<FakeDevice | null>(null);
+  useEffect(() => {
+    function adopt(event: Event): void {
+      const started = (event as CustomEvent<FakeDevice>).detail;
+      const { skewMs } = started.clock.state.getState();
+      // A restarted server has forgotten that the clock was moved.
+      if (skewMs !== 0) void devApi.post('/clock', { skewMs });
+      setPhone(started);
+    }
+    window.addEventListener('phone-started', adopt);
+    return () => window.removeEventListener('phone-started', adopt);
+  }, []);
+  return phone;
+}
+
+export function Preview(): ReactElement {
+  const [screen, setScreen] = useState(SCREENS.Medium);
+  const [launches, setLaunches] = useState(0);
+  const phone = useStartedPhone();
+  const section: SectionProps | null = phone && { phone, restart: () => setLaunches(launches + 1) };
+  const zoom = Math.min(1, (window.innerHeight - FRAME_MARGIN) / screen.height);
+
+  return (
+    <>
+      <aside aria-label="Getting started">
+        <header>
+          <img src={mark} alt="" />
+          <h1>Pado 파도</h1>
+          <p>
+            The real app on the real server. These panels stand in for the phone’s hardware and for
+            outside services.
+          </p>
+        </header>
+        {section && (
+          <>
+            <LoginsSection {...section} />
+            <NotificationsSection {...section} />
+            <MailboxSection />
+            <AiSection {...section} />
+          </>
+        )}
+      </aside>
+      <div className={screen === SCREENS.Small ? 'frame small' : 'frame'} style={{ zoom }}>
+        <iframe key={launches} title="Pado" src={`phone.html?phone=${phoneNumber}`} {...screen} />
+      </div>
+      {section && (
+        <aside aria-label="Stand-ins">
+          <PhoneSection {...section}>
+            <Choice label="Screen" options={SCREENS} value={screen} onChange={setScreen} />
+          </PhoneSection>
+          <ClockSection {...section} />
+          <LocationSection {...section} />
+          <HealthSection {...section} />
+          <StoreSection {...section} />
+          <LockSection {...section} />
+        </aside>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Device, Visibility } from '../../frontend/src/device/Device';
+import type { PhoneInfo } from '../../frontend/src/device/PhoneInfo';
+import type { SqlDriver } from '../../frontend/src/device/Sql';
+import { createFakeBilling, type FakeBilling } from './billing';
+import { createFakeCipher } from './cipher';
+import { createFakeClock, type FakeClock } from './clock';
+import { createFakeDisk, type FakeDisk } from './disk';
+import { createFakeHaptics, type FakeHaptics } from './haptics';
+import { createFakeKeyValueStore, type FakeKeyValueStore } from './keyValueStore';
+import { createFakeLinks, type FakeLinks } from './links';
+import { createFakeLocator, type FakeLocator } from './locator';
+import { createFakeMapTiles } from './mapTiles';
+import type { Memory } from './memory';
+
+export interface FakeDevice extends Device {
+  clock: FakeClock;
+  online: StoreApi<boolean>;
+  visibility: StoreApi<Visibility>;
+  textScale: StoreApi<number>;
+  keystore: FakeKeyValueStore;
+  storage: FakeKeyValueStore;
+  sql: FakeDisk;
+  haptics: FakeHaptics;
+  links: FakeLinks;
+
+  locator: FakeLocator;
+
+  billing: FakeBilling;
+}
+
+const SOME_PHONE: PhoneInfo = {
+  platform: 'ios',
+  model: 'iPhone 17',
+  appVersion: '1.0.0',
+  languages: ['en'],
+  region: 'KR',
+};
+
+/** A whole phone. Making another from the same memory and SQLite is a restart. */
+export function createFakeDevice(apiUrl: string, sqlite: SqlDriver, memory: Memory): FakeDevice {
+  const info = memory('info', SOME_PHONE).getState();
+  const clock = createFakeClock(memory);
+  const online = memory('online', true);
+  return {
+    apiUrl,
+    info,
+    clock,
+    online,
+    visibility: createStore<Visibility>(() => 'active'),
+    textScale: memory('textScale', 1),
+    keystore: createFakeKeyValueStore(memory, 'keystore'),
+    storage: createFakeKeyValueStore(memory, 'storage'),
+    sql: createFakeDisk(memory, sqlite),
+    cipher: createFakeCipher(),
+    haptics: createFakeHaptics(),
+    notifier: {} as never, // SEED
+    health: {} as never, // SEED
+    links: createFakeLinks(memory),
+    mapTiles: createFakeMapTiles(),
+    locator: createFakeLocator(),
+
+    passkeys: {} as never, // SEED
+
+    billing: createFakeBilling({
+      storeUrl: `${apiUrl}/dev/store`,
+      phone: info,
+      isOnline: online.getState,
+    }),
+    adSlot: {} as never, // SEED
+    DateTimeField: () => null,
+    SystemBars: () => null,
+    files: {} as never, // SEED
+    ownerCheck: {} as never, // SEED
+  };
+}
