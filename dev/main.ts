@@ -18,7 +18,12 @@ async function listen(server: Server): Promise<void> {
 
 async function start(): Promise<void> {
   await ensureDatabase(DATABASE_URL);
-  const stack = await startStack({ databaseUrl: DATABASE_URL, origin, limits: GENEROUS_LIMITS });
+  const stack = await startStack({
+    databaseUrl: DATABASE_URL,
+    origin,
+    limits: GENEROUS_LIMITS,
+    environment: process.env,
+  });
   const server = createHttpServer(stack.app);
   const vite = await createViteServer({
     ...previewConfig('development'),

@@ -1,3 +1,4 @@
+import { clearInterval, setInterval } from 'node:timers';
 import { MINUTE_MS } from '@pado/core/time/localTime';
 import { sql } from 'drizzle-orm';
 import { withConnection } from './database/connection';

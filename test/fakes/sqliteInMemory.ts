@@ -15,9 +15,9 @@ export function createSqliteInMemory(): SqliteInMemory {
   return {
     files,
     open: async (name) => {
-      const { oo1, capi } = await loading;
+      const { oo1 } = await loading;
       const database = files.get(name) ?? new oo1.DB(':memory:');
-      if (!capi.sqlite3_get_autocommit(database)) database.exec('rollback');
+      database.exec('savepoint reopening; rollback'); // Drops an unfinished transaction.
       const holder = Symbol(name);
       files.set(name, database);
       holders.set(name, holder);

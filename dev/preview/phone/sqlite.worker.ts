@@ -11,6 +11,9 @@ function holdLockForLife(name: string): Promise<void> {
   });
 }
 
+// SQLite warns that its other kind of file storage is unavailable. That kind is not used here.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
+
 const pool = Promise.all([
   loadSqlite({ locateFile: () => wasmUrl }),
   holdLockForLife(self.name),
