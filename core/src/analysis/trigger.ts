@@ -25,6 +25,8 @@ export type Factor = {
 /** Another factor that goes with a trigger, and could be the reason for it. */
 export interface Overlap {
   factor: Factor;
+  /** A strong factor that accounts for it, one on nearly the same entries, or frequent company. */
+  role: 'explains' | 'inseparable' | 'accompanies';
   /** Whether the trigger's entries tend to come with this factor or without it. */
   relation: 'with' | 'without';
   /** How many of the trigger's entries do so. */
@@ -35,7 +37,10 @@ export type Trigger = Factor & {
   grade: TriggerGrade;
   /** Whether it has 4 entries or more, with a mean at least 0.25 from the overall mean. */
   candidate: boolean;
-  /** The difference it makes to Pleasure. Above zero it lifts, below zero it weighs. */
+  /**
+   * A cautious estimate of the difference in Pleasure: above zero it lifts, below zero it weighs.
+   * Only a strong trigger's is adjusted for drift and for other factors.
+   */
   effect: number;
   /** The 95% range of the effect. */
   range: Interval;

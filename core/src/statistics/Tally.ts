@@ -9,7 +9,7 @@ export interface Summary {
 export class Tally {
   count = 0;
   mean = 0;
-  private squaredDeviations = 0;
+  squaredDeviations = 0;
 
   add(value: number): void {
     const deviation = value - this.mean;

@@ -1,0 +1,36 @@
+import { crossExamine } from './crossExamine';
+import { cautiousEffect, type Estimate } from './effect';
+import { fitNoise } from './fitNoise';
+import { countDays, type Group, type History } from './groups';
+import { oddsAgainst } from './scepticism';
+import { shortlist } from './shortlist';
+import { testableGroups } from './testable';
+
+/** A smaller difference may be real, but nobody would feel it. */
+const MIN_EFFECT = 0.2;
+/** Just under even odds, so that two factors that fit equally well never count as settled. */
+const MAX_DOUBT = 0.95;
+
+/** The factors that are likelier to be triggers than to be chance or a stand-in for another. */
+export function strongFactors(history: History, groups: readonly Group[]): Map<Group, Estimate> {
+  const strong = new Map<Group, Estimate>();
+  const testable = testableGroups(groups);
+  if (testable.length === 0) return strong;
+
+  const pleasure = new Float64Array(history.map((entry) => entry.pleasure));
+  const filter = fitNoise(history, pleasure);
+  const mood = filter.surprises(pleasure);
+  const suspects = testable.map((group) => ({ group, series: filter.surprises(group.indicator) }));
+  const shortlisted = shortlist(mood, suspects);
+  const passedOver = suspects.filter((suspect) => !shortlisted.includes(suspect));
+  const hearing = { history, filter, mood, shortlisted, passedOver };
+  const historyDays = countDays(history);
+
+  for (const suspect of shortlisted) {
+    const { estimate, evidence, rivalry } = crossExamine(suspect, hearing);
+    const chance = oddsAgainst(suspect.group, suspects.length, historyDays) / Math.exp(evidence);
+    const isFelt = Math.abs(cautiousEffect(estimate)) >= MIN_EFFECT;
+    if (chance + rivalry < MAX_DOUBT && isFelt) strong.set(suspect.group, estimate);
+  }
+  return strong;
+}
