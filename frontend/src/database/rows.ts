@@ -1,9 +1,11 @@
 import type { RowKind, RowOf } from '@pado/core/model/rowKinds';
 import { applyEdit, type Edit } from '@pado/core/sync/applyEdit';
+import type { LocalCopy } from '@pado/core/sync/mergePulled';
 import { rowKey } from '@pado/core/sync/syncRow';
 import { readRows } from './content';
 import { readCopies, storeCopies } from './copies';
 import type { Writer } from './Database';
+import { findOrphanedInsights } from './orphanedInsights';
 
 async function saveEdits(writer: Writer, edits: Edit[]): Promise<void> {
   if (edits.length === 0) return;
@@ -11,6 +13,17 @@ async function saveEdits(writer: Writer, edits: Edit[]): Promise<void> {
   const edited = edits.map((edit) => applyEdit(copies.get(rowKey(edit)), edit, writer));
   await storeCopies(writer, edited);
   writer.touch('edits');
+  const losesNote = edited.some((copy) => hasNote(copies.get(rowKey(copy.row))) && !hasNote(copy));
+  if (losesNote) await deleteOrphanedInsights(writer);
+}
+
+function hasNote(copy: LocalCopy | undefined): boolean {
+  return Boolean(copy?.row.fields.note ?? copy?.row.sealed.note);
+}
+
+/** Deleting a note deletes what the AI wrote from it. */
+export async function deleteOrphanedInsights(writer: Writer): Promise<void> {
+  await deleteRows(writer, 'insight', await findOrphanedInsights(writer.sql));
 }
 
 /** Adds or replaces whole rows, and marks them for sync. */

@@ -5,6 +5,7 @@ import { contentOf, type KnownRow } from '@pado/core/sync/syncRow';
 import { compareVersions, havingSeen, nextVersion, type Stamp } from '@pado/core/sync/version';
 import { readCopies, storeCopies, storeVersions } from '../../database/copies';
 import type { Sql } from '../../database/Database';
+import { deleteOrphanedInsights } from '../../database/rows';
 import type { Session } from '../session/Session';
 import { readKeyRing } from './keys';
 
@@ -59,6 +60,7 @@ export function settleConflict(
     const version = nextVersion(havingSeen(copy.row, rival), writer.installId, writer.now);
     const row = { ...rival, ...version };
     await storeCopies(writer, [{ row, unsent: true, rivals: row.deleted ? [] : rivals }]);
+    await deleteOrphanedInsights(writer);
     writer.touch('edits');
   });
 }

@@ -5,6 +5,7 @@ import { contentError, isKnownRow, type KnownRow, rowKey } from '@pado/core/sync
 import { readCopies, storeCopies, storeVersions } from '../../database/copies';
 import type { Writer } from '../../database/Database';
 import { defineLocalValue } from '../../database/localValue';
+import { deleteOrphanedInsights } from '../../database/rows';
 import { markAllUnsent } from '../../database/unsentRows';
 import type { Session } from '../session/Session';
 import { readKeyRing } from './keys';
@@ -29,15 +30,19 @@ export async function pullToEnd(
   const { api, db } = session;
   let rows = 0;
   let entries = 0;
+  let hasNews = false;
   let page: PulledPage;
   do {
-    const { since } = await db.read(bookmark.read);
-    page = await api.call(pullRows, { since });
-    await applyPage(session, page);
+    const from = await db.read(bookmark.read);
+    page = await api.call(pullRows, { since: from.since });
+    if (page.rows.length > 0 || page.restarted) await applyPage(session, page, from);
+    hasNews ||= page.rows.some((row) => row.installId !== db.installId);
     rows += page.rows.length;
     entries += page.rows.filter((row) => row.kind === 'entry' && !row.deleted).length;
     if (rows > 0) onProgress?.({ entries, fraction: rows / (rows + page.remaining) });
   } while (page.remaining > 0);
+  // One phone may have deleted a note while another had an insight written from it.
+  if (hasNews) await db.write(deleteOrphanedInsights);
 }
 
 /** After an update, the rows that the old version passed over deserve another look. */
@@ -52,7 +57,7 @@ export async function rewindIfUpdated({ db, device }: Session): Promise<void> {
 }
 
 /** The rows and their cursor commit together. Rows that are absent are left alone. */
-function applyPage(session: Session, page: PulledPage): Promise<void> {
+function applyPage(session: Session, page: PulledPage, { skippedBy }: Bookmark): Promise<void> {
   return session.db.write(async (writer) => {
     if (page.restarted) await markAllUnsent(writer);
     const ring = await readKeyRing(session, writer.sql);
@@ -61,8 +66,6 @@ function applyPage(session: Session, page: PulledPage): Promise<void> {
       .map((row) => openRow(ring, row))
       .filter((row) => !contentError(row));
     await mergeRows(writer, readable);
-
-    const { skippedBy } = await bookmark.read(writer.sql);
     await bookmark.write(writer, {
       since: page.cursor ?? undefined,
       skippedBy: readable.length < page.rows.length ? session.device.info.appVersion : skippedBy,
