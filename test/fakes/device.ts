@@ -58,7 +58,7 @@ export function createFakeDevice(apiUrl: string, sqlite: SqlDriver, memory: Memo
     health: {} as never, // SEED
     links: createFakeLinks(memory),
     mapTiles: createFakeMapTiles(),
-    locator: createFakeLocator(),
+    locator: createFakeLocator(memory),
 
     passkeys: {} as never, // SEED
 

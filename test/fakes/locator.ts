@@ -1,40 +1,39 @@
+import type { StoreApi } from 'zustand/vanilla';
 import type { Fix, Locator } from '../../frontend/src/device/Locator';
 import type { Permission } from '../../frontend/src/device/Permission';
+import type { Memory } from './memory';
 
-export interface LocatorSetting {
+interface LocatorState extends Fix {
+  /** The user agrees when asked, so a refusal is set as `denied`. */
   permission: Permission;
-  /** What the user will say to the system's question. */
-  answer: 'granted' | 'denied';
-  fix: Fix;
   /** With `none` a request fails at once; with `searching` it is never answered. */
   signal: 'good' | 'none' | 'searching';
 }
 
 export interface FakeLocator extends Locator {
-  setting: LocatorSetting;
+  state: StoreApi<LocatorState>;
 }
 
-export const SEOUL_CITY_HALL: Fix = { lat: 37.5663, lng: 126.9779, accuracy: 20 };
+const CENTRAL_SEOUL: Fix = { lat: 37.5703, lng: 126.9828, accuracy: 20 };
 
-export function createFakeLocator(
-  setting: LocatorSetting = {
+export function createFakeLocator(memory: Memory): FakeLocator {
+  const state = memory<LocatorState>('locator', {
+    ...CENTRAL_SEOUL,
     permission: 'unasked',
-    answer: 'granted',
-    fix: SEOUL_CITY_HALL,
     signal: 'good',
-  },
-): FakeLocator {
+  });
   return {
-    setting,
-    permission: async () => setting.permission,
+    state,
+    permission: async () => state.getState().permission,
     requestPermission: async () => {
-      if (setting.permission === 'unasked') setting.permission = setting.answer;
-      return setting.permission;
+      if (state.getState().permission === 'unasked') state.setState({ permission: 'granted' });
+      return state.getState().permission;
     },
     currentFix: async () => {
-      if (setting.permission !== 'granted') throw new Error('Location is not allowed.');
-      if (setting.signal === 'none') throw new Error('No position is available.');
-      return setting.signal === 'searching' ? new Promise(() => {}) : setting.fix;
+      const { permission, signal, ...fix } = state.getState();
+      if (permission !== 'granted') throw new Error('Location is not allowed.');
+      if (signal === 'none') throw new Error('No position is available.');
+      return signal === 'searching' ? new Promise(() => undefined) : fix;
     },
   };
 }
