@@ -18,6 +18,7 @@ CREATE TABLE `entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `entries_by_time` ON `entries` (`local_date`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `entries_located` ON `entries` (`local_date`,`created_at`) WHERE lat is not null;--> statement-breakpoint
 CREATE INDEX `entries_hidden` ON `entries` (`hidden_at`) WHERE hidden_at is not null;--> statement-breakpoint
 CREATE TABLE `health_readings` (
 	`id` text PRIMARY KEY NOT NULL,

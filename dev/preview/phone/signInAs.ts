@@ -2,6 +2,7 @@ import { requestEmailCode, verifyEmailCode } from '@pado/core/api/auth';
 import { DAY_MS } from '@pado/core/time/localTime';
 import { refreshProfile } from '../../../frontend/src/services/account/profile';
 import { createApi } from '../../../frontend/src/services/api/createApi';
+import { switchLocation } from '../../../frontend/src/services/location/access';
 import { loadPreferences } from '../../../frontend/src/services/preferences';
 import { beginSession } from '../../../frontend/src/services/session/openSession';
 import type { FakeDevice } from '../../../test/fakes/device';
@@ -26,5 +27,6 @@ export async function signInAs(device: FakeDevice, login: TestLogin): Promise<vo
     await refreshProfile(session);
   }
   if (signIn.isNew) await seedAccount(session, login);
+  if (login.sensors) await switchLocation(session, true);
   await session.db.close();
 }

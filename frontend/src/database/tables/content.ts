@@ -33,6 +33,9 @@ export const entries = sqliteTable(
   },
   (table) => [
     index('entries_by_time').on(table.localDate, table.createdAt, table.id),
+    index('entries_located')
+      .on(table.localDate, table.createdAt)
+      .where(sql`lat is not null`),
     index('entries_hidden')
       .on(table.hiddenAt)
       .where(sql`hidden_at is not null`),
