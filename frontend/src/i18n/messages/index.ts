@@ -1,8 +1,11 @@
 export { common } from './common';
 export { errors } from './errors';
+export { factors } from './factors';
 export { home } from './home';
 export { insights } from './insights';
 export { map } from './map';
 export { mood } from './mood';
 export { onboarding } from './onboarding';
 export { settings } from './settings';
+export { triggers } from './triggers';
+export { triggerSentences } from './triggerSentences';
