@@ -1,41 +1,23 @@
-import { type Platform, productIdOf } from '@pado/core/model/subscription';
+import { productIdOf } from '@pado/core/model/subscription';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Billing, Product, Purchase } from '../../frontend/src/device/Billing';
+import type { Device } from '../../frontend/src/device/Device';
+import type { Memory } from './memory';
 
-export const SHEET_ANSWERS = ['pay', 'cancel', 'defer', 'decline'] as const;
-export const STORE_EVENTS = [
-  'approve',
-  'renew',
-  'cancel',
-  'failPayment',
-  'expire',
-  'refund',
-] as const;
-export type StoreEvent = (typeof STORE_EVENTS)[number];
+export type StoreEvent = 'approve' | 'renew' | 'cancel' | 'failPayment' | 'expire' | 'refund';
 
-export interface BillingSetting {
-  /** The Apple or Google account that the phone is signed in to. */
-  shopper: string;
+export interface BillingState {
+  /** The Apple or Google account that the phone is signed in to. It gets one when it first buys. */
+  shopper: string | null;
   /** What happens on the store's payment sheet. */
-  sheet: (typeof SHEET_ANSWERS)[number];
+  sheet: 'pay' | 'cancel' | 'defer' | 'decline';
   reachable: boolean;
 }
 
 export interface FakeBilling extends Billing {
-  setting: BillingSetting;
+  state: StoreApi<BillingState>;
   /** Makes something happen to the shopper's subscription, and tells the app as a store would. */
   happen: (event: StoreEvent) => Promise<void>;
-}
-
-interface FakeBillingOptions {
-  /** Where the store stand-in answers. It keeps the ledger and signs the receipts. */
-  storeUrl: string;
-  phone: { platform: Platform; region: string };
-  isOnline?: () => boolean;
-  setting?: BillingSetting;
-}
-
-export function newBillingSetting(): BillingSetting {
-  return { shopper: crypto.randomUUID(), sheet: 'pay', reachable: true };
 }
 
 function productsIn(region: string): Product[] {
@@ -50,20 +32,27 @@ function productsIn(region: string): Product[] {
   ];
 }
 
-export function createFakeBilling(options: FakeBillingOptions): FakeBilling {
-  const { storeUrl, phone, isOnline = () => true, setting = newBillingSetting() } = options;
+/** The phone's side of the store stand-in, which keeps the ledger and signs the receipts. */
+export function createFakeBilling(
+  memory: Memory,
+  { apiUrl, info, online }: Pick<Device, 'apiUrl' | 'info' | 'online'>,
+): FakeBilling {
+  const state = memory<BillingState>('billing', { shopper: null, sheet: 'pay', reachable: true });
   const listeners = new Set<() => void>();
 
   function reach(): void {
-    if (!setting.reachable || !isOnline()) throw new Error('The store cannot be reached');
+    if (!state.getState().reachable || !online.getState())
+      throw new Error('The store cannot be reached');
   }
 
   /** Every action answers with what the shopper then holds. */
   async function send(action: string, body: object = {}): Promise<Purchase[]> {
-    const response = await fetch(`${storeUrl}/phone/${action}`, {
+    const { shopper } = state.getState();
+    if (!shopper) return [];
+    const response = await fetch(`${apiUrl}/dev/store/phone/${action}`, {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ shopper: setting.shopper, platform: phone.platform, ...body }),
+      body: JSON.stringify({ shopper, platform: info.platform, ...body }),
     });
     if (!response.ok) throw new Error(`The store answered ${response.status}`);
     return (await response.json()) as Purchase[];
@@ -75,18 +64,20 @@ export function createFakeBilling(options: FakeBillingOptions): FakeBilling {
   }
 
   return {
-    setting,
+    state,
     purchases,
     restore: purchases,
     async products() {
       reach();
-      return productsIn(phone.region);
+      return productsIn(info.region);
     },
     async buy(productId, accountId) {
       reach();
-      if (setting.sheet === 'decline') throw new Error('The payment was declined');
-      if (setting.sheet === 'cancel') return { status: 'cancelled', purchases: [] };
-      const pending = setting.sheet === 'defer';
+      const { sheet, shopper } = state.getState();
+      if (sheet === 'decline') throw new Error('The payment was declined');
+      if (sheet === 'cancel') return { status: 'cancelled', purchases: [] };
+      state.setState({ shopper: shopper ?? crypto.randomUUID() });
+      const pending = sheet === 'defer';
       const held = await send('buy', { productId, accountId, pending });
       return { status: pending ? 'pending' : 'purchased', purchases: held };
     },

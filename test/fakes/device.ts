@@ -62,12 +62,8 @@ export function createFakeDevice(apiUrl: string, sqlite: SqlDriver, memory: Memo
 
     passkeys: {} as never, // SEED
 
-    billing: createFakeBilling({
-      storeUrl: `${apiUrl}/dev/store`,
-      phone: info,
-      isOnline: online.getState,
-    }),
-    adSlot: {} as never, // SEED
+    billing: createFakeBilling(memory, { apiUrl, info, online }),
+    adSlot: { Banner: () => null },
     DateTimeField: () => null,
     SystemBars: () => null,
     files: {} as never, // SEED

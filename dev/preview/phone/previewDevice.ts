@@ -1,4 +1,5 @@
 import type { SqlDriver } from '../../../frontend/src/device/Sql';
+import { adSlot } from '../../../frontend/src/native/adSlot';
 import { createFakeDevice, type FakeDevice } from '../../../test/fakes/device';
 import { createMemory, type Memory } from '../../../test/fakes/memory';
 import { BrowserDateTimeField } from './BrowserDateTimeField';
@@ -28,6 +29,7 @@ export function createPreviewDevice(sqlite: SqlDriver): FakeDevice {
   const device = createFakeDevice(location.origin, sqlite, memory);
   return {
     ...device,
+    adSlot,
     DateTimeField: BrowserDateTimeField,
     SystemBars,
   };

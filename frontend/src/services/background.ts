@@ -1,5 +1,6 @@
 import { keepProfileFresh } from './account/profile';
 import { followAccountAppearance } from './account/settings';
+import { followStore } from './billing/followStore';
 import type { Session } from './session/Session';
 import { keepInSync } from './sync/syncNow';
 
@@ -7,5 +8,6 @@ import { keepInSync } from './sync/syncNow';
 export function startBackgroundWork(session: Session): void {
   followAccountAppearance(session);
   keepProfileFresh(session);
+  followStore(session);
   keepInSync(session);
 }

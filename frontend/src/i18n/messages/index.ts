@@ -1,3 +1,5 @@
+export { about } from './about';
+export { care } from './care';
 export { common } from './common';
 export { errors } from './errors';
 export { factors } from './factors';
@@ -6,6 +8,8 @@ export { insights } from './insights';
 export { map } from './map';
 export { mood } from './mood';
 export { onboarding } from './onboarding';
+export { premium } from './premium';
 export { settings } from './settings';
-export { triggers } from './triggers';
+export { support } from './support';
 export { triggerSentences } from './triggerSentences';
+export { triggers } from './triggers';

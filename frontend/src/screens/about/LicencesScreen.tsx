@@ -1,8 +1,78 @@
-// SEED
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useT } from '../../i18n/useT';
+import { size, space } from '../../theme/sizes';
+import { useOpenLink } from '../shared/useOpenLink';
+import { type Credit, CREDITS } from './credits';
+
+function Licence({ licence, credit, text }: Credit): ReactElement {
+  const t = useT('about');
+  const openLink = useOpenLink();
+  return (
+    <>
+      <Text variant="caption" selectable>
+        {[credit, text].filter(Boolean).join('\n\n')}
+      </Text>
+      {!text && (
+        <Button
+          compact
+          look="soft"
+          label={t('readOnline')}
+          onPress={() => openLink(`https://spdx.org/licenses/${licence}.html`)}
+        />
+      )}
+    </>
+  );
+}
 
 export function LicencesScreen(): ReactElement {
-  return <Screen header={<Header title="Licences" />}>{null}</Screen>;
+  const t = useT('about');
+  const [opened, setOpened] = useState<Credit>();
+  return (
+    <Screen isFixed header={<Header title={t('licences')} />}>
+      <FlashList
+        data={CREDITS}
+        extraData={opened}
+        getItemType={(item) => typeof item}
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <Text role="heading" variant="subheading" style={styles.group}>
+              {t(`group.${item}`)}
+            </Text>
+          ) : (
+            <ListRow
+              label={item.name}
+              detail={item.licence}
+              aria-expanded={item === opened}
+              trailing={
+                <Icon
+                  of={item === opened ? ChevronUp : ChevronDown}
+                  tone="muted"
+                  size={size.smallIcon}
+                />
+              }
+              onPress={() => setOpened(item === opened ? undefined : item)}
+            >
+              {item === opened && <Licence {...item} />}
+            </ListRow>
+          )
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.xs },
+  group: { paddingHorizontal: space.lg, paddingTop: space.xl, paddingBottom: space.sm },
+});

@@ -1,4 +1,43 @@
-// SEED
-export function LowMoodCard(): null {
-  return null;
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useT } from '../../i18n/useT';
+import { careDismissedAt, dismissCare, isInLowRun } from '../../services/care/lowMood';
+import { useLocalQuery } from '../../store/useLocalQuery';
+import { useRouter } from '../routes';
+import { useAction } from '../shared/useAction';
+
+export function LowMoodCard(): ReactElement | null {
+  const t = useT('care');
+  const router = useRouter();
+  const dismiss = useAction(dismissCare);
+  const { data: isDue } = useLocalQuery({
+    key: ['lowRun'],
+    topics: ['entry', careDismissedAt.topic],
+    read: isInLowRun,
+  });
+  if (!isDue) return null;
+  return (
+    <Card look="tinted">
+      <Column>
+        <Row gap="md">
+          <Icon of={HeartHandshake} tone="primary" />
+          <Column grow>
+            <Text role="heading" variant="subheading">
+              {t('lowMood.title')}
+            </Text>
+          </Column>
+          <IconButton bare icon={X} label={t('lowMood.dismiss')} onPress={() => dismiss.mutate()} />
+        </Row>
+        <Text>{t('lowMood.body')}</Text>
+      </Column>
+      <Button compact label={t('lowMood.open')} onPress={() => router.navigate('HelpLines')} />
+    </Card>
+  );
 }

@@ -1,8 +1,80 @@
-// SEED
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { SectionLabel } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
+import { useHaptics } from '../../components/useHaptics';
+import { HeroWave } from '../../components/wave/HeroWave';
+import { useT } from '../../i18n/useT';
+import { redeemOutstanding } from '../../services/billing/redeem';
+import { useSession, useTier } from '../../store/useSession';
+import { useTheme } from '../../theme/Theme';
+import type { ScreenProps } from '../routes';
+import { Benefits } from './Benefits';
+import { FreeHelp } from './FreeHelp';
+import { PaywallFooter } from './PaywallFooter';
+import { useCheckout } from './useCheckout';
 
-export function PaywallScreen(): ReactElement {
-  return <Screen header={<Header title="Paywall" />}>{null}</Screen>;
+const WAVE_SIZE = 72;
+/** On a shorter screen, pinned plans would leave no room to read what they buy. */
+const PINNING_HEIGHT = 740;
+
+/** Leaves however Premium arrives: bought, restored, approved later or renewed just now. */
+function useLeaveOncePremium({ navigation, route }: ScreenProps<'Paywall'>): void {
+  const t = useT('premium');
+  const play = useHaptics();
+  const session = useSession();
+  const isPremium = useTier() === 'premium';
+  const isDone = useIsFocused() && isPremium;
+  const source = route.params?.atLimit;
+
+  useEffect(() => void redeemOutstanding(session).catch(() => undefined), [session]);
+  useEffect(() => {
+    if (!isDone) return;
+    play('success');
+    showToast(t('outcome.premium'));
+    if (source) navigation.replace('CheckIn', { source });
+    else navigation.goBack();
+  }, [isDone, source, navigation, play, t]);
+}
+
+export function PaywallScreen(props: ScreenProps<'Paywall'>): ReactElement {
+  const t = useT('premium');
+  const common = useT('common');
+  const { isTextLarge } = useTheme();
+  const isPinned = useWindowDimensions().height >= PINNING_HEIGHT && !isTextLarge;
+  const isAtLimit = props.route.params !== undefined;
+  const footer = <PaywallFooter checkout={useCheckout()} />;
+  const close = (
+    <IconButton icon={X} label={common('close')} onPress={() => props.navigation.goBack()} />
+  );
+  useLeaveOncePremium(props);
+
+  return (
+    <Screen header={<Header title={t('name')} left={close} />} footer={isPinned && footer}>
+      <HeroWave mood={null} size={WAVE_SIZE} />
+      <Column gap="xs">
+        <Text role="heading" variant="title" centred>
+          {t(isAtLimit ? 'limit.title' : 'pitch')}
+        </Text>
+        {isAtLimit && (
+          <Text tone="muted" centred>
+            {t('limit.body')}
+          </Text>
+        )}
+      </Column>
+      {isAtLimit && <FreeHelp />}
+      <Column gap="sm">
+        {isAtLimit && <SectionLabel>{t('withPremium')}</SectionLabel>}
+        <Benefits isBrief={isAtLimit} />
+      </Column>
+      {!isPinned && footer}
+    </Screen>
+  );
 }

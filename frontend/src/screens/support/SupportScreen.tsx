@@ -1,8 +1,73 @@
-// SEED
-import type { ReactElement } from 'react';
+import { ticketReference } from '@pado/core/api/support';
+import Gem from 'lucide-react-native/icons/gem';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useState, type ReactElement } from 'react';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
+import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useT } from '../../i18n/useT';
+import { type SentTicket, ticketDraft } from '../../services/support/tickets';
+import { useLocalValue } from '../../store/useLocalQuery';
+import { useTier } from '../../store/useSession';
+import { useRouter } from '../routes';
+import { TicketForm } from './TicketForm';
+
+function PriorityBadge(): ReactElement {
+  const t = useT('support');
+  return (
+    <Row>
+      <Badge tone="primary" icon={Gem} label={t('priority')} />
+    </Row>
+  );
+}
+
+function Writing({ onSent }: { onSent: (sent: SentTicket) => void }): ReactElement {
+  const t = useT('support');
+  const router = useRouter();
+  const isPremium = useTier() === 'premium';
+  const savedDraft = useLocalValue(ticketDraft);
+  return (
+    <>
+      {isPremium && <PriorityBadge />}
+      <Text tone="muted">{t('intro')}</Text>
+      <Loaded query={savedDraft}>{(draft) => <TicketForm draft={draft} onSent={onSent} />}</Loaded>
+      <Button
+        compact
+        look="plain"
+        label={t('crisis')}
+        onPress={() => router.navigate('HelpLines')}
+      />
+    </>
+  );
+}
+
+function Sent({ id, priority, replyTo }: SentTicket): ReactElement {
+  const t = useT('support');
+  const common = useT('common');
+  const router = useRouter();
+  return (
+    <EmptyState
+      icon={MailCheck}
+      title={t('sent')}
+      body={t('sentBody', { email: replyTo, reference: ticketReference(id) })}
+      action={{ label: common('done'), onPress: () => router.goBack() }}
+    >
+      {priority && <PriorityBadge />}
+    </EmptyState>
+  );
+}
 
 export function SupportScreen(): ReactElement {
-  return <Screen header={<Header title="Support" />}>{null}</Screen>;
+  const settings = useT('settings');
+  const [sent, setSent] = useState<SentTicket>();
+  return (
+    <Screen header={<Header title={settings('page.Support')} />}>
+      {sent ? <Sent {...sent} /> : <Writing onSent={setSent} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,68 @@
+import { defineMessages } from '../defineMessages';
+
+export const care = defineMessages({
+  en: {
+    title: 'Someone will listen',
+    body: 'You don’t need to be in crisis, or to know what to say. Pado keeps no record of who you contact.',
+    region: 'Region',
+    regions: {
+      KR: 'South Korea',
+      US: 'United States',
+      CA: 'Canada',
+      GB: 'United Kingdom',
+      AU: 'Australia',
+      elsewhere: 'Somewhere else',
+    },
+    line: {
+      koreaSuicidePrevention: 'Suicide prevention line',
+      koreaMentalHealth: 'Mental health crisis line',
+      usLifeline: 'Suicide & Crisis Lifeline',
+      canadaHelpline: 'Suicide Crisis Helpline',
+      samaritans: 'Samaritans',
+      shout: 'Shout: text the word SHOUT',
+      australiaLifeline: 'Lifeline',
+      directory: 'Find a help line in your country',
+    },
+    channel: { call: 'Call {{address}}', text: 'Text {{address}}', web: 'Open {{address}}' },
+    danger: 'In danger right now?',
+    dangerBody: 'If your life or someone else’s is at risk, call your local emergency number.',
+    lowMood: {
+      title: 'It seems heavy lately',
+      body: 'Your last few check-ins were very low. If talking to someone might help, people are ready to listen.',
+      open: 'See help lines',
+      dismiss: 'Not now',
+    },
+  },
+  ko: {
+    title: '들어 줄 사람이 있어요',
+    body: '위급하지 않아도, 무슨 말을 할지 몰라도 괜찮아요. 어디에 연락했는지 파도는 기록하지 않아요.',
+    region: '지역',
+    regions: {
+      KR: '대한민국',
+      US: '미국',
+      CA: '캐나다',
+      GB: '영국',
+      AU: '호주',
+      elsewhere: '그 밖의 지역',
+    },
+    line: {
+      koreaSuicidePrevention: '자살예방 상담전화',
+      koreaMentalHealth: '정신건강 위기상담전화',
+      usLifeline: '자살·위기 상담전화 (Lifeline)',
+      canadaHelpline: '자살 위기 상담전화',
+      samaritans: '사마리탄즈 (Samaritans)',
+      shout: 'Shout 문자 상담 (SHOUT라고 보내기)',
+      australiaLifeline: '라이프라인 (Lifeline)',
+      directory: '나라별 상담 전화 찾기',
+    },
+    channel: { call: '{{address}} 전화', text: '{{address}} 문자', web: '{{address}} 열기' },
+    danger: '지금 위험한 상황인가요?',
+    dangerBody: '나 또는 다른 사람의 생명이 위험하다면 바로 긴급 전화로 연락해 주세요.',
+    lowMood: {
+      title: '요즘 마음이 무거워 보여요',
+      body: '최근 몇 번의 기록에서 기분이 많이 안 좋았어요. 이야기하고 싶다면 들어 줄 사람이 있어요.',
+      open: '상담 전화 보기',
+      dismiss: '나중에',
+    },
+  },
+});

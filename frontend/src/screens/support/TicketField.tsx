@@ -1,0 +1,32 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { TextField } from '../../components/TextField';
+import { useFormat, useT } from '../../i18n/useT';
+import type { TicketDraft } from '../../services/support/tickets';
+
+interface TicketFieldProps extends Omit<ComponentProps<typeof TextField>, 'label'> {
+  control: Control<TicketDraft>;
+  name: keyof TicketDraft;
+  /** Shows a counter. */
+  limit?: number;
+}
+
+export function TicketField({ control, name, limit, ...input }: TicketFieldProps): ReactElement {
+  const t = useT('support');
+  const { number } = useFormat();
+  const { field, fieldState } = useController({ control, name });
+  const problem = fieldState.error?.type;
+  return (
+    <TextField
+      {...input}
+      label={t(`field.${name}`)}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      counter={
+        limit ? `${number(field.value.normalize('NFC').length)} / ${number(limit)}` : undefined
+      }
+      error={problem && (problem === 'too_big' ? t('tooLong') : t(`missing.${name}`))}
+    />
+  );
+}

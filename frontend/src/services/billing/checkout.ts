@@ -1,0 +1,23 @@
+import { type Plan, productIdOf } from '@pado/core/model/subscription';
+import { currentTier, refreshProfile } from '../account/profile';
+import type { Session } from '../session/Session';
+import { redeem, type Verdict } from './redeem';
+
+export type Outcome = Verdict | 'cancelled' | 'pending';
+
+/** Rejects only when no purchase was made. */
+export async function buyPlan(session: Session, plan: Plan): Promise<Outcome> {
+  // No money is taken while the server is away, or from someone who has paid on another phone.
+  await refreshProfile(session);
+  if (currentTier(session) === 'premium') return 'premium';
+
+  const { status, purchases } = await session.device.billing.buy(productIdOf(plan), session.userId);
+  return status === 'purchased' ? redeem(session, purchases) : status;
+}
+
+export async function restorePurchases(session: Session): Promise<Outcome> {
+  await refreshProfile(session);
+  const verdict = await redeem(session, await session.device.billing.restore());
+  // The account may be paid for through the other platform's store.
+  return currentTier(session) === 'premium' ? 'premium' : verdict;
+}
