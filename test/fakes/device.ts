@@ -3,6 +3,7 @@ import type { Device, Visibility } from '../../frontend/src/device/Device';
 import type { PhoneInfo } from '../../frontend/src/device/PhoneInfo';
 import type { SqlDriver } from '../../frontend/src/device/Sql';
 import { createFakeBilling, type FakeBilling } from './billing';
+import { browserPasskeys } from './browserPasskeys';
 import { createFakeCipher } from './cipher';
 import { createFakeClock, type FakeClock } from './clock';
 import { createFakeDisk, type FakeDisk } from './disk';
@@ -60,7 +61,7 @@ export function createFakeDevice(apiUrl: string, sqlite: SqlDriver, memory: Memo
     mapTiles: createFakeMapTiles(),
     locator: createFakeLocator(memory),
 
-    passkeys: {} as never, // SEED
+    passkeys: browserPasskeys,
 
     billing: createFakeBilling(memory, { apiUrl, info, online }),
     adSlot: { Banner: () => null },

@@ -3,6 +3,7 @@ import { AboutScreen } from '../screens/about/AboutScreen';
 import { LegalScreen } from '../screens/about/LegalScreen';
 import { LicencesScreen } from '../screens/about/LicencesScreen';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { ChangeEmailScreen } from '../screens/account/ChangeEmailScreen';
 import { HelpLinesScreen } from '../screens/care/HelpLinesScreen';
 import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
 import { EntryDetailScreen } from '../screens/checkIn/EntryDetailScreen';
@@ -46,6 +47,7 @@ export function MainFlow(): ReactElement {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Prompts" component={PromptsScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
       <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
       <Stack.Screen name="Unlock" component={UnlockScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />

@@ -19,6 +19,7 @@ export type Routes = {
   Welcome: undefined;
   EmailSignIn: undefined;
   Account: undefined;
+  ChangeEmail: undefined;
 
   Restoring: undefined;
   RecoveryCode: undefined;

@@ -1,4 +1,5 @@
 export { about } from './about';
+export { account } from './account';
 export { care } from './care';
 export { common } from './common';
 export { errors } from './errors';
@@ -10,6 +11,7 @@ export { mood } from './mood';
 export { onboarding } from './onboarding';
 export { premium } from './premium';
 export { settings } from './settings';
+export { signIn } from './signIn';
 export { support } from './support';
 export { triggerSentences } from './triggerSentences';
 export { triggers } from './triggers';

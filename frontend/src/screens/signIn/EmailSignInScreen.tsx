@@ -1,8 +1,17 @@
-// SEED
 import type { ReactElement } from 'react';
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { useT } from '../../i18n/useT';
+import { signInWithCode } from '../../services/account/signIn';
+import { useApp } from '../../store/useApp';
+import { ProveEmail } from './ProveEmail';
 
 export function EmailSignInScreen(): ReactElement {
-  return <Screen header={<Header title="EmailSignIn" />}>{null}</Screen>;
+  const t = useT('signIn');
+  const app = useApp();
+  return (
+    <ProveEmail
+      title={t('email.title')}
+      body={t('email.body')}
+      onProof={(proof) => signInWithCode(app, proof)}
+    />
+  );
 }

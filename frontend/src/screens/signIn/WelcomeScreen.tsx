@@ -1,8 +1,50 @@
-// SEED
+import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
-import { Header } from '../../components/Header';
+import { Chip } from '../../components/Chip';
 import { Screen } from '../../components/Screen';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { LANGUAGES } from '../../i18n/languages';
+import { useLocale, useT } from '../../i18n/useT';
+import { useApp } from '../../store/useApp';
+import { useTheme } from '../../theme/Theme';
+import { LegalLinks } from './LegalLinks';
+import { Pitch } from './Pitch';
+import { SignInChoices } from './SignInChoices';
+
+function WelcomeHeader(): ReactElement {
+  const t = useT('common');
+  const { preferences } = useApp();
+  const locale = useLocale();
+  return (
+    <Row spread>
+      <Text variant="figure" tone="primary">
+        {t('appName')}
+      </Text>
+      {LANGUAGES.filter(({ value }) => value !== locale).map(({ value, label }) => (
+        <Chip
+          key="other"
+          icon={Languages}
+          label={label}
+          onPress={() => void preferences.change({ locale: value })}
+        />
+      ))}
+    </Row>
+  );
+}
 
 export function WelcomeScreen(): ReactElement {
-  return <Screen header={<Header title="Welcome" />}>{null}</Screen>;
+  const { isTextLarge } = useTheme();
+  const footer = (
+    <>
+      <SignInChoices />
+      {!isTextLarge && <LegalLinks />}
+    </>
+  );
+  return (
+    <Screen header={<WelcomeHeader />} footer={footer}>
+      <Pitch />
+      {isTextLarge && <LegalLinks />}
+    </Screen>
+  );
 }

@@ -1,0 +1,65 @@
+import { EMAIL_CODE_DIGITS, EMAIL_CODE_MINUTES } from '@pado/core/api/auth';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { BackButton, Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useHardwareBack } from '../../components/useHardwareBack';
+import { useT } from '../../i18n/useT';
+import { failureCodeOf } from '../../services/api/ApiError';
+import { CodeField } from './CodeField';
+import { ResendButton, type ResendButtonProps } from './ResendButton';
+import { SignInFailure } from './SignInFailure';
+
+interface CodeStepProps extends ResendButtonProps {
+  email: string;
+  onSubmit: (code: string) => Promise<void>;
+  onBack: () => void;
+}
+
+export function CodeStep({ email, onSubmit, onBack, ...resend }: CodeStepProps): ReactElement {
+  const t = useT('signIn');
+  const common = useT('common');
+  const [code, setCode] = useState('');
+  const verify = useMutation({
+    mutationFn: onSubmit,
+    // A code that never reached the server stays, to be sent again with one tap.
+    onError: (error) => failureCodeOf(error) === 'code_refused' && setCode(''),
+  });
+  useHardwareBack(onBack);
+
+  function enter(digits: string): void {
+    if (verify.isPending) return;
+    setCode(digits);
+    if (digits.length === EMAIL_CODE_DIGITS) verify.mutate(digits);
+    else verify.reset();
+  }
+
+  const footer = (
+    <Button
+      label={common('continue')}
+      disabled={code.length < EMAIL_CODE_DIGITS}
+      busy={verify.isPending}
+      onPress={() => enter(code)}
+    />
+  );
+  return (
+    <Screen header={<Header left={<BackButton onPress={onBack} />} />} footer={footer}>
+      <Text role="heading" variant="title">
+        {t('code.title')}
+      </Text>
+      <Column>
+        <Text tone="muted">{t('code.body', { digits: EMAIL_CODE_DIGITS })}</Text>
+        <Text weight="semibold">{email}</Text>
+      </Column>
+      <CodeField label={t('code.label')} code={code} onChange={enter} />
+      <SignInFailure error={verify.error} />
+      <Text variant="caption" tone="muted">
+        {t('code.hint', { minutes: EMAIL_CODE_MINUTES })}
+      </Text>
+      <ResendButton {...resend} />
+    </Screen>
+  );
+}

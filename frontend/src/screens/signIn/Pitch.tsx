@@ -1,0 +1,53 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Pointer from 'lucide-react-native/icons/pointer';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Arrive } from '../../components/Arrive';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useT } from '../../i18n/useT';
+import { space } from '../../theme/sizes';
+import { WaveCircle } from './WaveCircle';
+
+const SHORT_SCREEN = 700;
+const POINTS = [
+  { name: 'checkIn', icon: Pointer },
+  { name: 'patterns', icon: Sparkles },
+  { name: 'privacy', icon: Lock },
+] as const;
+
+export function Pitch(): ReactElement {
+  const t = useT('signIn');
+  const { height } = useWindowDimensions();
+  const isShort = height < SHORT_SCREEN;
+  return (
+    <Arrive style={styles.pitch}>
+      <WaveCircle size={Math.round(height / 5)} />
+      <Column gap="sm">
+        <Text role="heading" variant="title" centred>
+          {t('title')}
+        </Text>
+        <Text tone="muted" centred>
+          {t('tagline')}
+        </Text>
+      </Column>
+      {!isShort && (
+        <Column gap="md" style={styles.points}>
+          {POINTS.map(({ name, icon }) => (
+            <Row key={name} gap="md">
+              <Icon of={icon} tone="primary" />
+              <Text>{t(`pitch.${name}`)}</Text>
+            </Row>
+          ))}
+        </Column>
+      )}
+    </Arrive>
+  );
+}
+
+const styles = StyleSheet.create({
+  pitch: { flexGrow: 1, justifyContent: 'center', gap: space.xxl },
+  points: { alignSelf: 'center', maxWidth: '100%' },
+});

@@ -1,0 +1,29 @@
+import { requestEmailCode, verifyEmailCode } from '@pado/core/api/auth';
+import { getRequestOptions, registerPasskey, verifyPasskey } from '@pado/core/api/passkeys';
+import type { RunningApp } from '../session/launchApp';
+import { createPasskey, orThrow } from './passkeys';
+
+export interface EmailProof {
+  email: string;
+  code: string;
+}
+
+export async function mailCode({ api, preferences }: RunningApp, email: string): Promise<void> {
+  await api.call(requestEmailCode, { email, locale: preferences.getState().locale });
+}
+
+export async function signInWithCode(
+  { api, device, signIn }: RunningApp,
+  proof: EmailProof,
+): Promise<void> {
+  await signIn(await api.call(verifyEmailCode, { ...proof, phoneName: device.info.model }));
+}
+
+export async function signUpWithPasskey({ api, device, signIn }: RunningApp): Promise<void> {
+  await signIn(await api.call(registerPasskey, await createPasskey(api, device)));
+}
+
+export async function signInWithPasskey({ api, device, signIn }: RunningApp): Promise<void> {
+  const credential = orThrow(await device.passkeys.get(await api.call(getRequestOptions, {})));
+  await signIn(await api.call(verifyPasskey, { credential, phoneName: device.info.model }));
+}
