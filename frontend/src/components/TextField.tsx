@@ -2,11 +2,11 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { radius, size, space } from '../theme/sizes';
-import { useTheme } from '../theme/Theme';
 import { themedStyles } from '../theme/themedStyles';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useInputLook } from './useInputLook';
 
 /** There is no `maxLength`: it breaks the Korean syllable being composed. */
 interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
@@ -27,7 +27,6 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colours, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const Input = isInSheet ? BottomSheetTextInput : TextInput;
   useAnnouncement(error);
@@ -43,10 +42,7 @@ export function TextField({
       </Row>
       <Input
         aria-label={label}
-        allowFontScaling={false}
-        keyboardAppearance={scheme}
-        placeholderTextColor={colours.muted}
-        cursorColor={colours.primary}
+        {...useInputLook()}
         {...input}
         onFocus={(event) => {
           setIsFocused(true);

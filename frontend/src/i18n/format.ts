@@ -32,6 +32,8 @@ const PLAIN_SUNDAY = '2001-01-07';
 
 export interface Format {
   date: (date: LocalDate, style: DateStyle) => string;
+  /** "Today", "Yesterday", or the date, with its year if that is not this one. */
+  relativeDate: (date: LocalDate, today: LocalDate) => string;
   range: (range: DateRange, style?: DateStyle) => string;
   weekday: (weekday: Weekday, length: 'short' | 'long') => string;
   /** The clock time at which it happened, wherever the phone is now. */
@@ -55,6 +57,11 @@ function createFormat(locale: Locale): Format {
   return {
     date,
     clockTime,
+    relativeDate: (day, today) => {
+      if (day === today) return t('today');
+      if (day === addDays(today, -1)) return t('yesterday');
+      return date(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'dayWithYear');
+    },
     range: ({ start, end }, style = 'day') =>
       t('range', { start: date(start, style), end: date(end, style) }),
     weekday: (weekday, length) => {

@@ -11,6 +11,7 @@ import { AiRequestPreviewScreen } from '../screens/coach/AiRequestPreviewScreen'
 import { AiSettingsScreen } from '../screens/coach/AiSettingsScreen';
 import { GuideScreen } from '../screens/guide/GuideScreen';
 import { EntryListScreen } from '../screens/history/EntryListScreen';
+import { UndoToast } from '../screens/history/UndoToast';
 import { PaywallScreen } from '../screens/premium/PaywallScreen';
 import { SubscriptionScreen } from '../screens/premium/SubscriptionScreen';
 import { PromptsScreen } from '../screens/prompts/PromptsScreen';
@@ -33,7 +34,7 @@ const QUICK_FADE = { animation: 'fade', animationDuration: motion.quickMs } as c
 
 export function MainFlow(): ReactElement {
   return (
-    <Flow {...useCheckInRequests()}>
+    <Flow toast={<UndoToast />} {...useCheckInRequests()}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="CheckIn" component={CheckInScreen} options={QUICK_FADE} />
       <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />

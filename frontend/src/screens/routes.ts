@@ -4,9 +4,9 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { CheckInSource } from '../services/checkIn/saveCheckIn';
 
 export type InsightSegment = 'trend' | 'space' | 'calendar' | 'reports' | 'triggers';
-export type CheckInSource = 'manual' | 'notification';
 
 export type TabRoutes = {
   Home: undefined;

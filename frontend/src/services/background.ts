@@ -1,12 +1,14 @@
 import { keepProfileFresh } from './account/profile';
 import { followAccountAppearance } from './account/settings';
 import { followStore } from './billing/followStore';
+import { finishDeletions } from './entries/deleteEntry';
 import type { Session } from './session/Session';
 import { keepInSync } from './sync/syncNow';
 
 /** Each task starts with the session and stops itself through `session.onEnd`. */
 export function startBackgroundWork(session: Session): void {
   followAccountAppearance(session);
+  finishDeletions(session);
   keepProfileFresh(session);
   followStore(session);
   keepInSync(session);

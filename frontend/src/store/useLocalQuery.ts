@@ -3,6 +3,7 @@ import {
   keepPreviousData,
   useQuery,
   type QueryKey,
+  type QueryMeta,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Topic } from '../database/Database';
@@ -19,7 +20,16 @@ interface LocalQuery<Data> {
   keepsPrevious?: boolean;
 }
 
-/** Live data from this phone. A covered screen reads nothing until it is shown again. */
+/** Keeps a query fresh by writes alone. A covered screen reads nothing until it is shown again. */
+export function useLiveOn(topics: readonly Topic[]): {
+  meta: QueryMeta;
+  staleTime: number;
+  subscribed: boolean;
+} {
+  return { meta: { topics }, staleTime: Infinity, subscribed: useIsFocused() };
+}
+
+/** Live data from this phone. */
 export function useLocalQuery<Data>({
   key,
   topics,
@@ -30,9 +40,7 @@ export function useLocalQuery<Data>({
   return useQuery({
     queryKey: key,
     queryFn: () => read(session),
-    meta: { topics },
-    staleTime: Infinity,
-    subscribed: useIsFocused(),
+    ...useLiveOn(topics),
     placeholderData: keepsPrevious ? keepPreviousData : undefined,
   });
 }

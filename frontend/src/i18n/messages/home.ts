@@ -15,7 +15,7 @@ export const home = defineMessages({
     noneLeft: 'Your free check-ins return tomorrow',
     today: 'Today',
     emptyTitle: 'No check-ins yet',
-    emptyBody: 'It takes a few seconds. Today’s will gather here.',
+    emptyBody: 'One takes a few seconds. They gather here as your day goes on.',
   },
   ko: {
     greeting: {

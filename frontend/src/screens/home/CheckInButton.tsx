@@ -3,7 +3,9 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
+import { savedDraft } from '../../services/checkIn/drafts';
 import { useCheckInsLeft } from '../../store/useCheckInsLeft';
+import { useLocalValue } from '../../store/useLocalQuery';
 import { useOpenCheckIn } from '../checkIn/useOpenCheckIn';
 
 export function CheckInButton(): ReactElement {
@@ -11,9 +13,10 @@ export function CheckInButton(): ReactElement {
   const common = useT('common');
   const openCheckIn = useOpenCheckIn();
   const left = useCheckInsLeft() ?? Infinity;
+  const hasDraft = Boolean(useLocalValue(savedDraft).data);
   return (
     <Column gap="sm">
-      <Button label={common('checkIn')} onPress={openCheckIn} />
+      <Button label={hasDraft ? t('continueDraft') : common('checkIn')} onPress={openCheckIn} />
       {left < Infinity && (
         <Text variant="caption" tone="muted" centred>
           {left === 0 ? t('noneLeft') : t('left', { count: left })}
