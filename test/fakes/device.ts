@@ -7,12 +7,14 @@ import { browserPasskeys } from './browserPasskeys';
 import { createFakeCipher } from './cipher';
 import { createFakeClock, type FakeClock } from './clock';
 import { createFakeDisk, type FakeDisk } from './disk';
+import { createFakeFiles, type FakeFiles } from './files';
 import { createFakeHaptics, type FakeHaptics } from './haptics';
 import { createFakeKeyValueStore, type FakeKeyValueStore } from './keyValueStore';
 import { createFakeLinks, type FakeLinks } from './links';
 import { createFakeLocator, type FakeLocator } from './locator';
 import { createFakeMapTiles } from './mapTiles';
 import type { Memory } from './memory';
+import { createFakeOwnerCheck, type FakeOwnerCheck } from './ownerCheck';
 
 export interface FakeDevice extends Device {
   clock: FakeClock;
@@ -28,6 +30,8 @@ export interface FakeDevice extends Device {
   locator: FakeLocator;
 
   billing: FakeBilling;
+  files: FakeFiles;
+  ownerCheck: FakeOwnerCheck;
 }
 
 const SOME_PHONE: PhoneInfo = {
@@ -67,7 +71,7 @@ export function createFakeDevice(apiUrl: string, sqlite: SqlDriver, memory: Memo
     adSlot: { Banner: () => null },
     DateTimeField: () => null,
     SystemBars: () => null,
-    files: {} as never, // SEED
-    ownerCheck: {} as never, // SEED
+    files: createFakeFiles(),
+    ownerCheck: createFakeOwnerCheck(memory),
   };
 }

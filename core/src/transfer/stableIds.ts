@@ -27,6 +27,13 @@ export function createEntryIds(origin: 'daylio' | 'csv'): (moment: LocalMoment) 
   };
 }
 
+const situationId = (name: string): string => idOf(`situation ${foldName(name)}`);
+
+/** True of a situation that its file gave only a name. */
+export function isIdFromName({ id, name }: NamedSituation): boolean {
+  return id === situationId(name);
+}
+
 export interface SituationList {
   /** The key for a name, a built-in key or an id. A new name joins `situations`. */
   keyOf: (text: string) => SituationKey;
@@ -39,7 +46,7 @@ export function createSituationList(listed: NamedSituation[] = []): SituationLis
 
   function add(name: string, folded: string): SituationKey {
     const isId = situationKeySchema.safeParse(folded).success;
-    const id = isId ? folded : idOf(`situation ${folded}`);
+    const id = isId ? folded : situationId(name);
     if (!isId) situations.push({ id, name: name.normalize('NFC').trim(), hidden: false });
     keys.set(folded, id);
     return id;

@@ -3,6 +3,7 @@ import { adSlot } from '../../../frontend/src/native/adSlot';
 import { createFakeDevice, type FakeDevice } from '../../../test/fakes/device';
 import { createMemory, type Memory } from '../../../test/fakes/memory';
 import { BrowserDateTimeField } from './BrowserDateTimeField';
+import { browserFiles } from './browserFiles';
 import { SystemBars } from './SystemBars';
 import { phoneNumber, storageKeys } from './thisPhone';
 
@@ -32,5 +33,6 @@ export function createPreviewDevice(sqlite: SqlDriver): FakeDevice {
     adSlot,
     DateTimeField: BrowserDateTimeField,
     SystemBars,
+    files: { ...device.files, ...browserFiles },
   };
 }

@@ -4,6 +4,7 @@ import { followStore } from './billing/followStore';
 import { finishDeletions } from './entries/deleteEntry';
 import type { Session } from './session/Session';
 import { keepInSync } from './sync/syncNow';
+import { removeTemporaryFiles } from './transfer/shareFile';
 
 /** Each task starts with the session and stops itself through `session.onEnd`. */
 export function startBackgroundWork(session: Session): void {
@@ -11,5 +12,6 @@ export function startBackgroundWork(session: Session): void {
   finishDeletions(session);
   keepProfileFresh(session);
   followStore(session);
+  removeTemporaryFiles(session);
   keepInSync(session);
 }

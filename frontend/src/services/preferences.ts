@@ -10,6 +10,8 @@ export interface Preferences {
   locale: Locale;
   theme: ThemeChoice;
   haptics: boolean;
+  /** How long the app may be out of sight before it locks. Null turns the lock off. */
+  lockAfterMinutes: number | null;
 }
 
 export interface PreferenceStore extends Watched<Preferences> {
@@ -21,7 +23,12 @@ function isLocale(language: string): language is Locale {
 }
 
 export function defaultPreferences({ languages }: Device['info']): Preferences {
-  return { locale: languages.find(isLocale) ?? 'en', theme: 'system', haptics: true };
+  return {
+    locale: languages.find(isLocale) ?? 'en',
+    theme: 'system',
+    haptics: true,
+    lockAfterMinutes: null,
+  };
 }
 
 export async function loadPreferences({ storage, info }: Device): Promise<PreferenceStore> {
