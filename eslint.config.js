@@ -21,6 +21,7 @@ const PHONE_ONLY_LIBRARIES = [
   '@react-native-async-storage/*',
   '@react-native-community/*',
   '@react-native-documents/*',
+  '@sayem314/*',
   'react-native-device-info',
   'react-native-health-connect',
   'react-native-keychain',

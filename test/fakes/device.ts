@@ -7,6 +7,7 @@ import { browserPasskeys } from './browserPasskeys';
 import { createFakeCipher } from './cipher';
 import { createFakeClock, type FakeClock } from './clock';
 import { createFakeDisk, type FakeDisk } from './disk';
+import { createFakeDisplay, type FakeDisplay } from './display';
 import { createFakeFiles, type FakeFiles } from './files';
 import { createFakeHaptics, type FakeHaptics } from './haptics';
 import { createFakeKeyValueStore, type FakeKeyValueStore } from './keyValueStore';
@@ -25,6 +26,7 @@ export interface FakeDevice extends Device {
   storage: FakeKeyValueStore;
   sql: FakeDisk;
   haptics: FakeHaptics;
+  display: FakeDisplay;
   links: FakeLinks;
 
   locator: FakeLocator;
@@ -57,6 +59,7 @@ export function createFakeDevice(apiUrl: string, sqlite: SqlDriver, memory: Memo
     keystore: createFakeKeyValueStore(memory, 'keystore'),
     storage: createFakeKeyValueStore(memory, 'storage'),
     sql: createFakeDisk(memory, sqlite),
+    display: createFakeDisplay(),
     cipher: createFakeCipher(),
     haptics: createFakeHaptics(),
     notifier: {} as never, // SEED

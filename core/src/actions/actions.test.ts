@@ -4,11 +4,13 @@ import { anEntry } from '../../../test/support/entries';
 import { HOUR_MS } from '../time/localTime';
 import { candidateActions } from './candidateActions';
 import { ACTION_KEYS, ACTIONS } from './catalogue';
-import { actionsToShow, rankActions, rearrange } from './rankActions';
+import { stepAt } from './guideSteps';
+import { actionsToShow, rankActions, rearrange, scoreActions } from './rankActions';
 
 const mood = (pleasure, arousal, dominance) => anEntry({ pleasure, arousal, dominance });
+const rank = (candidates, records) => rankActions(candidates, scoreActions(records));
 const shown = (entry, tier, records = []) =>
-  actionsToShow(rankActions(candidateActions(entry, tier), records));
+  actionsToShow(rank(candidateActions(entry, tier), records));
 const record = (action, fields) => ({ action, statuses: [], ...fields });
 
 const axis = fc.integer({ min: -100, max: 100 }).map((value) => value / 100);
@@ -67,6 +69,12 @@ describe('premium', () => {
   });
 });
 
+it.each(ACTION_KEYS)('the guide to %s lasts as long as its card says', (action) => {
+  const seconds = ACTIONS[action].minutes * 60;
+  expect(stepAt(action, seconds - 1).end).toBe(seconds);
+  expect(stepAt(action, seconds)).toBeNull();
+});
+
 describe('ranking', () => {
   it('offers music once meditation has been dismissed', () => {
     const records = [record('meditation', { statuses: ['dismissed'] })];
@@ -75,15 +83,13 @@ describe('ranking', () => {
 
   it('forgets a dismissal after five more offers', () => {
     const statuses = [...Array(5).fill('done'), 'dismissed'];
-    expect(rankActions(['breathing', 'walk'], [record('breathing', { statuses })])[0]).toBe(
-      'breathing',
-    );
+    expect(rank(['breathing', 'walk'], [record('breathing', { statuses })])[0]).toBe('breathing');
   });
 
   it('lets an action that has often helped pass the rule table, but not on one lucky day', () => {
     const first = (count) => {
       const results = { afterDoing: { count, mean: 0.6 }, afterSkipping: { count, mean: 0 } };
-      return rankActions(['walk', 'reachOut'], [record('reachOut', results)])[0];
+      return rank(['walk', 'reachOut'], [record('reachOut', results)])[0];
     };
     expect([first(1), first(20)]).toEqual(['walk', 'reachOut']);
   });

@@ -1,4 +1,4 @@
-import { sort } from 'd3-array';
+import { sort, sum } from 'd3-array';
 import { ACTIONS, type ActionKey } from './catalogue';
 import { MIN_TIMES_EACH, type ActionRecord } from './whatHelps';
 
@@ -17,17 +17,20 @@ function likelyGain({ afterDoing, afterSkipping }: ActionRecord): number {
   return ((afterDoing.mean - afterSkipping.mean) * times) / (times + MIN_TIMES_EACH);
 }
 
-function scoreOf(action: ActionKey, record: ActionRecord | undefined): number {
-  const start = HEAD_START[ACTIONS[action].group];
-  if (!record) return start;
-  const recent = record.statuses.slice(0, RECENT_OFFERS);
-  return recent.reduce((score, status) => score - COST_OF[status], start + likelyGain(record));
+/** What each action has earned, or lost, by its results and by being passed over. */
+export type ActionScores = Partial<Record<ActionKey, number>>;
+
+export function scoreActions(records: ActionRecord[]): ActionScores {
+  const cost = ({ statuses }: ActionRecord) =>
+    sum(statuses.slice(0, RECENT_OFFERS), (status) => COST_OF[status]);
+  return Object.fromEntries(
+    records.map((record) => [record.action, likelyGain(record) - cost(record)]),
+  );
 }
 
 /** Best first: the rule table leads until the user's own results and dismissals say otherwise. */
-export function rankActions(candidates: ActionKey[], records: ActionRecord[]): ActionKey[] {
-  const recordOf = new Map(records.map((record) => [record.action, record]));
-  return sort(candidates, (action) => -scoreOf(action, recordOf.get(action)));
+export function rankActions(candidates: ActionKey[], scores: ActionScores): ActionKey[] {
+  return sort(candidates, (action) => -HEAD_START[ACTIONS[action].group] - (scores[action] ?? 0));
 }
 
 /** The cards to show for a ranking. The rule is "meditation or music", so only one gets a card. */

@@ -1,4 +1,4 @@
-import { group, pairs, sort } from 'd3-array';
+import { greatest, group, pairs, sort } from 'd3-array';
 import { studentt } from 'jstat';
 import type { Entry } from '../model/entry';
 import type { Recommendation } from '../model/recommendation';
@@ -82,4 +82,17 @@ export function tendencies(records: ActionRecord[]): Tendency[] {
     return { ...record, afterDoing, afterSkipping, direction: gain.low > 0 ? 'higher' : 'lower' };
   });
   return sort(clear, ({ afterDoing, afterSkipping }) => afterSkipping.mean - afterDoing.mean);
+}
+
+/** The action that is nearest to a fair comparison, with its counts towards one. */
+export function closestToTelling(
+  records: ActionRecord[],
+): { action: ActionKey; done: number; skipped: number } | undefined {
+  const towards = (outcomes: Summary | null) => Math.min(outcomes?.count ?? 0, MIN_TIMES_EACH);
+  const counts = records.map(({ action, afterDoing, afterSkipping }) => ({
+    action,
+    done: towards(afterDoing),
+    skipped: towards(afterSkipping),
+  }));
+  return greatest(counts, ({ done, skipped }) => done + skipped);
 }

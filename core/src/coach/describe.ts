@@ -24,8 +24,7 @@ export function describeTrigger(trigger: Trigger): TriggerFacts {
 }
 
 /** What a trigger's sentence asserts. The sentence stays true for as long as this is the same. */
-export function claimOf(trigger: Trigger): string {
-  const { subject, direction, grade, overlap } = describeTrigger(trigger);
+export function claimOf({ subject, direction, grade, overlap }: TriggerFacts): string {
   return JSON.stringify([subject, direction, grade, overlap]);
 }
 

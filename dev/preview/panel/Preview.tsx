@@ -61,7 +61,7 @@ export function Preview(): ReactElement {
             <LoginsSection {...section} />
             <NotificationsSection {...section} />
             <MailboxSection />
-            <AiSection {...section} />
+            <AiSection />
           </>
         )}
       </aside>

@@ -1,3 +1,4 @@
+import type { RowKind } from '@pado/core/model/rowKinds';
 import { PAGE_ROWS } from '@pado/core/sync/limits';
 import type { LocalCopy } from '@pado/core/sync/mergePulled';
 import type { KnownRow } from '@pado/core/sync/syncRow';
@@ -8,9 +9,9 @@ import { isUnsent, rowVersions } from './tables/rowVersions';
 
 const { kind, id, updatedAt } = rowVersions;
 
-/** Changes of every kind that the server is not yet known to hold. */
-export async function countUnsent(sql: Sql): Promise<number> {
-  return sql.$count(rowVersions, isUnsent);
+/** Changes that the server is not yet known to hold, of one kind or of every kind. */
+export async function countUnsent(sql: Sql, only?: RowKind): Promise<number> {
+  return sql.$count(rowVersions, and(isUnsent, only && eq(kind, only)));
 }
 
 /** The next page of them, without those whose `rowKey` is in `except`. */

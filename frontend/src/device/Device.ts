@@ -4,6 +4,7 @@ import type { Billing } from './Billing';
 import type { Cipher } from './Cipher';
 import type { Clock } from './Clock';
 import type { DateTimeField } from './DateTimeField';
+import type { Display } from './Display';
 import type { Files } from './Files';
 import type { Haptics } from './Haptics';
 import type { HealthSource } from './HealthSource';
@@ -38,6 +39,7 @@ export interface Device {
   sql: SqlDriver;
   cipher: Cipher;
   haptics: Haptics;
+  display: Display;
   links: Links;
   notifier: Notifier;
   locator: Locator;

@@ -1,3 +1,4 @@
+import type { ActionKey } from '@pado/core/actions/catalogue';
 import type { DateRange } from '@pado/core/time/localTime';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
@@ -36,7 +37,7 @@ export type Routes = {
   Situations: undefined;
 
   Recommendation: { entryId: string };
-  Guide: { actionKey: string; recommendationId?: string };
+  Guide: { actionKey: ActionKey; recommendationId?: string };
   AiSettings: undefined;
   AiRequestPreview: undefined;
 

@@ -1,6 +1,7 @@
 import { keepProfileFresh } from './account/profile';
 import { followAccountAppearance } from './account/settings';
 import { followStore } from './billing/followStore';
+import { keepInsightWorded } from './coach/wordDailyInsight';
 import { finishDeletions } from './entries/deleteEntry';
 import type { Session } from './session/Session';
 import { keepInSync } from './sync/syncNow';
@@ -14,4 +15,5 @@ export function startBackgroundWork(session: Session): void {
   followStore(session);
   removeTemporaryFiles(session);
   keepInSync(session);
+  keepInsightWorded(session);
 }

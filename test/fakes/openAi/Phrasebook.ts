@@ -2,6 +2,9 @@ import type { ActionKey } from '@pado/core/actions/catalogue';
 import type { MomentFacts, PeriodFacts, TriggerFacts, writeReport } from '@pado/core/api/ai';
 import type { ResponseOf } from '@pado/core/api/contract';
 import type { Observation } from '@pado/core/coach/observation';
+import type { Locale } from '@pado/core/model/settings';
+import type { Feeling } from '@pado/core/mood/feelings';
+import { mood } from '../../../frontend/src/i18n/messages/mood';
 
 /** The stand-in's wording in one language. */
 export interface Phrasebook {
@@ -23,4 +26,5 @@ export function byLevel(value: number | null, low: string, middling: string, hig
 export const paragraph = (...sentences: (string | false | null | undefined)[]): string =>
   sentences.filter(Boolean).join(' ');
 
-export const feelingWord = (_locale: string, feeling: string): string => feeling;
+export const feelingWord = (locale: Locale, feeling: Feeling): string =>
+  mood[locale].feeling[feeling];

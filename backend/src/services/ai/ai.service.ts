@@ -34,13 +34,13 @@ export function metered<Input extends Asker & { notes?: string[] }, Result>(
       throw new ApiError('consent_required', 'This account does not share notes with the AI.');
     }
 
-    await spendLimit(dependencies, 'aiAttemptsPerUser', user.id);
     const day = { userId: user.id, localDate: localDateAt(now(), input.utcOffset) };
     if (!(await reserveCall(db, day, limit))) {
       throw new ApiError('quota_exhausted', "Today's AI calls are used up.");
     }
 
     try {
+      await spendLimit(dependencies, 'aiAttemptsPerUser', user.id);
       return await task(ai, input);
     } catch (error) {
       await refundCall(db, day);

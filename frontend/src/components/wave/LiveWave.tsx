@@ -19,6 +19,8 @@ interface LiveWaveProps {
   /** Followed on the UI thread, with no render. Null draws Pado's own mark. */
   mood: DerivedValue<Mood | null>;
   size: number;
+  /** One colour, for water that stands for no feeling. */
+  tint?: string;
 }
 
 function usePhase(mood: LiveWaveProps['mood']): DerivedValue<number> {
@@ -34,12 +36,12 @@ function usePhase(mood: LiveWaveProps['mood']): DerivedValue<number> {
 }
 
 /** Moving water. It rests off screen and under Reduce Motion. */
-export function LiveWave({ mood, size }: LiveWaveProps): ReactElement {
+export function LiveWave({ mood, size, tint }: LiveWaveProps): ReactElement {
   const { pleasure: ramp, primary } = useTheme().colours;
   const phase = usePhase(mood);
   const colour = useDerivedValue(() => {
     const current = mood.get();
-    return current ? pleasureColour(current.pleasure, ramp) : primary;
+    return tint ?? (current ? pleasureColour(current.pleasure, ramp) : primary);
   });
   const back = useDerivedValue(() => wavePath(mood.get() ?? RESTING_MOOD, 'back', phase.get()));
   const front = useDerivedValue(() => wavePath(mood.get() ?? RESTING_MOOD, 'front', phase.get()));

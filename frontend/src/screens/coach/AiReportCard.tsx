@@ -1,7 +1,30 @@
-// SEED
-export function AiReportCard(_props: {
-  kind: 'weekly' | 'monthly';
-  range: { start: string; end: string };
-}): null {
-  return null;
+import type { Period } from '@pado/core/time/periods';
+import type { ReactElement } from 'react';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useT } from '../../i18n/useT';
+import { useTier } from '../../store/useSession';
+import { ReportPitch } from './ReportPitch';
+import { ReportWording } from './ReportWording';
+
+export function AiReportCard({ kind, range }: Period): ReactElement {
+  const t = useT('coach');
+  const isPremium = useTier() === 'premium';
+  return (
+    <Card>
+      <Row spread wrap>
+        <Text role="heading" variant="subheading">
+          {t(`report.title.${kind}`)}
+        </Text>
+        {!isPremium && <Badge tone="primary" label={t('report.premium')} />}
+      </Row>
+      {isPremium ? (
+        <ReportWording key={kind + range.start} period={{ kind, range }} />
+      ) : (
+        <ReportPitch />
+      )}
+    </Card>
+  );
 }

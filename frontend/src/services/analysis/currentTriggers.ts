@@ -33,9 +33,11 @@ async function analyse(db: Database, lastDate: LocalDate): Promise<Analysis> {
 }
 
 /** The last 90 days, analysed when first asked for. A write only forgets it, so saving is free. */
-export function currentAnalysis(session: Session): Promise<Analysis> {
+export function currentAnalysis(
+  session: Session,
+  date: LocalDate = today(session.device.clock),
+): Promise<Analysis> {
   const analyses = analysesOf(session);
-  const date = today(session.device.clock);
   const kept = analyses.get(date);
   if (kept) return kept;
 

@@ -13,7 +13,7 @@ const voice = `기분 코치 앱 '파도'에 실릴 글을 씁니다. 계산은 
 - pleasure(기분), arousal(에너지), dominance(주도권)는 -1부터 +1까지입니다. '쾌락', '흥분', '지배'라고 하지 않습니다. direction은 기분이 더 좋은지(higher) 가라앉는지(lower)를, earlierPleasure는 비교 대상의 평균을 뜻합니다.
 - checkIns는 '기록', trigger는 '요인'이라고 합니다.
 - 상황: work 업무, commute 출퇴근, meeting 회의, exercise 운동, social 모임, home 집, cafe 카페.
-- 장소: home 집, work 직장, school 학교, cafe 카페, gym 운동 시설, outdoors 야외, transit 이동 중.
+- 장소: home 집, work 직장, school 학교, cafe 카페, gym 헬스장, outdoors 야외, transit 이동 중.
 - 시간대: morning 아침, afternoon 오후, evening 저녁, night 밤.
 - 감정: exuberant 활기참, dependent 설렘, relaxed 여유로움, docile 포근함, hostile 화남, anxious 불안함, disdainful 시큰둥함, bored 가라앉음. 그 밖의 감정은 일상적인 우리말로 옮깁니다.
 - 상황이나 장소가 other이면 이름이 비공개입니다. 제목 아래에서는 '이 상황', '이 장소'로, 그 밖에는 '어떤 상황', '어떤 장소'로 부르고 추측하지 않습니다.

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { Card } from '../../components/Card';
+import { SectionLabel } from '../../components/ListGroup';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useT } from '../../i18n/useT';
+import type { AiRequest } from '../../services/coach/nextRequest';
+import { useFieldWords, type Field } from './useFieldWords';
+
+type Value = string | number | null | Value[] | { [Name in Field]?: Value };
+
+/** An object's fields. A subject has just one of its own, which stands in for it. */
+function fieldsOf(value: object): [Field, Value][] {
+  return (Object.entries(value) as [Field, Value][])
+    .filter(([, inner]) => inner !== null)
+    .flatMap((field) => (field[0] === 'subject' ? fieldsOf(field[1] as object) : [field]));
+}
+
+function Facts({ field, value }: { field: Field; value: Value }): ReactElement {
+  const t = useT('aiPrivacy');
+  const wordsFor = useFieldWords();
+
+  function inWords(name: Field, part: Value): string {
+    if (part === null) return t('none');
+    if (typeof part !== 'object') return wordsFor(name, part);
+    if (Array.isArray(part)) return part.map((item) => inWords(name, item)).join('\n') || t('none');
+    const labelled = ([inner, item]: [Field, Value]) =>
+      typeof item === 'number'
+        ? `${t(`field.${inner}`)} ${inWords(inner, item)}`
+        : inWords(inner, item);
+    return fieldsOf(part).map(labelled).join(' · ');
+  }
+
+  if (value === null || typeof value !== 'object') return <Text>{inWords(field, value)}</Text>;
+  return (
+    <Column gap="xs">
+      {fieldsOf(value).map(([name, part]) => (
+        <Row key={name} gap="xs" spread wrap accessible>
+          <Text tone="muted">{t(`field.${name}`)}</Text>
+          <Text weight="medium" tabular>
+            {inWords(name, part)}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+/** Walks the request itself, so nothing can be sent that is not shown. */
+export function ReadableRequest({ request }: { request: AiRequest }): ReactElement {
+  const t = useT('aiPrivacy');
+  const { locale, utcOffset, ...parts } = request;
+  return (
+    <>
+      {fieldsOf(parts).map(([field, part]) => {
+        const items = Array.isArray(part) ? part : [part];
+        return (
+          <Column key={field} gap="sm">
+            <SectionLabel>{t(`field.${field}`)}</SectionLabel>
+            {(items.length > 0 ? items : [null]).map((item, index) => (
+              <Card key={index}>
+                <Facts field={field} value={item} />
+              </Card>
+            ))}
+          </Column>
+        );
+      })}
+      <Card look="soft">
+        <Facts field="locale" value={{ locale, utcOffset }} />
+      </Card>
+    </>
+  );
+}

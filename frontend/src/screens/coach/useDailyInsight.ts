@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useLocale } from '../../i18n/useT';
+import {
+  chooseDailyInsight,
+  dailyChoices,
+  readDailyInsight,
+  type DailyInsight,
+} from '../../services/coach/dailyInsight';
+import { useToday } from '../../store/useClock';
+import { useLocalQuery } from '../../store/useLocalQuery';
+import { useSession } from '../../store/useSession';
+
+/** Someone passing through Home to Check-in is gone by then, and never waits for the analysis. */
+const LINGER_MS = 600;
+
+/** Today's insight, which is chosen once and then only read. */
+export function useDailyInsight(): {
+  data: DailyInsight | undefined;
+  isError: boolean;
+  refetch: () => void;
+} {
+  const session = useSession();
+  const query = useLocalQuery({
+    key: ['dailyInsight', useToday(), useLocale()],
+    topics: ['entry', 'insight', dailyChoices.topic],
+    read: readDailyInsight,
+  });
+  const { mutate: choose, isError } = useMutation({
+    mutationFn: () => chooseDailyInsight(session),
+  });
+
+  const isDue = useIsFocused() && query.data === null;
+  useEffect(() => {
+    if (!isDue) return;
+    const timer = setTimeout(() => choose(), LINGER_MS);
+    return () => clearTimeout(timer);
+  }, [isDue, choose, query.dataUpdatedAt]);
+
+  return { data: query.data ?? undefined, isError: isError || query.isError, refetch: choose };
+}
