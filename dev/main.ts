@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import { createServer as createHttpServer, type Server } from 'node:http';
+import express from 'express';
 import { createServer as createViteServer } from 'vite';
 import { previewConfig } from './bundler/previewConfig';
 import { DATABASE_URL, ensureDatabase } from './server/postgres';
 import { GENEROUS_LIMITS } from './server/settings';
 import { startStack } from './server/stack';
+import { syncFaults } from './server/syncFaults';
 
 const port = Number(process.env.PORT || 5173);
 const origin = `http://localhost:${port}`;
@@ -24,7 +26,7 @@ async function start(): Promise<void> {
     limits: GENEROUS_LIMITS,
     environment: process.env,
   });
-  const server = createHttpServer(stack.app);
+  const server = createHttpServer(express().use(syncFaults(), stack.app));
   const vite = await createViteServer({
     ...previewConfig('development'),
     appType: 'mpa',

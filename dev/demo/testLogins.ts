@@ -5,6 +5,8 @@ import type { Seed } from './seedAccount';
 export interface TestLogin extends Seed {
   email: string;
   premium?: boolean;
+  /** The first phone's code, for unlocking a second. */
+  recoveryCode?: string;
   /** Switches health and location on, as their rows in Settings would. */
   sensors?: boolean;
 }
@@ -20,6 +22,7 @@ export const newUser = (): TestLogin => ({ email: `new-${Date.now().toString(36)
 
 export const freeUser = (): TestLogin => ({
   email: 'free@pado.example',
+  recoveryCode: 'E3PM-MJ1C-RKD6-QPD0-B27X-PW8K-3BZE-8Q32',
   settings: { onboarded: true },
   history: { days: 21, perDay: 3, endsYesterday: true },
   rows,
@@ -27,6 +30,7 @@ export const freeUser = (): TestLogin => ({
 
 export const premiumUser = (): TestLogin => ({
   email: 'premium@pado.example',
+  recoveryCode: 'FSES-998F-E83A-D50Q-K8D8-59NZ-KD1A-90K1',
   premium: true,
   sensors: true,
   settings: { onboarded: true, aiConsent: true, promptsPerDay: 4 },

@@ -104,4 +104,5 @@ CREATE TABLE `row_versions` (
 );
 --> statement-breakpoint
 CREATE INDEX `row_versions_unsent` ON `row_versions` (`kind`,`id`) WHERE unsent = 1;--> statement-breakpoint
-CREATE INDEX `row_versions_locked` ON `row_versions` (`kind`,`id`) WHERE locked is not null;
+CREATE INDEX `row_versions_locked` ON `row_versions` (`kind`,`id`) WHERE locked is not null;--> statement-breakpoint
+CREATE INDEX `row_versions_rivals` ON `row_versions` (`id`) WHERE rivals is not null;

@@ -5,6 +5,7 @@ import type { SqlDriver } from '../../frontend/src/device/Sql';
 import { createFakeBilling, type FakeBilling } from './billing';
 import { browserPasskeys } from './browserPasskeys';
 import { createFakeCipher } from './cipher';
+import { createFakeClipboard, type FakeClipboard } from './clipboard';
 import { createFakeClock, type FakeClock } from './clock';
 import { createFakeDisk, type FakeDisk } from './disk';
 import { createFakeDisplay, type FakeDisplay } from './display';
@@ -25,6 +26,7 @@ export interface FakeDevice extends Device {
   keystore: FakeKeyValueStore;
   storage: FakeKeyValueStore;
   sql: FakeDisk;
+  clipboard: FakeClipboard;
   haptics: FakeHaptics;
   display: FakeDisplay;
   links: FakeLinks;
@@ -61,6 +63,7 @@ export function createFakeDevice(apiUrl: string, sqlite: SqlDriver, memory: Memo
     sql: createFakeDisk(memory, sqlite),
     display: createFakeDisplay(),
     cipher: createFakeCipher(),
+    clipboard: createFakeClipboard(memory),
     haptics: createFakeHaptics(),
     notifier: {} as never, // SEED
     health: {} as never, // SEED

@@ -1,6 +1,6 @@
 import { pushRows } from '@pado/core/api/sync';
 import { readRows } from '../../frontend/src/database/content';
-import { readCopies } from '../../frontend/src/database/copies';
+import { readEntryCopy } from '../../frontend/src/database/copies';
 import { defineLocalValue } from '../../frontend/src/database/localValue';
 import { deleteRows, patchRow, putRows } from '../../frontend/src/database/rows';
 import { beginSession, resumeSession } from '../../frontend/src/services/session/openSession';
@@ -61,7 +61,7 @@ export async function startSyncPhone(name, remote, now = Date.now) {
     edit: (id, changes) => write(patchRow, 'entry', id, changes),
     remove: (id) => write(deleteRows, 'entry', [id]),
     rows: async (kind) => (await read(readRows, kind)).sort((a, b) => (a.id < b.id ? -1 : 1)),
-    copyOf: async (id) => [...(await read(readCopies, [{ kind: 'entry', id }])).values()][0],
+    copyOf: (id) => read(readEntryCopy, id),
     killAfter: (steps) => void (stepsLeft = steps),
     restart: async () => {
       stepsLeft = Infinity;

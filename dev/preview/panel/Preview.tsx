@@ -14,6 +14,7 @@ import { MailboxSection } from './MailboxSection';
 import { NotificationsSection } from './NotificationsSection';
 import { PhoneSection } from './PhoneSection';
 import { StoreSection } from './StoreSection';
+import { SyncSection } from './SyncSection';
 
 const SCREENS = {
   Small: { width: 320, height: 568 },
@@ -59,6 +60,7 @@ export function Preview(): ReactElement {
         {section && (
           <>
             <LoginsSection {...section} />
+            <SyncSection {...section} />
             <NotificationsSection {...section} />
             <MailboxSection />
             <AiSection />

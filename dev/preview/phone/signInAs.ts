@@ -5,6 +5,7 @@ import { createApi } from '../../../frontend/src/services/api/createApi';
 import { switchLocation } from '../../../frontend/src/services/location/access';
 import { loadPreferences } from '../../../frontend/src/services/preferences';
 import { beginSession } from '../../../frontend/src/services/session/openSession';
+import { secretName } from '../../../frontend/src/services/sync/keys';
 import type { FakeDevice } from '../../../test/fakes/device';
 import type { ReceivedMail } from '../../../test/fakes/mailbox';
 import { seedAccount } from '../../demo/seedAccount';
@@ -21,6 +22,9 @@ export async function signInAs(device: FakeDevice, login: TestLogin): Promise<vo
   const code = mailbox.data.find(({ to }) => to === email)?.code ?? '';
   const signIn = await api.call(verifyEmailCode, { email, code, phoneName: device.info.model });
 
+  if (signIn.isNew && login.recoveryCode) {
+    await device.keystore.set(secretName(signIn.profile.id), login.recoveryCode);
+  }
   const session = await beginSession({ device, preferences, onEnding: () => undefined }, signIn);
   if (login.premium) {
     await devApi.post('/premium', { email, until: device.clock.now() + 365 * DAY_MS });

@@ -4,7 +4,7 @@ import { contentOf, type KnownRow, rowKey } from '@pado/core/sync/syncRow';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { isOneOf, readRows, removeContent, storeContent } from './content';
 import type { Sql, Writer } from './Database';
-import { rowVersions } from './tables/rowVersions';
+import { hasRivals, rowVersions } from './tables/rowVersions';
 import { upsertMany } from './upsertMany';
 
 // Sync works on whole copies. On disk each is split between its content table and `row_versions`.
@@ -80,6 +80,16 @@ export async function readCopies(
     for (const copy of await findCopies(sql, isWanted)) copies.set(rowKey(copy.row), copy);
   }
   return copies;
+}
+
+export async function readEntryCopy(sql: Sql, id: string): Promise<LocalCopy | null> {
+  const [copy] = (await readCopies(sql, [{ kind: 'entry', id }])).values();
+  return copy ?? null;
+}
+
+/** The entries that have a conflict for the user to settle. */
+export async function readConflictIds(sql: Sql): Promise<string[]> {
+  return idsOf(await sql.select({ id: rowVersions.id }).from(rowVersions).where(hasRivals));
 }
 
 /** For copies whose content is already on disk. */

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { AdSlot } from './AdSlot';
 import type { Billing } from './Billing';
 import type { Cipher } from './Cipher';
+import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { DateTimeField } from './DateTimeField';
 import type { Display } from './Display';
@@ -38,6 +39,7 @@ export interface Device {
   storage: KeyValueStore;
   sql: SqlDriver;
   cipher: Cipher;
+  clipboard: Clipboard;
   haptics: Haptics;
   display: Display;
   links: Links;

@@ -45,10 +45,10 @@ async function remove(world, phone) {
 
 async function settle(world, phone) {
   for (const { id, pleasure } of await phone.rows('entry')) {
-    const rival = await phone.read((sql) => readRival(phone.session, sql, id));
+    const rival = await readRival(phone.session, id);
     if (!rival) continue;
     const choice = world.pick(['keep', 'useOther']);
-    await settleConflict(phone.session, id, rival, choice);
+    await settleConflict(phone.session, { entryId: id, rival, choice });
     if (choice === 'keep') return rival.entry && world.ledger.dismiss(rival.entry.pleasure);
     if (!rival.entry) return record(world, phone, { id, madeOn: [pleasure] });
     const mark = world.ledger.nextMark();

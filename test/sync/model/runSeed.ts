@@ -87,9 +87,9 @@ async function checkOutcome({ phones, ledger }) {
     assert.equal(await read(countUnsent), 0, 'A row is still unsent');
     assert.equal(await read(hasLocked), false, 'A row is still locked');
     for (const { id } of entries) {
-      for (let rival; (rival = await read((sql) => readRival(session, sql, id)));) {
+      for (let rival; (rival = await readRival(session, id));) {
         rivalsOf.get(id).push(rival.entry);
-        await settleConflict(session, id, rival, 'keep');
+        await settleConflict(session, { entryId: id, rival, choice: 'keep' });
       }
     }
   }

@@ -6,6 +6,7 @@ import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlit
 // SQLite uses a partial index only for a query that spells out the same condition.
 export const isUnsent = sql`unsent = 1`;
 export const isLocked = sql`locked is not null`;
+export const hasRivals = sql`rivals is not null`;
 
 /** What sync knows about each row, living or deleted. An empty JSON column is null. */
 export const rowVersions = sqliteTable(
@@ -29,5 +30,6 @@ export const rowVersions = sqliteTable(
     primaryKey({ columns: [table.kind, table.id] }),
     index('row_versions_unsent').on(table.kind, table.id).where(isUnsent),
     index('row_versions_locked').on(table.kind, table.id).where(isLocked),
+    index('row_versions_rivals').on(table.id).where(hasRivals),
   ],
 );

@@ -25,5 +25,6 @@ export { settings } from './settings';
 export { signIn } from './signIn';
 export { situations } from './situations';
 export { support } from './support';
-export { triggers } from './triggers';
+export { sync } from './sync';
 export { triggerSentences } from './triggerSentences';
+export { triggers } from './triggers';

@@ -1,4 +1,46 @@
-// SEED
-export function SyncCards(): null {
-  return null;
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactElement } from 'react';
+import { Notice } from '../../components/Notice';
+import { readConflictIds } from '../../database/copies';
+import { useT } from '../../i18n/useT';
+import { bookmark } from '../../services/sync/pull';
+import { useLocalValue } from '../../store/useLocalQuery';
+import { useSyncFact, useSyncStatus } from '../../store/useSync';
+import { useRouter } from '../routes';
+import { KeyCards } from './KeyCards';
+
+/** What sync has to say on Home. While all is well, that is nothing. */
+export function SyncCards(): ReactElement {
+  const t = useT('sync');
+  const { failure, unsent } = useSyncStatus();
+  const needsUpdate = useLocalValue(bookmark).data?.skippedBy !== undefined;
+  return (
+    <>
+      {failure && unsent > 0 && <Notice icon={CloudOff} text={t('willSyncLater')} />}
+      {needsUpdate && <Notice text={t('needsUpdate')} />}
+      <ConflictsNotice />
+      <KeyCards />
+    </>
+  );
+}
+
+function ConflictsNotice(): ReactElement | null {
+  const t = useT('sync');
+  const title = useT('common')('entry.conflict');
+  const router = useRouter();
+  const ids = useSyncFact('conflicts', readConflictIds) ?? [];
+  const [entryId] = ids;
+  if (!entryId) return null;
+  const onPress = (): void =>
+    ids.length === 1
+      ? router.navigate('EntryDetail', { entryId })
+      : router.navigate('EntryList', { title, of: ids });
+  return (
+    <Notice
+      icon={Copy}
+      text={t('conflict.notice', { count: ids.length })}
+      action={{ label: t('conflict.review'), onPress }}
+    />
+  );
 }

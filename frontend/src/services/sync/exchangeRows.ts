@@ -4,17 +4,14 @@ import { ApiError } from '../api/ApiError';
 import { awaitsFirstPull } from '../session/restoring';
 import type { Session } from '../session/Session';
 import { openLocked } from './openLocked';
-import { type PullProgress, pullToEnd, rewindIfUpdated } from './pull';
+import { pullToEnd, rewindIfUpdated } from './pull';
 import { pushPage } from './push';
 
 /** A restamp, a restore and a conflict each cost one. More means that the row is stuck. */
 const MAX_OFFERS = 6;
 
 /** One whole sync: push, pull to the end, and repeat while rows are unsent. */
-export async function exchangeRows(
-  session: Session,
-  onProgress?: (progress: PullProgress) => void,
-): Promise<void> {
+export async function exchangeRows(session: Session): Promise<void> {
   const { db } = session;
   const timesOffered = new Map<string, number>();
   const setAside: string[] = [];
@@ -36,7 +33,7 @@ export async function exchangeRows(
   let unsent = await nextUnsent();
   do {
     if (unsent.length > 0) await offer(unsent);
-    await pullToEnd(session, onProgress);
+    await pullToEnd(session);
     unsent = await nextUnsent();
   } while (unsent.length > 0);
 

@@ -9,6 +9,7 @@ import { deleteOrphanedInsights } from '../../database/rows';
 import { markAllUnsent } from '../../database/unsentRows';
 import type { Session } from '../session/Session';
 import { readKeyRing } from './keys';
+import { countRestored } from './restoreProgress';
 
 interface Bookmark {
   since?: string;
@@ -17,19 +18,8 @@ interface Bookmark {
 }
 export const bookmark = defineLocalValue<Bookmark>('syncBookmark', {});
 
-export interface PullProgress {
-  entries: number;
-  /** From 0 to 1. */
-  fraction: number;
-}
-
-export async function pullToEnd(
-  session: Session,
-  onProgress?: (progress: PullProgress) => void,
-): Promise<void> {
+export async function pullToEnd(session: Session): Promise<void> {
   const { api, db } = session;
-  let rows = 0;
-  let entries = 0;
   let hasNews = false;
   let page: PulledPage;
   do {
@@ -37,9 +27,6 @@ export async function pullToEnd(
     page = await api.call(pullRows, { since: from.since });
     if (page.rows.length > 0 || page.restarted) await applyPage(session, page, from);
     hasNews ||= page.rows.some((row) => row.installId !== db.installId);
-    rows += page.rows.length;
-    entries += page.rows.filter((row) => row.kind === 'entry' && !row.deleted).length;
-    if (rows > 0) onProgress?.({ entries, fraction: rows / (rows + page.remaining) });
   } while (page.remaining > 0);
   // One phone may have deleted a note while another had an insight written from it.
   if (hasNews) await db.write(deleteOrphanedInsights);
@@ -66,6 +53,7 @@ function applyPage(session: Session, page: PulledPage, { skippedBy }: Bookmark):
       .map((row) => openRow(ring, row))
       .filter((row) => !contentError(row));
     await mergeRows(writer, readable);
+    if (session.isRestoring.getState()) await countRestored(writer, page);
     await bookmark.write(writer, {
       since: page.cursor ?? undefined,
       skippedBy: readable.length < page.rows.length ? session.device.info.appVersion : skippedBy,

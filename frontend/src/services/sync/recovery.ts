@@ -1,7 +1,8 @@
 import { deriveKey } from '@pado/core/sync/envelope';
 import { linkKeys } from '@pado/core/sync/keyRing';
 import { formatRecoveryCode, parseRecoveryCode } from '@pado/core/sync/recoveryCode';
-import { awaitsAnyKey } from '../../database/lockedRows';
+import { defineLocalValue } from '../../database/localValue';
+import { awaitsAnyKey, hasLocked } from '../../database/lockedRows';
 import { putRows } from '../../database/rows';
 import type { Session } from '../session/Session';
 import { codeState, ensureSecret, readKeyRing, ringOpenedBy } from './keys';
@@ -11,12 +12,23 @@ import { syncNow } from './syncNow';
 /** `known` is a code that this phone already has; `foreign` opens nothing in this account. */
 export type CodeRefusal = 'mistyped' | 'known' | 'foreign';
 
-export async function readRecoveryCode(session: Session): Promise<string> {
-  return formatRecoveryCode(session.device.cipher, await ensureSecret(session));
+/** Null on a phone that has no code yet and is waiting for another's: a second would only confuse. */
+export async function readRecoveryCode(session: Session): Promise<string | null> {
+  const isWaiting = await session.db.read(async (sql) => {
+    const { keys } = await readKeyRing(session, sql);
+    return keys.length === 0 && hasLocked(sql);
+  });
+  return isWaiting ? null : formatRecoveryCode(session.device.cipher, await ensureSecret(session));
 }
 
 export function markCodeSaved({ db }: Session): Promise<void> {
   return db.write((writer) => codeState.write(writer, 'saved'));
+}
+
+export const isUnlockPutOff = defineLocalValue('unlockPutOff', false);
+
+export function putOffUnlock({ db }: Session): Promise<void> {
+  return db.write((writer) => isUnlockPutOff.write(writer, true));
 }
 
 /** Works offline. A code that opens nothing gets a second try, after a pull. */

@@ -1,30 +1,24 @@
 import { createStore } from 'zustand/vanilla';
 import { defineLocalValue } from '../../database/localValue';
 import type { Watched } from '../../device/Watched';
-import { type FailureCode, failureCodeOf } from '../api/ApiError';
+import { failureCodeOf } from '../api/ApiError';
 import { perSession } from '../session/perSession';
 import type { Session } from '../session/Session';
 import { whenAwake } from '../session/whenAwake';
 import { exchangeRows } from './exchangeRows';
 import { forgetSecret } from './keys';
-import type { PullProgress } from './pull';
 import { retryDelay } from './retryDelay';
 
 export interface SyncStatus {
   isSyncing: boolean;
-  /** Why the last sync failed; `phone` is its own storage or keystore. It stays through retries. */
-  failure: FailureCode | 'phone' | null;
-  progress: PullProgress | null;
+  /** Why the last sync failed. It stays through the retries. */
+  failure: Error | null;
 }
 
 export const lastSyncedAt = defineLocalValue<number | null>('lastSyncedAt', null);
 
 const runnerOf = perSession((session) => {
-  const status = createStore<SyncStatus>(() => ({
-    isSyncing: false,
-    failure: null,
-    progress: null,
-  }));
+  const status = createStore<SyncStatus>(() => ({ isSyncing: false, failure: null }));
   let settled: Promise<unknown> = Promise.resolve();
   let waiting: Promise<void> | null = null;
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -36,15 +30,14 @@ const runnerOf = perSession((session) => {
     if (session.signal.aborted) throw new Error('The session has ended.');
     status.setState({ isSyncing: true });
     try {
-      await exchangeRows(session, (progress) => status.setState({ progress }));
+      await exchangeRows(session);
       await session.db.write((writer) => lastSyncedAt.write(writer, writer.now));
       failures = 0;
-      status.setState({ isSyncing: false, failure: null, progress: null });
+      status.setState({ isSyncing: false, failure: null });
     } catch (error) {
-      const failure = failureCodeOf(error) ?? 'phone';
-      status.setState({ isSyncing: false, failure });
+      status.setState({ isSyncing: false, failure: error as Error });
       // An offline phone needs no timer: the returning connection starts the next sync.
-      if (failure !== 'offline') scheduleRetry();
+      if (failureCodeOf(error) !== 'offline') scheduleRetry();
       throw error;
     }
   }

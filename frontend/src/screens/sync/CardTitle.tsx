@@ -1,0 +1,27 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { IconTile } from '../../components/IconTile';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../theme/Theme';
+
+interface CardTitleProps {
+  icon: LucideIcon;
+  text: string;
+  children?: ReactNode;
+}
+
+export function CardTitle({ icon, text, children }: CardTitleProps): ReactElement {
+  const { isTextLarge } = useTheme();
+  return (
+    <Row gap="md">
+      {!isTextLarge && <IconTile of={icon} />}
+      <Column grow>
+        <Text role="heading" variant="subheading">
+          {text}
+        </Text>
+      </Column>
+      {children}
+    </Row>
+  );
+}
