@@ -1,0 +1,36 @@
+import { HOUR_MS } from '@pado/core/time/localTime';
+import { expect, test } from 'vitest';
+import { anEntry } from '../../../../test/support/entries';
+import { openTestPhone } from '../../../../test/support/phone';
+import { putRows } from '../../database/rows';
+import { dismissCare, isInLowRun } from './lowMood';
+
+async function record({ session, device }, pleasures, fields = {}) {
+  for (const pleasure of pleasures) {
+    device.clock.advance(HOUR_MS);
+    const entry = anEntry({ pleasure, createdAt: device.clock.now(), ...fields });
+    await session.db.write((writer) => putRows(writer, 'entry', [entry]));
+  }
+  return isInLowRun(session);
+}
+
+test.each([
+  [[-1, -1], false],
+  [[0.5, -0.7, -0.7, -0.7], true],
+  [[-1, -0.69, -1], false],
+  [[-1, -1, -1, 0], false],
+])('after check-ins of %j, care is offered: %s', async (pleasures, isOffered) => {
+  expect(await record(await openTestPhone(), pleasures)).toBe(isOffered);
+});
+
+test('imported entries are no check-ins', async () => {
+  expect(await record(await openTestPhone(), [-1, -1, -1], { source: 'import' })).toBe(false);
+});
+
+test('once dismissed, the card waits for three more low check-ins', async () => {
+  const phone = await openTestPhone();
+  await record(phone, [-1, -1, -1]);
+  await dismissCare(phone.session);
+  expect(await record(phone, [-1, -1])).toBe(false);
+  expect(await record(phone, [-1])).toBe(true);
+});
