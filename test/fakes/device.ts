@@ -11,12 +11,14 @@ import { createFakeDisk, type FakeDisk } from './disk';
 import { createFakeDisplay, type FakeDisplay } from './display';
 import { createFakeFiles, type FakeFiles } from './files';
 import { createFakeHaptics, type FakeHaptics } from './haptics';
+import { createFakeHealth, type FakeHealth } from './health';
 import { createFakeKeyValueStore, type FakeKeyValueStore } from './keyValueStore';
 import { createFakeLinks, type FakeLinks } from './links';
 import { createFakeLocator, type FakeLocator } from './locator';
 import { createFakeMapTiles } from './mapTiles';
 import type { Memory } from './memory';
 import { createFakeOwnerCheck, type FakeOwnerCheck } from './ownerCheck';
+import { createFakeNotifier, type FakeNotifier } from './notifier';
 
 export interface FakeDevice extends Device {
   clock: FakeClock;
@@ -29,6 +31,8 @@ export interface FakeDevice extends Device {
   clipboard: FakeClipboard;
   haptics: FakeHaptics;
   display: FakeDisplay;
+  notifier: FakeNotifier;
+  health: FakeHealth;
   links: FakeLinks;
 
   locator: FakeLocator;
@@ -65,8 +69,8 @@ export function createFakeDevice(apiUrl: string, sqlite: SqlDriver, memory: Memo
     cipher: createFakeCipher(),
     clipboard: createFakeClipboard(memory),
     haptics: createFakeHaptics(),
-    notifier: {} as never, // SEED
-    health: {} as never, // SEED
+    notifier: createFakeNotifier(memory, clock),
+    health: createFakeHealth(memory, clock),
     links: createFakeLinks(memory),
     mapTiles: createFakeMapTiles(),
     locator: createFakeLocator(memory),
