@@ -1,4 +1,4 @@
-import { range } from 'd3-array';
+import { range, sort } from 'd3-array';
 import type { PromptWindow } from '../model/promptWindow';
 import { minutesOf } from '../time/localTime';
 import { PROMPT_GAP_MINUTES } from './drawSchedule';
@@ -9,6 +9,14 @@ export const DAY_MINUTES = 1440;
 export interface PromptRule {
   windows: PromptWindow[];
   perDay: number;
+}
+
+export function hasOpenWindow({ windows }: PromptRule): boolean {
+  return windows.some(({ enabled }) => enabled);
+}
+
+export function inSlotOrder(windows: PromptWindow[]): PromptWindow[] {
+  return sort(windows, ({ id }) => id);
 }
 
 const minutesUntil = (from: number, to: number): number => (to - from + DAY_MINUTES) % DAY_MINUTES;

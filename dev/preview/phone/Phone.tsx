@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '../../../frontend/src/App';
 import type { FakeDevice } from '../../../test/fakes/device';
 import { OwnerPrompt } from './OwnerPrompt';
+import { NotificationBanner } from './NotificationBanner';
 
 const WITH_NOTCH = { top: 47, bottom: 24, left: 0, right: 0 };
 const WITH_HOME_BUTTON = { top: 20, bottom: 0, left: 0, right: 0 };
@@ -15,6 +16,7 @@ export function Phone({ device }: { device: FakeDevice }): ReactElement {
     <SafeAreaInsetsContext value={width > 320 ? WITH_NOTCH : WITH_HOME_BUTTON}>
       <App device={device} />
       <OwnerPrompt ownerCheck={device.ownerCheck} />
+      <NotificationBanner device={device} />
     </SafeAreaInsetsContext>
   );
 }

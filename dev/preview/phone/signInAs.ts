@@ -2,6 +2,7 @@ import { requestEmailCode, verifyEmailCode } from '@pado/core/api/auth';
 import { DAY_MS } from '@pado/core/time/localTime';
 import { refreshProfile } from '../../../frontend/src/services/account/profile';
 import { createApi } from '../../../frontend/src/services/api/createApi';
+import { switchHealth } from '../../../frontend/src/services/health/refreshHealth';
 import { switchLocation } from '../../../frontend/src/services/location/access';
 import { loadPreferences } from '../../../frontend/src/services/preferences';
 import { beginSession } from '../../../frontend/src/services/session/openSession';
@@ -32,5 +33,7 @@ export async function signInAs(device: FakeDevice, login: TestLogin): Promise<vo
   }
   if (signIn.isNew) await seedAccount(session, login);
   if (login.sensors) await switchLocation(session, true);
+  if (login.rows?.window) await device.notifier.requestPermission();
+  if (login.sensors) await switchHealth(session, true);
   await session.db.close();
 }

@@ -4,7 +4,7 @@ import { SwitchMark } from './SwitchMark';
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
-  'label' | 'icon' | 'detail' | 'disabled' | 'children'
+  'label' | 'icon' | 'detail' | 'value' | 'disabled' | 'children'
 > {
   isOn: boolean;
   onChange: (isOn: boolean) => void;

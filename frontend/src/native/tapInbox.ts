@@ -26,16 +26,17 @@ export function createTapInbox(storage: KeyValueStore): TapInbox {
   return {
     async receive(notificationId) {
       // Storage only guards against replays, so its failure must not cost the user the tap.
-      tapped ??= storage.get(TAPPED_KEY).then(
-        (stored) => new Set(stored?.split(' ')),
-        () => new Set<string>(),
-      );
+      tapped ??= storage
+        .get(TAPPED_KEY)
+        .then((stored) => new Set(JSON.parse(stored ?? '[]') as string[]))
+        .catch(() => new Set<string>());
       const ids = await tapped;
       if (ids.has(notificationId)) return;
       ids.add(notificationId);
       isTapWaiting = true;
       handOver();
-      await storage.set(TAPPED_KEY, [...ids].slice(-TAPS_REMEMBERED).join(' ')).catch(() => {});
+      const latest = JSON.stringify([...ids].slice(-TAPS_REMEMBERED));
+      await storage.set(TAPPED_KEY, latest).catch(() => undefined);
     },
     onOpen(listener) {
       listeners.add(listener);

@@ -16,7 +16,6 @@ export const Stack = createNativeStackNavigator<Routes>();
 export interface FlowProps {
   ref?: Ref<NavigationContainerRef<Routes>>;
   initialState?: InitialState;
-  onReady?: () => void;
   /** Floats above every screen of the flow. */
   toast?: ReactElement;
   children: ReactNode;

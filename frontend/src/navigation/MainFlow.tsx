@@ -32,9 +32,11 @@ import { useCheckInRequests } from './useCheckInRequests';
 
 const QUICK_FADE = { animation: 'fade', animationDuration: motion.quickMs } as const;
 
-export function MainFlow(): ReactElement {
+export function MainFlow(): ReactElement | null {
+  const start = useCheckInRequests();
+  if (!start) return null;
   return (
-    <Flow toast={<UndoToast />} {...useCheckInRequests()}>
+    <Flow toast={<UndoToast />} {...start}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="CheckIn" component={CheckInScreen} options={QUICK_FADE} />
       <Stack.Screen name="EntryDetail" component={EntryDetailScreen} />

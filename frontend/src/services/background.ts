@@ -3,6 +3,8 @@ import { followAccountAppearance } from './account/settings';
 import { followStore } from './billing/followStore';
 import { keepInsightWorded } from './coach/wordDailyInsight';
 import { finishDeletions } from './entries/deleteEntry';
+import { keepHealthFresh } from './health/refreshHealth';
+import { keepPromptsScheduled } from './prompts/schedulePrompts';
 import type { Session } from './session/Session';
 import { keepInSync } from './sync/syncNow';
 import { removeTemporaryFiles } from './transfer/shareFile';
@@ -14,6 +16,8 @@ export function startBackgroundWork(session: Session): void {
   keepProfileFresh(session);
   followStore(session);
   removeTemporaryFiles(session);
+  keepPromptsScheduled(session);
+  keepHealthFresh(session);
   keepInSync(session);
   keepInsightWorded(session);
 }

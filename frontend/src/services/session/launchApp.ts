@@ -5,6 +5,7 @@ import type { Watched } from '../../device/Watched';
 import { createApi, type Api } from '../api/createApi';
 import { startBackgroundWork } from '../background';
 import { loadPreferences, type PreferenceStore } from '../preferences';
+import { listenForCheckInRequests, type CheckInRequest } from '../prompts/checkInRequests';
 import { beginSession, resumeSession, type SessionHost } from './openSession';
 import type { Session, SessionEnding } from './Session';
 
@@ -20,6 +21,7 @@ export interface RunningApp {
   preferences: PreferenceStore;
   /** For the routes that need no token. */
   api: Api;
+  checkInRequest: CheckInRequest;
   signInState: Watched<SignInState>;
   signIn: (signedIn: SignIn) => Promise<void>;
 }
@@ -49,6 +51,7 @@ export async function launchApp(device: Device): Promise<RunningApp> {
     device,
     preferences,
     api: createApi(device),
+    checkInRequest: await listenForCheckInRequests(device),
     signInState,
     signIn: async (signedIn) => {
       await Promise.allSettled([lastCleanUp]);
