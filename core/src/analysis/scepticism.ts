@@ -1,7 +1,7 @@
 import type { Group } from './groups';
 
 const WELL_SEEN_DAYS = 12;
-const SETTLED_HISTORY_DAYS = 28;
+export const SETTLED_HISTORY_DAYS = 28;
 const WEEKDAY_DOUBT = 2;
 
 /**
