@@ -8,8 +8,8 @@ import { testableGroups } from './testable';
 
 /** A smaller difference may be real, but nobody would feel it. */
 const MIN_EFFECT = 0.2;
-/** Just under even odds, so that two factors that fit equally well never count as settled. */
-const MAX_DOUBT = 0.95;
+/** Naming the wrong factor is worse than naming none, so a narrow lead is not enough. */
+const LEAD_OVER_RIVALS = 1.5;
 
 /** The factors that are likelier to be triggers than to be chance or a stand-in for another. */
 export function strongFactors(history: History, groups: readonly Group[]): Map<Group, Estimate> {
@@ -30,7 +30,7 @@ export function strongFactors(history: History, groups: readonly Group[]): Map<G
     const { estimate, evidence, rivalry } = crossExamine(suspect, hearing);
     const chance = oddsAgainst(suspect.group, suspects.length, historyDays) / Math.exp(evidence);
     const isFelt = Math.abs(cautiousEffect(estimate)) >= MIN_EFFECT;
-    if (chance + rivalry < MAX_DOUBT && isFelt) strong.set(suspect.group, estimate);
+    if (chance + LEAD_OVER_RIVALS * rivalry < 1 && isFelt) strong.set(suspect.group, estimate);
   }
   return strong;
 }
