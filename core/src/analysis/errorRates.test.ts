@@ -1,6 +1,11 @@
 import { mean } from 'd3-array';
 import { describe, expect, it } from 'vitest';
-import { isTrue, score, simulatePeople, strongTriggers } from '../../../test/support/simulation/scoring';
+import {
+  isTrue,
+  score,
+  simulatePeople,
+  strongTriggers,
+} from '../../../test/support/simulation/scoring';
 
 const rates = (people, life) => score(simulatePeople(people, life).map(strongTriggers), life);
 

@@ -14,13 +14,16 @@ const MONDAY = Date.parse('2026-11-02T00:00+09:00');
 
 const entryAt = (day, hour, pleasure, situations = []) =>
   anEntry({ createdAt: MONDAY + (24 * day + hour) * HOUR_MS, pleasure, situations });
-const eachDay = (days, entriesOn) => Array.from({ length: days }, (_, day) => entriesOn(day)).flat();
+const eachDay = (days, entriesOn) =>
+  Array.from({ length: days }, (_, day) => entriesOn(day)).flat();
 const strongIds = (entries) => strongTriggers(entries).map(({ id }) => id);
 const triggerIn = (entries, id) => findTriggers(entries).find((trigger) => trigger.id === id);
 
 describe('candidates', () => {
   const afternoon = (tagged, pleasure) =>
-    eachDay(2 * tagged, (at) => entryAt(0, 12 + at / 4, at % 2 ? pleasure : 0.1, at % 2 ? ['cafe'] : []));
+    eachDay(2 * tagged, (at) =>
+      entryAt(0, 12 + at / 4, at % 2 ? pleasure : 0.1, at % 2 ? ['cafe'] : []),
+    );
 
   it('have 4 entries whose mean is 0.25 from the overall mean', () => {
     expect(findTriggers(afternoon(4, 0.6))).toMatchObject([
@@ -38,7 +41,10 @@ describe('candidates', () => {
     const entries = eachDay(60, (day) =>
       entryAt(day, 12, day === 30 ? -1 : 0.6 + 0.1 * Math.sin(day * 2), day % 15 ? [] : ['social']),
     );
-    expect(triggerIn(entries, 'situation:social')).toMatchObject({ candidate: true, grade: 'early' });
+    expect(triggerIn(entries, 'situation:social')).toMatchObject({
+      candidate: true,
+      grade: 'early',
+    });
   });
 });
 
@@ -46,7 +52,12 @@ describe('strong patterns', () => {
   it('are found for each kind of factor at once, at about their true sizes', () => {
     const effects = { exercise: 0.5, annex: -0.4, morning: -0.35, wed: 0.45 };
     const found = strongTriggers(simulatePerson({ perDay: 6, effects }));
-    expect(found.map(({ kind }) => kind).sort()).toEqual(['daypart', 'place', 'situation', 'weekday']);
+    expect(found.map(({ kind }) => kind).sort()).toEqual([
+      'daypart',
+      'place',
+      'situation',
+      'weekday',
+    ]);
     for (const { key = 'annex', effect } of found) {
       expect(Math.abs(effect - effects[key])).toBeLessThan(0.15);
     }
@@ -54,9 +65,14 @@ describe('strong patterns', () => {
 
   it('include a situation so common that it drags the overall mean along', () => {
     const entries = simulatePerson().map((entry, at) =>
-      at % 5 ? { ...entry, situations: ['home'] } : { ...entry, situations: [], pleasure: entry.pleasure - 0.4 },
+      at % 5
+        ? { ...entry, situations: ['home'] }
+        : { ...entry, situations: [], pleasure: entry.pleasure - 0.4 },
     );
-    expect(triggerIn(entries, 'situation:home')).toMatchObject({ grade: 'strong', candidate: false });
+    expect(triggerIn(entries, 'situation:home')).toMatchObject({
+      grade: 'strong',
+      candidate: false,
+    });
   });
 
   it('give a place its centre and the category the user chose, and an id without either', () => {
@@ -84,7 +100,11 @@ describe('strong patterns', () => {
     const entries = eachDay(90, (day) => {
       const situations = habits.filter(() => dice.chance(0.25));
       const level = Math.round(0.6 * dice.normal() + (situations.includes(habits[7]) ? 1.2 : 0));
-      return { ...entryAt(day, 21, Math.min(1, level / 2), situations), arousal: null, dominance: null };
+      return {
+        ...entryAt(day, 21, Math.min(1, level / 2), situations),
+        arousal: null,
+        dominance: null,
+      };
     });
     expect(strongIds(entries)).toEqual([`situation:${habits[7]}`]);
   });
@@ -159,13 +179,18 @@ describe('any history', () => {
         const triggers = findTriggers(entries);
         expect(findTriggers(entries.toReversed())).toEqual(triggers);
         for (const { effect, range, grade, candidate } of triggers) {
-          expect([range.low <= effect, effect <= range.high, effect !== 0]).toEqual([true, true, true]);
+          expect([range.low <= effect, effect <= range.high, effect !== 0]).toEqual([
+            true,
+            true,
+            true,
+          ]);
           expect(candidate || grade === 'strong').toBe(true);
         }
         const meanOf = (list) => mean(list, (entry) => entry.pleasure);
         for (const tag of tags) {
           const tagged = entries.filter(({ situations }) => situations.includes(tag));
-          const standsOut = tagged.length >= 4 && Math.abs(meanOf(tagged) - meanOf(entries)) > 0.249999;
+          const standsOut =
+            tagged.length >= 4 && Math.abs(meanOf(tagged) - meanOf(entries)) > 0.249999;
           expect(triggers.some(({ key, candidate }) => key === tag && candidate)).toBe(standsOut);
         }
       }),

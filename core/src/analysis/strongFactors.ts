@@ -1,8 +1,8 @@
 import { crossExamine } from './crossExamine';
 import { cautiousEffect, type Estimate } from './effect';
 import { fitNoise } from './fitNoise';
-import { countDays, type Group, type History } from './groups';
-import { oddsAgainst } from './scepticism';
+import type { Group, History } from './groups';
+import { scepticismFor } from './scepticism';
 import { shortlist } from './shortlist';
 import { testableGroups } from './testable';
 
@@ -24,11 +24,11 @@ export function strongFactors(history: History, groups: readonly Group[]): Map<G
   const shortlisted = shortlist(mood, suspects);
   const passedOver = suspects.filter((suspect) => !shortlisted.includes(suspect));
   const hearing = { history, filter, mood, shortlisted, passedOver };
-  const historyDays = countDays(history);
+  const oddsAgainst = scepticismFor(history, suspects.length);
 
   for (const suspect of shortlisted) {
     const { estimate, evidence, rivalry } = crossExamine(suspect, hearing);
-    const chance = oddsAgainst(suspect.group, suspects.length, historyDays) / Math.exp(evidence);
+    const chance = oddsAgainst(suspect.group) / Math.exp(evidence);
     const isFelt = Math.abs(cautiousEffect(estimate)) >= MIN_EFFECT;
     if (chance + LEAD_OVER_RIVALS * rivalry < 1 && isFelt) strong.set(suspect.group, estimate);
   }

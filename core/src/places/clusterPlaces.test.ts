@@ -38,7 +38,11 @@ describe('clusterPlaces', () => {
 
   it('does not chain two places together along the walk between them', () => {
     const walk = [150, 300, 450, 600, 750].map((east) => anEntry(offset(east)));
-    const [home, office] = clusterPlaces([...walk, ...visits(20, SEOUL), ...visits(10, offset(900))]);
+    const [home, office] = clusterPlaces([
+      ...walk,
+      ...visits(20, SEOUL),
+      ...visits(10, offset(900)),
+    ]);
     expect([home.entries.length, office.entries.length]).toEqual([21, 11]);
   });
 
@@ -97,6 +101,9 @@ describe('a place’s category', () => {
     const near = { id: 'near', ...offset(150), category: 'cafe' };
     const placeWith = (...names) => clusterPlaces(logged(['work']), names)[0];
     expect(placeWith(far, locked).category).toBe('work');
-    expect(placeWith(far, nearest, near)).toMatchObject({ category: 'school', namedPlaceId: 'nearest' });
+    expect(placeWith(far, nearest, near)).toMatchObject({
+      category: 'school',
+      namedPlaceId: 'nearest',
+    });
   });
 });

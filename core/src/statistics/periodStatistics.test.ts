@@ -37,7 +37,11 @@ describe('periodStatistics', () => {
 
   it('has no spread for one value and exactly none for identical ones', () => {
     expect(periodStatistics(daily([0.3])).pleasure).toEqual({ count: 1, mean: 0.3, sd: null });
-    expect(periodStatistics(daily([0.1, 0.1, 0.1])).pleasure).toEqual({ count: 3, mean: 0.1, sd: 0 });
+    expect(periodStatistics(daily([0.1, 0.1, 0.1])).pleasure).toEqual({
+      count: 3,
+      mean: 0.1,
+      sd: 0,
+    });
   });
 
   it('leaves a missing axis out, of the period and of each day', () => {
@@ -77,7 +81,11 @@ describe('periodStatistics', () => {
       anEntry({ at, pleasure: 0.2 }),
       anEntry({ at, pleasure: -0.4, utcOffset: -300 }),
     ]);
-    expect(dayParts).toMatchObject({ morning: { mean: 0.2 }, evening: { mean: -0.4 }, night: null });
+    expect(dayParts).toMatchObject({
+      morning: { mean: 0.2 },
+      evening: { mean: -0.4 },
+      night: null,
+    });
   });
 });
 

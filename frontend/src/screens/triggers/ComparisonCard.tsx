@@ -30,7 +30,11 @@ export function ComparisonCard({ trigger, entries }: ComparisonCardProps): React
       <Card>
         <PleasureSpread label={t('detail.with')} values={pleasures(true)} mean={meanWith} />
         <Column gap="xs">
-          <PleasureSpread label={t('detail.without')} values={pleasures(false)} mean={meanWithout} />
+          <PleasureSpread
+            label={t('detail.without')}
+            values={pleasures(false)}
+            mean={meanWithout}
+          />
           <Row aria-hidden spread>
             <Text variant="micro" tone="muted">
               {mood('axis.pleasure.low')}

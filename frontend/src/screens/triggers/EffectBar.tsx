@@ -55,7 +55,13 @@ export function EffectBar({ trigger: { effect, range }, reach }: EffectBarProps)
       </View>
       <Row>
         {LABELS.map(({ name, textAlign }) => (
-          <Text key={name} variant="micro" tone="muted" maxScale={1.4} style={{ flex: 1, textAlign }}>
+          <Text
+            key={name}
+            variant="micro"
+            tone="muted"
+            maxScale={1.4}
+            style={{ flex: 1, textAlign }}
+          >
             {t(`scale.${name}`)}
           </Text>
         ))}

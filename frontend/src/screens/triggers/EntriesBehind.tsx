@@ -32,7 +32,9 @@ export function EntriesBehind({ trigger }: { trigger: Trigger }): ReactElement {
       <Card>
         <Column>
           <Loaded query={latest}>
-            {(entries) => entries.map((entry) => <EntryRow key={entry.id} entry={entry} showsDate />)}
+            {(entries) =>
+              entries.map((entry) => <EntryRow key={entry.id} entry={entry} showsDate />)
+            }
           </Loaded>
         </Column>
         {trigger.n > LATEST && (

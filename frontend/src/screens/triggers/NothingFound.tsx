@@ -1,5 +1,5 @@
 import { countDays } from '@pado/core/analysis/groups';
-import { SETTLED_HISTORY_DAYS } from '@pado/core/analysis/scepticism';
+import { SETTLED } from '@pado/core/analysis/scepticism';
 import { MIN_ENTRIES_FOR_PATTERNS, TRIGGER_WINDOW_DAYS } from '@pado/core/analysis/trigger';
 import type { Entry } from '@pado/core/model/entry';
 import type { ReactElement } from 'react';
@@ -13,7 +13,7 @@ export function NothingFound({ entries }: { entries: Entry[] }): ReactElement {
   const t = useT('triggers');
   const checkIn = { label: useT('common')('checkIn'), onPress: useOpenCheckIn() };
   const done = countDays(entries);
-  const needed = SETTLED_HISTORY_DAYS;
+  const needed = SETTLED.days;
 
   if (entries.length < MIN_ENTRIES_FOR_PATTERNS) {
     const body = t('nothing.stale.body', { days: TRIGGER_WINDOW_DAYS });

@@ -55,7 +55,9 @@ export function PleasureSpread({ label, values, mean }: PleasureSpreadProps): Re
             style={[styles.bar, { height: (HEIGHT * size) / tallest, backgroundColor: colour }]}
           />
         ))}
-        <View style={[styles.mean, { left: `${50 + (100 * mean * STEPS_EACH_WAY) / STEPS.length}%` }]} />
+        <View
+          style={[styles.mean, { left: `${50 + (100 * mean * STEPS_EACH_WAY) / STEPS.length}%` }]}
+        />
       </View>
     </Column>
   );

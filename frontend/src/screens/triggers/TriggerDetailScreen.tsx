@@ -14,14 +14,18 @@ import { useAnalysis } from './useAnalysis';
 import { useTriggerWords } from './useTriggerWords';
 import { VerdictCard } from './VerdictCard';
 
-export function TriggerDetailScreen({ route, navigation }: ScreenProps<'TriggerDetail'>): ReactElement {
+export function TriggerDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'TriggerDetail'>): ReactElement {
   const t = useT('triggers');
   const words = useTriggerWords();
   const analysis = useAnalysis();
   const trigger = analysis.data?.triggers.find(({ id }) => id === route.params.triggerId);
   const seeCurrent = {
     label: t('detail.goneAction'),
-    onPress: () => navigation.popTo('Tabs', { screen: 'Insights', params: { segment: 'triggers' } }),
+    onPress: () =>
+      navigation.popTo('Tabs', { screen: 'Insights', params: { segment: 'triggers' } }),
   };
 
   return (
@@ -37,7 +41,11 @@ export function TriggerDetailScreen({ route, navigation }: ScreenProps<'TriggerD
               <EntriesBehind trigger={trigger} />
             </>
           ) : (
-            <EmptyState title={t('detail.goneTitle')} body={t('detail.goneBody')} action={seeCurrent} />
+            <EmptyState
+              title={t('detail.goneTitle')}
+              body={t('detail.goneBody')}
+              action={seeCurrent}
+            />
           )
         }
       </Loaded>

@@ -39,7 +39,12 @@ function Section({ name, triggers, reach }: SectionProps): ReactElement | null {
         <TriggerCard key={trigger.id} trigger={trigger} reach={reach} />
       ))}
       {more > 0 && (
-        <Button compact look="soft" label={t('showMore', { more })} onPress={() => setShowsAll(true)} />
+        <Button
+          compact
+          look="soft"
+          label={t('showMore', { more })}
+          onPress={() => setShowsAll(true)}
+        />
       )}
     </>
   );

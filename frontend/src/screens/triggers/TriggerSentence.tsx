@@ -7,7 +7,13 @@ import { AiMark } from '../coach/AiMark';
 import { useTriggerWords } from './useTriggerWords';
 
 /** The AI's sentence, marked as such, or else Pado's own. */
-export function TriggerSentence({ trigger, tone }: { trigger: Trigger; tone?: Tone }): ReactElement {
+export function TriggerSentence({
+  trigger,
+  tone,
+}: {
+  trigger: Trigger;
+  tone?: Tone;
+}): ReactElement {
   const words = useTriggerWords();
   const aiSentence = useTriggerWording()(trigger);
   return (

@@ -7,7 +7,12 @@ import { simulatePerson } from '../../../../test/support/simulation/simulatePers
 import { deleteRows, putRows } from '../../database/rows';
 import { currentAnalysis, currentTriggers } from './currentTriggers';
 
-const entry = simulatePerson({ days: 120, lastDate: '2027-01-07', missRate: 0, effects: { annex: -0.6 } });
+const entry = simulatePerson({
+  days: 120,
+  lastDate: '2027-01-07',
+  missRate: 0,
+  effects: { annex: -0.6 },
+});
 const openPhone = () => openTestPhone({ time: '2027-01-07T23:30+09:00', rows: { entry } });
 
 it('reads the last 90 local dates, and moves on at midnight', async () => {
