@@ -1,4 +1,4 @@
-import { useNavigationContainerRef } from '@react-navigation/native';
+import { CommonActions, useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { Routes } from '../screens/routes';
 import { checkInsLeft } from '../services/checkIn/limit';
@@ -39,9 +39,10 @@ export function useCheckInRequests(): Pick<FlowProps, 'ref' | 'initialState'> | 
       if (!isCurrent) return;
       checkInRequest.setState(false);
       if (!hasStarted) return setAboveTabs([destination]);
-      const hasDraft = ref.getRootState()?.routes.some(({ name }) => name === CHECK_IN.name);
+      const hasDraft = ref.getRootState()?.routes.some((route) => route.name === CHECK_IN.name);
+      const { name, params } = hasDraft ? CHECK_IN : destination;
       // With `pop`, a screen that is already open is returned to instead of opened again.
-      ref.navigate({ ...(hasDraft ? CHECK_IN : destination), pop: true });
+      ref.dispatch(CommonActions.navigate(name, params, { pop: true }));
     }
 
     void answer();

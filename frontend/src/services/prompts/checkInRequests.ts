@@ -7,7 +7,7 @@ const CHECK_IN_LINK = /^pado:\/\/check-in\/?([?#]|$)/i;
 export type CheckInRequest = StoreApi<boolean>;
 
 /**
- * Listens for as long as the app runs, so a request waits through sign-in and the app lock.
+ * Listens for as long as the app runs, so a request waits through sign-in.
  * It resolves once it knows whether a request launched the app.
  */
 export async function listenForCheckInRequests({
