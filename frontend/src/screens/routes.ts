@@ -1,4 +1,5 @@
 import type { ActionKey } from '@pado/core/actions/catalogue';
+import type { Coordinates } from '@pado/core/model/place';
 import type { DateRange } from '@pado/core/time/localTime';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
@@ -13,7 +14,7 @@ export type TabRoutes = {
   Home: undefined;
   History: undefined;
   Insights: { segment: InsightSegment } | undefined;
-  Map: undefined;
+  Map: { focus: Coordinates } | undefined;
 };
 
 export type Routes = {

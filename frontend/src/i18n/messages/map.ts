@@ -38,7 +38,11 @@ export const map = defineMessages({
     metres: '{{length, number}} m',
     kilometres: '{{length, number}} km',
     credit: '© OpenStreetMap · GeoNames',
-    list: { title: 'From brightest to heaviest', more: 'Show more places' },
+    list: {
+      title: 'From brightest to heaviest',
+      occasional: 'Visited less often',
+      more: 'Show more places',
+    },
     place: {
       rough: 'Approximate area',
       roughNote:
@@ -89,7 +93,7 @@ export const map = defineMessages({
     metres: '{{length, number}}m',
     kilometres: '{{length, number}}km',
     credit: '© OpenStreetMap · GeoNames',
-    list: { title: '기분이 좋았던 곳부터', more: '장소 더 보기' },
+    list: { title: '기분이 좋았던 곳부터', occasional: '가끔 들른 곳', more: '장소 더 보기' },
     place: {
       rough: '대략적인 위치',
       roughNote:

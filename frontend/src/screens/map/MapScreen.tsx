@@ -1,8 +1,59 @@
-// SEED
-import type { ReactElement } from 'react';
-import { Header } from '../../components/Header';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement } from 'react';
+import { TabHeader } from '../../components/Header';
+import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { useT } from '../../i18n/useT';
+import { LATEST_ENTRIES, readMoodMap, type Reach } from '../../services/map/moodMap';
+import { useLocalQuery } from '../../store/useLocalQuery';
+import type { TabRoutes } from '../routes';
+import { LocationNotice, LocationPrompt } from './LocationPrompt';
+import { LockedPlacesNotice } from './LockedPlacesNotice';
+import { Places } from './Places';
 
-export function MapScreen(): ReactElement {
-  return <Screen header={<Header title="Map" />}>{null}</Screen>;
+const REACHES: Reach[] = ['latest', 'all'];
+
+export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>): ReactElement {
+  const t = useT('map');
+  const title = useT('common')('tabs.Map');
+  const [reach, setReach] = useState<Reach>('latest');
+  const query = useLocalQuery({
+    key: ['moodMap', reach],
+    topics: ['entry', 'place'],
+    read: (session) => readMoodMap(session, reach),
+    keepsPrevious: true,
+  });
+  const reaches = REACHES.map((value) => ({
+    value,
+    label: t(`reach.${value}`, { limit: LATEST_ENTRIES }),
+  }));
+
+  return (
+    <Screen isTab isFixed={Boolean(query.data?.entryCount)} header={<TabHeader title={title} />}>
+      <Loaded query={query}>
+        {(moodMap) =>
+          moodMap.entryCount === 0 ? (
+            <>
+              <LockedPlacesNotice />
+              <LocationPrompt />
+            </>
+          ) : (
+            <Places moodMap={moodMap} focus={route.params?.focus} isStale={query.isPlaceholderData}>
+              {moodMap.hasOlder && (
+                <Segments
+                  label={t('reach.label')}
+                  options={reaches}
+                  value={reach}
+                  onChange={setReach}
+                />
+              )}
+              <LocationNotice />
+              <LockedPlacesNotice />
+            </Places>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
 }

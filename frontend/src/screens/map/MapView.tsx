@@ -1,0 +1,100 @@
+import { fitCamera, type Camera, type Size } from '@pado/core/map/camera';
+import { project, type Point } from '@pado/core/map/projection';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { scheduleOnUI } from 'react-native-worklets';
+import { Drawing } from '../../components/Drawing';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useHaptics } from '../../components/useHaptics';
+import { useT } from '../../i18n/useT';
+import { hitTest } from '../../services/map/hitTest';
+import type { MapPlace, MoodMap } from '../../services/map/moodMap';
+import { space } from '../../theme/sizes';
+import { useTheme } from '../../theme/Theme';
+import { makePaints } from './canvas/brushes';
+import { ScenePicture } from './canvas/ScenePicture';
+import { useCamera } from './canvas/useCamera';
+import { useMapGestures } from './canvas/useMapGestures';
+import { useScene } from './canvas/useScene';
+import { MapControls } from './MapControls';
+import { ScaleBar } from './ScaleBar';
+
+/** Keeps the outermost pins and their names clear of the edges, the buttons and the scale bar. */
+const MARGIN = { x: 48, y: 76 };
+
+interface MapViewProps {
+  moodMap: MoodMap;
+  size: Size;
+  /** The map flies to each new one. */
+  destination: Camera | null;
+  onOpen: (place: MapPlace) => void;
+}
+
+export function MapView({ moodMap, size, destination, onOpen }: MapViewProps): ReactElement {
+  const t = useT('map');
+  const common = useT('common');
+  const checkIns = common('checkIns', { count: moodMap.entryCount });
+  const theme = useTheme();
+  const play = useHaptics();
+  const paints = useMemo(() => makePaints(theme), [theme]);
+  const home = useMemo(
+    () =>
+      fitCamera(
+        moodMap.places.map(({ centre }) => project(centre)),
+        size,
+        MARGIN,
+      ),
+    [moodMap, size],
+  );
+  const camera = useCamera(home);
+  const { scene, retry } = useScene(moodMap, camera.anchor, size);
+
+  const gesture = useMapGestures(camera, size, (offset: Point, seenFrom: Camera) => {
+    const hit = hitTest(moodMap, seenFrom, offset);
+    if (!hit) return;
+    play('tick');
+    if ('place' in hit) onOpen(hit.place);
+    else scheduleOnUI(camera.flyTo, hit.closer);
+  });
+  useEffect(() => {
+    if (destination) scheduleOnUI(camera.flyTo, destination);
+  }, [camera.flyTo, destination]);
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <Drawing {...size} label={t('described', { checkIns, count: moodMap.places.length })}>
+            {scene && (
+              <ScenePicture scene={scene} camera={camera.live} size={size} paints={paints} />
+            )}
+          </Drawing>
+        </View>
+      </GestureDetector>
+      <MapControls camera={camera} home={home} />
+      <Row spread style={[styles.foot, styles.smallPrint]}>
+        <ScaleBar camera={camera} />
+        <Text variant="micro" tone="muted" maxScale={1}>
+          {t('credit')}
+        </Text>
+      </Row>
+      {retry && (
+        <View style={styles.foot}>
+          <Notice
+            isError
+            text={t('unreadable')}
+            action={{ label: common('retry'), onPress: retry }}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },
+  smallPrint: { alignItems: 'flex-end', pointerEvents: 'none' },
+});

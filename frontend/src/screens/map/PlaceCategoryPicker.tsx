@@ -1,0 +1,54 @@
+import { PLACE_CATEGORIES, type PlaceCategory } from '@pado/core/model/place';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement } from 'react';
+import { Chip } from '../../components/Chip';
+import { Icon } from '../../components/Icon';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { PLACE_ICONS } from '../../components/moodIcons';
+import { Row } from '../../components/Stack';
+import { useT } from '../../i18n/useT';
+import { namePlace, type MapPlace } from '../../services/map/moodMap';
+import { size } from '../../theme/sizes';
+import { useAction } from '../shared/useAction';
+
+export function PlaceCategoryPicker({ place }: { place: MapPlace }): ReactElement {
+  const t = useT('map');
+  const mood = useT('mood');
+  const [isChoosing, setIsChoosing] = useState(false);
+  const choose = useAction(async (session, category: PlaceCategory) => {
+    await namePlace(session, place, category);
+    setIsChoosing(false);
+  });
+  return (
+    <ListGroup>
+      <ListRow
+        icon={PLACE_ICONS[place.category]}
+        label={t('place.category')}
+        value={mood(`place.${place.category}`)}
+        detail={place.namedPlaceId === null ? t('place.suggested') : undefined}
+        aria-expanded={isChoosing}
+        onPress={() => setIsChoosing(!isChoosing)}
+        trailing={
+          <Icon of={isChoosing ? ChevronUp : ChevronDown} tone="muted" size={size.smallIcon} />
+        }
+      >
+        {isChoosing && (
+          <Row wrap role="radiogroup" aria-label={t('place.category')}>
+            {PLACE_CATEGORIES.map((category) => (
+              <Chip
+                key={category}
+                exclusive
+                icon={PLACE_ICONS[category]}
+                label={mood(`place.${category}`)}
+                selected={category === place.category}
+                onPress={() => choose.mutate(category)}
+              />
+            ))}
+          </Row>
+        )}
+      </ListRow>
+    </ListGroup>
+  );
+}
