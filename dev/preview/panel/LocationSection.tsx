@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { PLACES } from '../../demo/routine';
 import { Choice, Section, Toggle, type SectionProps } from './controls';
+import { PermissionChoice } from './PermissionChoice';
 
 const POSITIONS = {
   Home: PLACES.home,
@@ -14,20 +15,10 @@ const ACCURACY = { precise: 20, approximate: 3000 };
 
 export function LocationSection({ phone }: SectionProps): ReactElement {
   const { setState } = phone.locator.state;
-  const { permission, signal, lat, accuracy } = useStore(phone.locator.state);
+  const { signal, lat, accuracy } = useStore(phone.locator.state);
   return (
     <Section title="Location">
-      <Choice
-        label="Permission"
-        options={{ Unasked: 'unasked', Allowed: 'granted', Denied: 'denied' }}
-        value={permission}
-        onChange={(chosen) => {
-          // A permission is changed in the phone's settings, so the app leaves and comes back.
-          phone.visibility.setState('inactive');
-          setState({ permission: chosen });
-          phone.visibility.setState('active');
-        }}
-      />
+      <PermissionChoice phone={phone} of={phone.locator} />
       <Choice
         label="At"
         options={POSITIONS}

@@ -4,6 +4,7 @@ import type { Coordinates } from '@pado/core/model/place';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Loading } from '../../components/Loading';
+import { PleasureLegend } from '../../components/PleasureLegend';
 import { useMeasured } from '../../components/useMeasured';
 import { placeAt } from '../../services/map/hitTest';
 import { findAgain, type MapPlace, type MoodMap } from '../../services/map/moodMap';
@@ -55,6 +56,7 @@ export function Places({ moodMap, focus, isStale, children }: PlacesProps): Reac
         <View style={styles.edge} />
       </View>
       <ScrollView style={styles.below} contentContainerStyle={styles.list}>
+        <PleasureLegend />
         {children}
         {isStale ? <Loading /> : <PlaceList places={moodMap.places} onOpen={goTo} />}
       </ScrollView>
@@ -89,5 +91,5 @@ const useStyles = themedStyles(({ scheme, colours, gutter }) => ({
     borderColor: colours.hairline,
   },
   below: { flex: 1, marginTop: space.sm },
-  list: { gap: space.md, paddingHorizontal: gutter, paddingBottom: space.section },
+  list: { gap: space.sm, paddingHorizontal: gutter, paddingBottom: space.section },
 }));

@@ -13,12 +13,15 @@ const BUSAN = { lat: 35.16, lng: 129.16 };
 afterEach(() => vi.useRealTimers());
 
 /** A phone with location on, that has just saved a check-in. */
-async function afterSaving(fields = {}, { earlier = [], place = [], locator = {} } = {}) {
+async function afterSaving(
+  fields = {},
+  { earlier = [], place = [], locator = {}, locatorAccess = {} } = {},
+) {
   const entry = anEntry(fields);
   const { session, device } = await openTestPhone({
     time: entry.createdAt,
     rows: { entry: [entry, ...earlier], place },
-    memory: { locator: { ...HERE, ...locator } },
+    memory: { locator: { ...HERE, ...locator }, locatorAccess },
   });
   await switchLocation(session, true);
   async function attach(begun?) {
@@ -29,25 +32,25 @@ async function afterSaving(fields = {}, { earlier = [], place = [], locator = {}
 }
 
 test('location is off until asked for, even where the phone allows it', async () => {
-  const { session } = await openTestPhone({ memory: { locator: { permission: 'granted' } } });
+  const { session } = await openTestPhone({ memory: { locatorAccess: { permission: 'granted' } } });
   expect(await readLocationAccess(session)).toBe('off');
   expect(await locate(session)).toBeNull();
 });
 
 test('after a refusal, allowing it in the phone’s settings is enough', async () => {
   const { session, device } = await openTestPhone({
-    memory: { locator: { permission: 'denied' } },
+    memory: { locatorAccess: { permission: 'denied' } },
   });
   await allowLocationInSettings(session);
   expect(await readLocationAccess(session)).toBe('denied');
-  device.locator.state.setState({ permission: 'granted' });
+  device.locator.access.setState({ permission: 'granted' });
   expect(await readLocationAccess(session)).toBe('on');
 });
 
-test.each([{ permission: 'denied' }, { signal: 'none' }])(
+test.each([{ locatorAccess: { answer: 'denied' } }, { locator: { signal: 'none' } }])(
   'with %o the entry has no place',
-  async (locator) => {
-    const { attach } = await afterSaving({}, { locator });
+  async (obstacle) => {
+    const { attach } = await afterSaving({}, obstacle);
     expect(await attach()).toMatchObject({ lat: null, lng: null, accuracy: null, placeName: null });
   },
 );

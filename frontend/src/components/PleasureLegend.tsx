@@ -1,0 +1,42 @@
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useT } from '../i18n/useT';
+import { radius, space } from '../theme/sizes';
+import { useTheme } from '../theme/Theme';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+/** What the colours of Pleasure mean. A screen reader hears the figures instead. */
+export function PleasureLegend(): ReactElement {
+  const t = useT('mood');
+  const ramp = useTheme().colours.pleasure;
+  const id = useId();
+  const end = (side: 'low' | 'high'): ReactElement => (
+    <Text variant="caption" tone="muted" maxScale={1.3}>
+      {t(`axis.pleasure.${side}`)}
+    </Text>
+  );
+  return (
+    <Row aria-hidden>
+      {end('low')}
+      <View style={styles.bar}>
+        <Svg width="100%" height="100%">
+          <Defs>
+            <LinearGradient id={id}>
+              {ramp.map((colour, step) => (
+                <Stop key={colour} offset={step / (ramp.length - 1)} stopColor={colour} />
+              ))}
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${id})`} />
+        </Svg>
+      </View>
+      {end('high')}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flex: 1, height: space.sm, overflow: 'hidden', borderRadius: radius.pill },
+});
