@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import react from '@vitejs/plugin-react';
 import type { InlineConfig } from 'vite';
 import { BUILT_PREVIEW, PROJECT } from './paths';
-import { worklets } from './worklets';
+import { ANIMATING_LIBRARIES, APP_CODE, worklets } from './worklets';
 
 /** Picks each library's own browser build. Pado has no `.web` files. */
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -15,14 +15,14 @@ export function previewConfig(mode: 'development' | 'production'): InlineConfig 
     configFile: false,
     logLevel: 'error',
     cacheDir: join(PROJECT, 'node_modules/.vite/preview'),
-    plugins: [react(), worklets()],
+    plugins: [react(), worklets(APP_CODE, ANIMATING_LIBRARIES)],
     define: { global: 'globalThis', __DEV__: String(mode === 'development') },
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
     worker: { format: 'es' },
     optimizeDeps: {
       entries: ['*.html', 'phone/*.worker.ts'],
       exclude: ['@sqlite.org/sqlite-wasm'],
-      rolldownOptions: { resolve: { extensions }, plugins: [worklets()] },
+      rolldownOptions: { resolve: { extensions }, plugins: [worklets(ANIMATING_LIBRARIES)] },
     },
     build: {
       outDir: BUILT_PREVIEW,

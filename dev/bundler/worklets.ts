@@ -1,18 +1,19 @@
 import { transformAsync } from '@babel/core';
 import type { Plugin } from 'vite';
 
-const MAY_HOLD_WORKLETS =
-  /\/(frontend\/src|react-native-(reanimated|worklets|gesture-handler|skia)|bottom-sheet)\/[^?]*\.[jt]sx?$/;
+export const APP_CODE = /\/frontend\/src\/[^?]*\.tsx?$/;
+export const ANIMATING_LIBRARIES =
+  /\/(react-native-(reanimated|worklets|gesture-handler|skia)|bottom-sheet)\/[^?]*\.js$/;
 const SIGNS_OF_A_WORKLET =
   /['"]worklet['"]|use(Animated\w+|DerivedValue|FrameCallback|\w+Gesture)\b|Gesture\.|with(Timing|Spring|Decay|Repeat)|OnUI/;
 
 /** Runs the Babel step that Reanimated needs, as Metro does for the phone. */
-export function worklets(): Plugin {
+export function worklets(...files: RegExp[]): Plugin {
   return {
     name: 'worklets',
     enforce: 'post',
     transform: {
-      filter: { id: MAY_HOLD_WORKLETS, code: SIGNS_OF_A_WORKLET },
+      filter: { id: files, code: SIGNS_OF_A_WORKLET },
       async handler(source, filename) {
         const result = await transformAsync(source, {
           filename,

@@ -60,10 +60,10 @@ export function Preview(): ReactElement {
         {section && (
           <>
             <LoginsSection {...section} />
-            <SyncSection {...section} />
-            <NotificationsSection {...section} />
             <MailboxSection />
+            <NotificationsSection {...section} />
             <AiSection />
+            <SyncSection {...section} />
           </>
         )}
       </aside>

@@ -1,4 +1,4 @@
-import { dayPartAt } from '@pado/core/time/localTime';
+import { dayPartAt, minuteOfDayAt } from '@pado/core/time/localTime';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column } from '../../components/Stack';
@@ -11,6 +11,7 @@ import { useClockReading, useToday } from '../../store/useClock';
 import { useLocalQuery } from '../../store/useLocalQuery';
 import { space } from '../../theme/sizes';
 
+const NOON = 12 * 60;
 const WAVE_SHARE_OF_HEIGHT = 0.17;
 
 /** The latest check-in as moving water, over the date and a greeting. */
@@ -21,7 +22,9 @@ export function Greeting(): ReactElement {
   const size = Math.round(useWindowDimensions().height * WAVE_SHARE_OF_HEIGHT);
   const dayPart = useClockReading((clock) => {
     const { createdAt, utcOffset } = currentMoment(clock);
-    return dayPartAt(createdAt, utcOffset);
+    const part = dayPartAt(createdAt, utcOffset);
+    // The statistics' afternoon starts at 11, but nobody says "Good afternoon" then.
+    return part === 'afternoon' && minuteOfDayAt(createdAt, utcOffset) < NOON ? 'morning' : part;
   });
   const latest = useLocalQuery({
     key: ['latestEntry'],
