@@ -21,7 +21,7 @@ export const signIn = defineMessages({
     },
     email: {
       title: 'What’s your e-mail?',
-      body: 'We’ll send you a code, so there is no password to remember. If you’re new, it makes your account.',
+      body: 'We’ll send a code that signs you in, or creates your account if you’re new. There is no password.',
       label: 'E-mail address',
       invalid: 'Enter an address such as name@example.com.',
       send: 'Send code',
@@ -32,12 +32,12 @@ export const signIn = defineMessages({
       label: 'Code',
       hint: 'It works for {{minutes}} minutes. If it hasn’t come, look in your spam folder.',
       resend: 'Send a new code',
-      resendIn: 'New code in {{seconds}} s',
+      resendIn: 'You can ask for a new code in {{seconds}} s',
       resent: 'A new code is on its way.',
     },
     passkey: {
       title: 'Use a passkey',
-      body: 'A passkey signs you in with your face, fingerprint or screen lock. It needs no password and no e-mail address.',
+      body: 'A passkey signs you in with your face, fingerprint or screen lock. There is nothing to type or remember.',
       signIn: 'Sign in with my passkey',
       signUp: 'Create a new account',
     },
@@ -85,7 +85,7 @@ export const signIn = defineMessages({
       label: '인증 코드',
       hint: '코드는 {{minutes}}분 동안 쓸 수 있어요. 메일이 없다면 스팸함도 확인해 주세요.',
       resend: '코드 다시 받기',
-      resendIn: '{{seconds}}초 후 다시 받기',
+      resendIn: '{{seconds}}초 후에 다시 받을 수 있어요',
       resent: '새 코드를 보냈어요.',
     },
     passkey: {

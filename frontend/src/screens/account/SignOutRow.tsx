@@ -5,11 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { countUnsent } from '../../database/unsentRows';
 import { useT } from '../../i18n/useT';
 import { leaveAccount } from '../../services/account/manageAccount';
-import { useLocalQuery } from '../../store/useLocalQuery';
 import { useProfile } from '../../store/useSession';
+import { useSyncStatus } from '../../store/useSync';
 import { useAction } from '../shared/useAction';
 
 export function SignOutRow(): ReactElement {
@@ -17,11 +16,7 @@ export function SignOutRow(): ReactElement {
   const { email } = useProfile();
   const [isAsking, setIsAsking] = useState(false);
   const signOut = useAction(leaveAccount);
-  const { data: count = 0 } = useLocalQuery({
-    key: ['unsentCount'],
-    topics: ['versions'],
-    read: ({ db }) => db.read(countUnsent),
-  });
+  const count = useSyncStatus().unsent;
   return (
     <>
       <ListRow icon={LogOut} label={t('signOut.label')} onPress={() => setIsAsking(true)} />

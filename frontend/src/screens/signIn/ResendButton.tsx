@@ -1,9 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useT } from '../../i18n/useT';
 import { useClockReading } from '../../store/useClock';
+import { space } from '../../theme/sizes';
 import { SignInFailure } from './SignInFailure';
 
 /** A new code cancels the last, so that one is given time to arrive. */
@@ -23,13 +26,19 @@ export function ResendButton({ sentAt, onResend }: ResendButtonProps): ReactElem
     mutationFn: onResend,
     onSuccess: () => showToast(t('code.resent')),
   });
+  if (seconds > 0) {
+    return (
+      <Text tone="muted" centred tabular style={styles.countdown}>
+        {t('code.resendIn', { seconds })}
+      </Text>
+    );
+  }
   return (
     <>
       <Button
         compact
         look="plain"
-        label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
-        disabled={seconds > 0}
+        label={t('code.resend')}
         busy={resend.isPending}
         onPress={resend.mutate}
       />
@@ -37,3 +46,5 @@ export function ResendButton({ sentAt, onResend }: ResendButtonProps): ReactElem
     </>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: space.md } });
