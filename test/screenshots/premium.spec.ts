@@ -1,3 +1,4 @@
+import { checkIn } from '../browser/checkIn';
 import { anEntry } from '../support/entries';
 import { tour } from './tour';
 
@@ -42,7 +43,13 @@ tour('premium', async ({ openPhone, shoot, server }) => {
 });
 
 tour('help', async ({ openPhone, shoot }) => {
-  const phone = await openPhone({ premium: true });
+  const entry = [anEntry({ pleasure: -0.8 }), anEntry({ pleasure: -0.8 })];
+  const phone = await openPhone({ premium: true, rows: { entry } });
+  await checkIn(phone, { pleasure: -0.9 });
+  await phone.button(phone.t('care:lowMood.open')).waitFor();
+  await shoot(phone, 'help-low-mood');
+  await phone.tap(phone.t('recommendation:backHome'));
+
   await phone.openSettings('Support');
   await phone.tap(phone.t('support:crisis'));
   await shoot(phone, 'help-lines');

@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { tidyText } from '../text/typedText';
 import { emailSchema } from './auth';
 import type { Contract } from './contract';
 
 export const SUBJECT_LIMIT = 120;
 export const MESSAGE_LIMIT = 4000;
 
-const textOf = (limit: number) => z.string().normalize('NFC').trim().min(1).max(limit);
+const textOf = (limit: number) => z.string().overwrite(tidyText).min(1).max(limit);
 
 export const ticketSchema = z.strictObject({
   subject: textOf(SUBJECT_LIMIT),

@@ -42,8 +42,7 @@ export const premium = defineMessages({
     confirm: 'Confirm purchase',
     offline: 'You’re offline. Connect to subscribe or restore.',
     noPrices: 'Prices couldn’t be loaded from {{store}}.',
-    failed:
-      'That didn’t go through. Check your account and payment method in {{store}}, then try again.',
+    failed: 'That didn’t go through. Check your account and payment method in {{store}}.',
     outcome: {
       premium: 'Premium is on. Thank you!',
       cancelled: 'Purchase cancelled. You haven’t been charged.',
@@ -68,7 +67,7 @@ export const premium = defineMessages({
       'Your last payment didn’t go through. Update your payment method in the store to continue with Premium.',
     seePlans: 'See Premium plans',
     manage: 'Manage subscription',
-    manageHere: 'Payment and cancellation, in {{store}}',
+    manageHere: 'Update or cancel in {{store}}',
     manageElsewhere: 'Use the store on the phone where you subscribed',
     restorePurchases: 'Restore purchases',
     ad: { name: 'Advertisement', badge: 'Ad', placeholder: 'Ad space', remove: 'Remove ads' },

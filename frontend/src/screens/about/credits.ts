@@ -12,6 +12,11 @@ export type CreditGroup = 'map' | 'fonts' | 'native' | 'software';
 
 const packages = generated.packages.map((item) => ({ ...item, text: generated.texts[item.text] }));
 const isFont = ({ licence }: Credit): boolean => licence.includes('OFL');
+const familyOf = (packageName: string): string =>
+  packageName
+    .replace(/.*\//, '')
+    .replace('-', ' ')
+    .replace(/\b\w/g, (letter) => letter.toUpperCase());
 
 /** Each group's name, then its members. What npm does not describe is listed here. */
 export const CREDITS: (CreditGroup | Credit)[] = [
@@ -25,7 +30,7 @@ export const CREDITS: (CreditGroup | Credit)[] = [
     text: 'Made with Natural Earth.',
   },
   'fonts',
-  ...packages.filter(isFont).map((font) => ({ ...font, name: font.name.replace(/.*\//, '') })),
+  ...packages.filter(isFont).map((font) => ({ ...font, name: familyOf(font.name) })),
   'native',
   { name: 'Hermes', licence: 'MIT', credit: '© Meta Platforms, Inc. and affiliates' },
   { name: 'OpenSSL', licence: 'Apache-2.0', credit: '© The OpenSSL Project Authors' },

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Column, Row } from '../../components/Stack';
@@ -7,16 +6,23 @@ import { useT } from '../../i18n/useT';
 import { restorePurchases } from '../../services/billing/checkout';
 import { redeemOutstanding } from '../../services/billing/redeem';
 import { space } from '../../theme/sizes';
+import { themedStyles } from '../../theme/themedStyles';
 import { useRouter } from '../routes';
 import { Offers } from './Offers';
 import type { Checkout } from './useCheckout';
 
-export function PaywallFooter({ checkout }: { checkout: Checkout }): ReactElement {
+interface PaywallFooterProps {
+  checkout: Checkout;
+  isPinned: boolean;
+}
+
+export function PaywallFooter({ checkout, isPinned }: PaywallFooterProps): ReactElement {
   const t = useT('premium');
+  const styles = useStyles();
   const router = useRouter();
   const { notice, outcome, isBusy, run } = checkout;
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={isPinned && styles.ruledOff}>
       {notice && <Notice {...notice} />}
       {outcome === 'unconfirmed' ? (
         <Button label={t('confirm')} busy={isBusy} onPress={() => run(redeemOutstanding)} />
@@ -45,6 +51,14 @@ export function PaywallFooter({ checkout }: { checkout: Checkout }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colours, gutter }) => ({
+  ruledOff: {
+    marginTop: -space.sm,
+    marginHorizontal: -gutter,
+    paddingTop: space.md,
+    paddingHorizontal: gutter,
+    borderTopWidth: 1,
+    borderTopColor: colours.hairline,
+  },
   links: { justifyContent: 'center', gap: 0, marginVertical: -space.sm },
-});
+}));

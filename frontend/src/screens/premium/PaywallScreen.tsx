@@ -10,7 +10,6 @@ import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useHaptics } from '../../components/useHaptics';
-import { HeroWave } from '../../components/wave/HeroWave';
 import { useT } from '../../i18n/useT';
 import { redeemOutstanding } from '../../services/billing/redeem';
 import { useSession, useTier } from '../../store/useSession';
@@ -20,8 +19,8 @@ import { Benefits } from './Benefits';
 import { FreeHelp } from './FreeHelp';
 import { PaywallFooter } from './PaywallFooter';
 import { useCheckout } from './useCheckout';
+import { WaveSpectrum } from './WaveSpectrum';
 
-const WAVE_SIZE = 72;
 /** On a shorter screen, pinned plans would leave no room to read what they buy. */
 const PINNING_HEIGHT = 740;
 
@@ -50,7 +49,7 @@ export function PaywallScreen(props: ScreenProps<'Paywall'>): ReactElement {
   const { isTextLarge } = useTheme();
   const isPinned = useWindowDimensions().height >= PINNING_HEIGHT && !isTextLarge;
   const isAtLimit = props.route.params !== undefined;
-  const footer = <PaywallFooter checkout={useCheckout()} />;
+  const footer = <PaywallFooter checkout={useCheckout()} isPinned={isPinned} />;
   const close = (
     <IconButton icon={X} label={common('close')} onPress={() => props.navigation.goBack()} />
   );
@@ -58,7 +57,7 @@ export function PaywallScreen(props: ScreenProps<'Paywall'>): ReactElement {
 
   return (
     <Screen header={<Header title={t('name')} left={close} />} footer={isPinned && footer}>
-      <HeroWave mood={null} size={WAVE_SIZE} />
+      <WaveSpectrum />
       <Column gap="xs">
         <Text role="heading" variant="title" centred>
           {t(isAtLimit ? 'limit.title' : 'pitch')}
@@ -70,7 +69,7 @@ export function PaywallScreen(props: ScreenProps<'Paywall'>): ReactElement {
         )}
       </Column>
       {isAtLimit && <FreeHelp />}
-      <Column gap="sm">
+      <Column gap="sm" tabIndex={0}>
         {isAtLimit && <SectionLabel>{t('withPremium')}</SectionLabel>}
         <Benefits isBrief={isAtLimit} />
       </Column>

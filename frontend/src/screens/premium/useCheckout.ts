@@ -1,11 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useLocale, useT } from '../../i18n/useT';
 import { failureCodeOf } from '../../services/api/ApiError';
 import { failureText } from '../../services/api/failureText';
 import type { Outcome } from '../../services/billing/checkout';
 import type { Session } from '../../services/session/Session';
 import { useIsOnline } from '../../store/useApp';
-import { useSession } from '../../store/useSession';
+import { useSession, useTier } from '../../store/useSession';
 
 type Step = (session: Session) => Promise<Outcome>;
 
@@ -23,6 +24,7 @@ export function useCheckout(): Checkout {
   const locale = useLocale();
   const session = useSession();
   const isOnline = useIsOnline();
+  const isPremium = useTier() === 'premium';
   const {
     mutate,
     isPending,
@@ -37,12 +39,16 @@ export function useCheckout(): Checkout {
     if (error && code !== 'offline') {
       return { text: code ? failureText(locale, error) : t('failed', { store }), isError: true };
     }
-    if (!outcome) return null;
+    const isOvertaken = isPremium !== (outcome === 'premium');
+    if (!outcome || isOvertaken) return null;
     return {
       text: t(`outcome.${outcome}`, { store }),
       isError: outcome === 'taken' || outcome === 'refused',
     };
   }
 
-  return { run: mutate, isBusy: isPending, outcome, notice: describe() };
+  const notice = describe();
+  // An error notice announces itself.
+  useAnnouncement(notice?.isError ? null : notice?.text);
+  return { run: mutate, isBusy: isPending, outcome, notice };
 }

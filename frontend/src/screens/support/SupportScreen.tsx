@@ -1,4 +1,5 @@
 import { ticketReference } from '@pado/core/api/support';
+import { useQuery } from '@tanstack/react-query';
 import Gem from 'lucide-react-native/icons/gem';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactElement } from 'react';
@@ -12,8 +13,7 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { type SentTicket, ticketDraft } from '../../services/support/tickets';
-import { useLocalValue } from '../../store/useLocalQuery';
-import { useTier } from '../../store/useSession';
+import { useSession, useTier } from '../../store/useSession';
 import { useRouter } from '../routes';
 import { TicketForm } from './TicketForm';
 
@@ -30,7 +30,13 @@ function Writing({ onSent }: { onSent: (sent: SentTicket) => void }): ReactEleme
   const t = useT('support');
   const router = useRouter();
   const isPremium = useTier() === 'premium';
-  const savedDraft = useLocalValue(ticketDraft);
+  const { db } = useSession();
+  // The form takes its values once, so it must never start from a cached draft.
+  const savedDraft = useQuery({
+    queryKey: ['ticketDraft'],
+    queryFn: () => db.read(ticketDraft.read),
+    gcTime: 0,
+  });
   return (
     <>
       {isPremium && <PriorityBadge />}

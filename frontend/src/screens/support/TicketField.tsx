@@ -1,7 +1,8 @@
+import { countCharacters } from '@pado/core/text/typedText';
 import type { ComponentProps, ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { TextField } from '../../components/TextField';
-import { useFormat, useT } from '../../i18n/useT';
+import { useT } from '../../i18n/useT';
 import type { TicketDraft } from '../../services/support/tickets';
 
 interface TicketFieldProps extends Omit<ComponentProps<typeof TextField>, 'label'> {
@@ -13,7 +14,6 @@ interface TicketFieldProps extends Omit<ComponentProps<typeof TextField>, 'label
 
 export function TicketField({ control, name, limit, ...input }: TicketFieldProps): ReactElement {
   const t = useT('support');
-  const { number } = useFormat();
   const { field, fieldState } = useController({ control, name });
   const problem = fieldState.error?.type;
   return (
@@ -23,9 +23,7 @@ export function TicketField({ control, name, limit, ...input }: TicketFieldProps
       value={field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
-      counter={
-        limit ? `${number(field.value.normalize('NFC').length)} / ${number(limit)}` : undefined
-      }
+      counter={limit ? `${countCharacters(field.value)} / ${limit}` : undefined}
       error={problem && (problem === 'too_big' ? t('tooLong') : t(`missing.${name}`))}
     />
   );
