@@ -1,6 +1,14 @@
+import { randomLcg, randomNormal } from 'd3-random';
+import { anEntry } from '../support/entries';
 import type { BrowserPhone } from './BrowserPhone';
 
-/** Opens the Map tab for the first time, waits until its files are in, and gives its canvas. */
+export const mapOf = (phone: BrowserPhone) =>
+  phone.page.getByRole('img').filter({ has: phone.page.locator('canvas') });
+
+export const placeRow = (phone: BrowserPhone, category: string) =>
+  phone.button(new RegExp(`^${phone.t(`mood:place.${category}`)}`));
+
+/** Opens the Map tab for the first time, and waits until the largest of its files is in. */
 export async function openMap(phone: BrowserPhone) {
   const font = phone.page.waitForEvent(
     'requestfinished',
@@ -9,5 +17,13 @@ export async function openMap(phone: BrowserPhone) {
   await phone.openTab('Map');
   await font;
   await phone.settle();
-  return phone.page.getByRole('img').filter({ has: phone.page.locator('canvas') });
+}
+
+/** Entries strewn all over Seoul, which crowd a map more than any real life would. */
+export function strewnEntries(count: number) {
+  const random = randomLcg(0.6);
+  const spread = randomNormal.source(random)(0, 0.04);
+  return Array.from({ length: count }, () =>
+    anEntry({ lat: 37.54 + spread(), lng: 126.99 + spread(), pleasure: 2 * random() - 1 }),
+  );
 }
