@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { windowsOf } from '../support/prompts';
 import { tour } from './tour';
 
@@ -9,6 +10,7 @@ tour('prompts', async ({ openPhone, shoot }) => {
   await phone.tap(phone.t('onboarding:finish'));
   await phone.openSettings('Prompts');
   await phone.role('switch').click();
+  await expect.poll(() => phone.device(({ notifier }) => notifier.pending())).toEqual([]);
   await shoot(phone, 'prompts-off');
   await phone.back();
   await phone.device(({ notifier, visibility }) => {
