@@ -17,8 +17,8 @@ import { createFakeLinks, type FakeLinks } from './links';
 import { createFakeLocator, type FakeLocator } from './locator';
 import { createFakeMapTiles } from './mapTiles';
 import type { Memory } from './memory';
-import { createFakeOwnerCheck, type FakeOwnerCheck } from './ownerCheck';
 import { createFakeNotifier, type FakeNotifier } from './notifier';
+import { createFakeOwnerCheck, type FakeOwnerCheck } from './ownerCheck';
 
 export interface FakeDevice extends Device {
   clock: FakeClock;

@@ -21,7 +21,7 @@ export function PermissionChoice({ phone, of: { access } }: PermissionChoiceProp
   return (
     <Choice<Permission>
       label="Permission"
-      options={{ 'Not asked': 'unasked', Allowed: 'granted', Denied: 'denied' }}
+      options={{ Unasked: 'unasked', Allowed: 'granted', Denied: 'denied' }}
       value={useStore(access).permission}
       onChange={(permission) => outsideTheApp(phone, () => access.setState({ permission }))}
     />

@@ -3,8 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '../../../frontend/src/App';
 import type { FakeDevice } from '../../../test/fakes/device';
-import { OwnerPrompt } from './OwnerPrompt';
 import { NotificationBanner } from './NotificationBanner';
+import { OwnerPrompt } from './OwnerPrompt';
 
 const WITH_NOTCH = { top: 47, bottom: 24, left: 0, right: 0 };
 const WITH_HOME_BUTTON = { top: 20, bottom: 0, left: 0, right: 0 };

@@ -44,7 +44,7 @@ export function WindowEditor({ rule, onChange }: WindowEditorProps): ReactElemen
 
   return (
     <>
-      <Column gap="xs">
+      <Column gap="sm">
         <DayDial windows={windows} prompts={example} />
         <Text variant="caption" tone="muted" centred>
           {t(count > 0 ? 'example' : 'allOff')}

@@ -11,6 +11,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
 import { useDevice } from '../../store/useApp';
+import { space } from '../../theme/sizes';
 
 interface WindowRowProps {
   window: PromptWindow;
@@ -51,8 +52,8 @@ export function WindowRow({ window, number, onChange, onRemove }: WindowRowProps
       isOn={window.enabled}
       onChange={(enabled) => onChange({ ...window, enabled })}
     >
-      <Row gap="xs">
-        <Row grow wrap>
+      <Row gap="xs" style={onRemove && styles.withRemove}>
+        <Row grow wrap gap="xs">
           {field('start')}
           <Text tone="muted">{t('window.to')}</Text>
           {field('end')}
@@ -70,4 +71,8 @@ export function WindowRow({ window, number, onChange, onRemove }: WindowRowProps
   );
 }
 
-const styles = StyleSheet.create({ field: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  field: { flexGrow: 1 },
+  // The button's own margin stands in for the row's, which keeps both times on one line.
+  withRemove: { marginRight: -space.md },
+});
