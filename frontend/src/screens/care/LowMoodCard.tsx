@@ -1,6 +1,7 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -10,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { careDismissedAt, dismissCare, isInLowRun } from '../../services/care/lowMood';
 import { useLocalQuery } from '../../store/useLocalQuery';
+import { space } from '../../theme/sizes';
 import { useRouter } from '../routes';
 import { useAction } from '../shared/useAction';
 
@@ -25,8 +27,8 @@ export function LowMoodCard(): ReactElement | null {
   if (!isDue) return null;
   return (
     <Card look="tinted">
-      <Column>
-        <Row gap="md">
+      <Column gap="xs">
+        <Row gap="md" style={styles.heading}>
           <Icon of={HeartHandshake} tone="primary" />
           <Column grow>
             <Text role="heading" variant="subheading">
@@ -41,3 +43,5 @@ export function LowMoodCard(): ReactElement | null {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ heading: { marginTop: -space.sm, marginRight: -space.md } });

@@ -3,8 +3,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Column, Row } from '../../components/Stack';
 import { useT } from '../../i18n/useT';
-import { restorePurchases } from '../../services/billing/checkout';
-import { redeemOutstanding } from '../../services/billing/redeem';
+import { confirmPurchase, restorePurchases } from '../../services/billing/checkout';
 import { space } from '../../theme/sizes';
 import { themedStyles } from '../../theme/themedStyles';
 import { useRouter } from '../routes';
@@ -25,7 +24,7 @@ export function PaywallFooter({ checkout, isPinned }: PaywallFooterProps): React
     <Column gap="sm" style={isPinned && styles.ruledOff}>
       {notice && <Notice {...notice} />}
       {outcome === 'unconfirmed' ? (
-        <Button label={t('confirm')} busy={isBusy} onPress={() => run(redeemOutstanding)} />
+        <Button label={t('confirm')} busy={isBusy} onPress={() => run(confirmPurchase)} />
       ) : (
         <Offers checkout={checkout} />
       )}

@@ -4,7 +4,7 @@ import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { openTestPhone } from '../../../../test/support/phone';
 import { startTestServer } from '../../../../test/support/server';
 import { currentTier } from '../account/profile';
-import { buyPlan, restorePurchases } from './checkout';
+import { buyPlan, confirmPurchase, restorePurchases } from './checkout';
 import { followStore } from './followStore';
 import { readOffers } from './offers';
 import { redeemOutstanding } from './redeem';
@@ -38,7 +38,10 @@ describe.each(PLATFORMS)('on %s', (platform) => {
     expect(await buyPlan(phone.session, 'yearly')).toBe('unconfirmed');
     expect(await held(phone)).toMatchObject([{ finished: false }]);
     expect(currentTier(phone.session)).toBe('free');
+    phone.device.online.setState(false);
+    expect(await confirmPurchase(phone.session)).toBe('unconfirmed');
 
+    phone.device.online.setState(true);
     server.store.setting.down = false;
     await phone.restart();
     followStore(phone.session);
@@ -82,7 +85,9 @@ describe.each(PLATFORMS)('on %s', (platform) => {
   });
 
   test('someone who has just paid in the other store is not charged again', async () => {
-    const first = await openPhone({ info: { platform: PLATFORMS.find((other) => other !== platform) } });
+    const first = await openPhone({
+      info: { platform: PLATFORMS.find((other) => other !== platform) },
+    });
     const second = await openPhone({ email: first.email });
     await buyPlan(first.session, 'monthly');
     expect(await buyPlan(second.session, 'monthly')).toBe('premium');
@@ -92,8 +97,13 @@ describe.each(PLATFORMS)('on %s', (platform) => {
 
 test('a saving is claimed only when the store’s prices bear it out', async () => {
   const savings = async (prices) => {
-    const products = Object.entries(prices).map(([plan, price]) => ({ id: productIdOf(plan), price }));
-    return (await readOffers({ products: async () => products })).map((offer) => offer.percentSaved);
+    const products = Object.entries(prices).map(([plan, price]) => ({
+      id: productIdOf(plan),
+      price,
+    }));
+    return (await readOffers({ products: async () => products })).map(
+      (offer) => offer.percentSaved,
+    );
   };
   expect(await savings({ monthly: 4.99, yearly: 39.99 })).toEqual([33, 0]);
   expect(await savings({ monthly: 1, yearly: 13 })).toEqual([0, 0]);

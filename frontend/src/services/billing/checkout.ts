@@ -1,7 +1,7 @@
 import { type Plan, productIdOf } from '@pado/core/model/subscription';
 import { currentTier, refreshProfile } from '../account/profile';
 import type { Session } from '../session/Session';
-import { redeem, type Verdict } from './redeem';
+import { redeem, redeemOutstanding, type Verdict } from './redeem';
 
 export type Outcome = Verdict | 'cancelled' | 'pending';
 
@@ -13,6 +13,11 @@ export async function buyPlan(session: Session, plan: Plan): Promise<Outcome> {
 
   const { status, purchases } = await session.device.billing.buy(productIdOf(plan), session.userId);
   return status === 'purchased' ? redeem(session, purchases) : status;
+}
+
+/** For a purchase that is paid for, so that no failure reads as a failed payment. */
+export function confirmPurchase(session: Session): Promise<Outcome> {
+  return redeemOutstanding(session).catch(() => 'unconfirmed');
 }
 
 export async function restorePurchases(session: Session): Promise<Outcome> {
