@@ -34,6 +34,6 @@ export const premiumUser = (): TestLogin => ({
   premium: true,
   sensors: true,
   settings: { onboarded: true, aiConsent: true, promptsPerDay: 4 },
-  history: { days: 90, perDay: 4 },
+  history: { days: 90, perDay: 4, withActions: true },
   rows,
 });

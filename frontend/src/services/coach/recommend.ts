@@ -27,7 +27,7 @@ export interface Offer {
 
 const touchedIds = perSession(() => new Set<string>());
 
-function suggest(entry: Entry, actionKey: ActionKey, rank: number): Suggestion {
+export function suggest(entry: Entry, actionKey: ActionKey, rank: number): Suggestion {
   const { minutes, group } = ACTIONS[actionKey];
   const card = { id: uuid(), entryId: entry.id, actionKey, minutes, rank };
   return {
