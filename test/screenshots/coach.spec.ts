@@ -23,8 +23,10 @@ tour('coach, free', async ({ openPhone, shoot }) => {
   await shoot(phone, 'coach-guide-steps');
   await phone.back();
   await button('dismiss').click();
+  await button('bringBack').waitFor();
   await button('undo').click();
   await button('dismiss').click();
+  await phone.text(phone.t('recommendation:dismissedBody')).waitFor();
   await shoot(phone, 'coach-recommendation-dismissed');
 });
 

@@ -10,7 +10,8 @@ import { mood } from '../../../frontend/src/i18n/messages/mood';
 export interface Phrasebook {
   observation: (observation: Observation) => string;
   trigger: (trigger: TriggerFacts) => string;
-  reason: (action: ActionKey, moment: MomentFacts) => string;
+  moment: (moment: MomentFacts) => string;
+  offer: (action: ActionKey) => string;
   report: (period: PeriodFacts) => ResponseOf<typeof writeReport>;
 }
 

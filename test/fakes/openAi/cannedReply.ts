@@ -4,6 +4,7 @@ import type { RequestOf } from '@pado/core/api/contract';
 import type { TaskName } from '../../../backend/src/services/ai/prompts/Prompts';
 import { english } from './english';
 import { korean } from './korean';
+import { paragraph } from './Phrasebook';
 
 export interface ModelRequest {
   model: string;
@@ -34,7 +35,10 @@ export function cannedReply({ instructions, input, text }: ModelRequest): object
     case 'recommend': {
       const chosen = actionsToShow(facts.candidates.map(({ action }) => action));
       return {
-        actions: chosen.map((action) => ({ action, reason: say.reason(action, facts.moment) })),
+        actions: chosen.map((action, rank) => ({
+          action,
+          reason: paragraph(rank === 0 && say.moment(facts.moment), say.offer(action)),
+        })),
       };
     }
   }

@@ -26,25 +26,25 @@ const PLACES = {
 };
 const DAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 const OFFERS: Record<ActionKey, string> = {
-  breathing: 'a few long out-breaths may take the edge off',
-  stretching: 'loosening your shoulders may wake you gently',
-  walk: 'some open air may give the feeling room',
-  meditation: 'sitting still may help you find your footing',
-  music: 'a song you choose is something you can steer',
-  savour: 'it is worth noticing what is going right',
-  pause: 'a short stop may show you what you need',
-  coolOff: 'a little distance may cool things before you answer',
-  parkWorries: 'paper can hold your worries until tomorrow',
-  grounding: 'your senses can bring you back to the room',
-  muscleRelease: 'your body may be holding more than it needs to',
-  selfKindness: 'you could use the words you would give a friend',
-  reachOut: 'a familiar voice may be good company',
-  tinyTask: 'finishing something tiny may put you back at the wheel',
-  daylight: 'some daylight may be the easiest lift',
-  windDown: 'softer light may ease you towards sleep',
-  focusSprint: 'this could be the moment for what matters most',
-  threeGoodThings: 'the good parts of today deserve another look',
-  thankSomeone: 'you may have some warmth to pass on',
+  breathing: 'A few long out-breaths may take the edge off.',
+  stretching: 'Loosening your shoulders may wake you gently.',
+  walk: 'Some open air may give the feeling room.',
+  meditation: 'Sitting still may help you find your footing.',
+  music: 'A song you choose is something you can steer.',
+  savour: 'It is worth noticing what is going right.',
+  pause: 'A short stop may show you what you need.',
+  coolOff: 'A little distance may cool things before you answer.',
+  parkWorries: 'Paper can hold your worries until tomorrow.',
+  grounding: 'Your senses can bring you back to the room.',
+  muscleRelease: 'Your body may be holding more than it needs to.',
+  selfKindness: 'You could use the words you would give a friend.',
+  reachOut: 'A familiar voice may be good company.',
+  tinyTask: 'Finishing something tiny may put you back at the wheel.',
+  daylight: 'Some daylight may be the easiest lift.',
+  windDown: 'Softer light may ease you towards sleep.',
+  focusSprint: 'This could be the moment for what matters most.',
+  threeGoodThings: 'The good parts of today deserve another look.',
+  thankSomeone: 'You may have some warmth to pass on.',
 };
 
 const dayName = (weekday: Weekday) => DAYS[WEEKDAYS.indexOf(weekday)];
@@ -98,13 +98,15 @@ export const english: Phrasebook = {
       : `Might your mood be a little ${MOOD[direction]} ${when(subject)}?`;
   },
 
-  reason(action, { pleasure, arousal }) {
+  moment({ pleasure, arousal }) {
     const state =
       pleasure < 0
         ? byLevel(arousal, 'drained', 'a bit low', 'on edge')
         : byLevel(arousal, 'quiet and settled', 'steady', 'full of life');
-    return `You sound ${state} just now, so ${OFFERS[action]}.`;
+    return `You sound ${state} just now.`;
   },
+
+  offer: (action) => OFFERS[action],
 
   report: ({ length, pleasure, earlierPleasure, brightest, heaviest, ...period }) => ({
     headline: `A ${byLevel(pleasure, 'heavy-going', 'fairly even', 'mostly bright')} ${length === 'weekly' ? 'week' : 'month'}`,

@@ -95,13 +95,15 @@ export const korean: Phrasebook = {
       : `혹시 ${when(subject)} 기분이 조금 ${MOOD[direction]} 걸까요?`;
   },
 
-  reason(action, { pleasure, arousal }) {
+  moment({ pleasure, arousal }) {
     const state =
       pleasure < 0
         ? byLevel(arousal, '많이 지친', '조금 가라앉은', '신경이 곤두선')
         : byLevel(arousal, '차분하고 나른한', '마음이 고른', '기운이 넘치는');
-    return `지금 ${state} 것 같아요. ${OFFERS[action]} 볼까요?`;
+    return `지금 ${state} 것 같아요.`;
   },
+
+  offer: (action) => `${OFFERS[action]} 볼까요?`,
 
   report: ({ length, pleasure, earlierPleasure, brightest, heaviest, ...period }) => ({
     headline: `${byLevel(pleasure, '조금 버거웠던', '잔잔하게 흘러간', '대체로 맑았던')} 한 ${length === 'weekly' ? '주' : '달'}`,

@@ -8,12 +8,12 @@ export const aiPrivacy = defineMessages({
     notes: 'Share notes with the AI',
     notesDetail:
       'Adds your latest notes, up to {{notes}}, to the daily insight and reports. Pado’s server and OpenAI can then read them.',
-    introTitle: 'Pado counts, the AI words',
+    introTitle: 'The AI only finds the words',
     intro:
       'Every pattern is found on your phone. With AI off you still get them all, in Pado’s own sentences.',
     retention:
       'Requests go through Pado’s server, which keeps no copy. OpenAI is told not to store them, though it may hold them for a time to detect abuse.',
-    allowance: 'AI calls a day',
+    allowance: 'AI requests a day',
     allowanceDetail: {
       free: 'It words your daily insight and your patterns.',
       premium: 'For your insight, patterns, suggested actions and reports.',

@@ -8,7 +8,7 @@ export const coach = defineMessages({
     offerAi: 'Let AI word this',
     failure: {
       offline: 'You’re offline, so this was worded on your phone.',
-      quota_exhausted: 'Today’s AI calls are used up, so this was worded on your phone.',
+      quota_exhausted: 'Today’s AI requests are used up, so this was worded on your phone.',
       other: 'The AI didn’t answer, so this was worded on your phone.',
     },
     insight: {

@@ -37,9 +37,7 @@ function Facts({ field, value }: { field: Field; value: Value }): ReactElement {
       {fieldsOf(value).map(([name, part]) => (
         <Row key={name} gap="xs" spread wrap accessible>
           <Text tone="muted">{t(`field.${name}`)}</Text>
-          <Text weight="medium" tabular>
-            {inWords(name, part)}
-          </Text>
+          <Text weight="medium">{inWords(name, part)}</Text>
         </Row>
       ))}
     </Column>

@@ -14,9 +14,7 @@ function Outcome({ label, pleasure }: { label: string; pleasure: number }): Reac
     <Column accessible gap="xs" style={useStyles().outcome}>
       <Row>
         <WaveGlyph mood={{ pleasure, arousal: null, dominance: null }} size={space.xxl} />
-        <Text variant="figure" tabular>
-          {useFormat().signed(pleasure)}
-        </Text>
+        <Text variant="figure">{useFormat().signed(pleasure)}</Text>
       </Row>
       <Text variant="caption" tone="muted">
         {label}

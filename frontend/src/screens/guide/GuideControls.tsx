@@ -23,7 +23,7 @@ export function GuideControls({ timer, length, next }: GuideControlsProps): Reac
   const time = `${Math.floor(left / 60)}:${String(left % 60).padStart(2, '0')}`;
   return (
     <Column gap="md">
-      <Text role="timer" weight="medium" tone="muted" centred tabular>
+      <Text role="timer" weight="medium" tone="muted" centred>
         {t('guide.timeLeft', { time })}
       </Text>
       <ProgressBar label={t('guide.progress')} fraction={timer.seconds / length} />
@@ -34,6 +34,7 @@ export function GuideControls({ timer, length, next }: GuideControlsProps): Reac
           onPress={timer.toggle}
         />
         <Button
+          look="tinted"
           label={t(next < length ? 'guide.next' : 'guide.finish')}
           onPress={() => timer.skipTo(next)}
           style={styles.main}
