@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { simulatePerson } from '../support/simulation/simulatePerson';
 import { checkIn } from '../browser/checkIn';
 import { expect, test } from '../browser/fixtures';
+import { simulatePerson } from '../support/simulation/simulatePerson';
 
 const therapy = { id: randomUUID(), name: 'Therapy with Dr Han', hidden: false };
 

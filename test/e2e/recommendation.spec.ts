@@ -24,6 +24,9 @@ for (const tier of ['free', 'premium']) {
     await phone.tap('Back to Home');
     await expect(phone.text(/^You logged “Relaxed” on Thursday afternoon/)).toBeVisible();
     await expect(phone.text(/^The AI didn’t answer/)).toBeVisible();
+    server.openAi.mode = 'working';
+    await phone.tap('Try again');
+    await expect(phone.text('Written by AI')).toBeVisible();
   });
 }
 

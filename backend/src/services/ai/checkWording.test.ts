@@ -10,6 +10,7 @@ it.each([
   ['en', 'Your mood was 0.4 lower on nine Mondays. One small step may help.'],
   ['en', 'A breathing exercise before the meeting may be worth a try.'],
   ['ko', '회의 기록 11개 중 아홉 번은 기분이 -0.4 정도였어요. 한 번 살펴볼까요?'],
+  ['en', 'Steady days, brighter evenings'],
   ['ko', '월요일에는 서두를 필요가 없어요.'],
 ])('accepts %s: %s', (locale, text) => {
   expect(check(locale, text)).toBe(text);
@@ -30,6 +31,8 @@ it.each([
   ['ko', '요가를 해 볼까요?', 'not_offered'],
   ['en', '회의 때 기분이 가라앉는 편이에요.', 'wrong_language'],
   ['en', 'Les réunions semblent vous peser.', 'wrong_language'],
+  ['en', 'Parece que te sientes un poco peor cuando hay muchas reuniones.', 'wrong_language'],
+  ['en', '', 'wrong_language'],
   ['ko', 'Meetings tend to weigh on you.', 'wrong_language'],
   ['ko', '会議のときは気分が沈みがちです。', 'wrong_language'],
   ['ko', ' ', 'wrong_language'],

@@ -14,8 +14,8 @@ export interface Grounds {
 /** Triggers and actions that a sentence cannot mention by accident, in both languages. */
 const NAMES = [
   /commut|출퇴근/,
-  /meeting|회의/,
-  /(?<!(?:breathing|grounding|this|short) )exercis|workout|\bgym|운동|헬스/,
+  /meeting|(?<![\d기사])회의/,
+  /(?<!(?:breathing|grounding|this|short) )exercis|workout|\bgym|(?<!호흡 )운동|헬스/,
   /caf[eé]\b|카페/,
   /\bwalk|"steps"|산책/,
   /stretching|스트레칭/,
@@ -31,15 +31,20 @@ const NAMES = [
   /"sun"|sunday|일요일/,
 ];
 const RATIO = /%|per ?cent|twice as|times (?:as|more|higher|lower)|퍼센트|(?:\d|두|세) ?배/;
-const CLINICAL = /depress(?:ion|ive)|disorder|bipolar|diagnos|medicat|우울증|조울|장애|진단|복용/;
+const CLINICAL =
+  /depress(?:ion|ive)|disorder|bipolar|diagnos|medicat|우울증|조울|장애(?!물)|진단|복용/;
 const LINK = /https?:|www\.|\S@\S/;
-const EVERYDAY_ENGLISH = /\b(?:you|your|the|and|of|to|with|than|this|is|was|may|can|week|month)\b/;
+const EVERYDAY_ENGLISH =
+  /\b(?:your?|the|and|but|of|to|at|for|with|than|this|it|is|be|was|may|can)\b/;
+/** A headline or a short question may do without any of those words. */
+const FEW_WORDS = 9;
 
 function isWrittenIn(locale: Locale, text: string): boolean {
   const letters = (script: RegExp) => text.match(script)?.length ?? 0;
   const all = letters(/\p{L}/gu);
   if (locale === 'ko') return letters(/\p{Script=Hangul}/gu) > 0.8 * all;
-  return letters(/\p{Script=Latin}/gu) === all && EVERYDAY_ENGLISH.test(text);
+  const readsAsEnglish = text.split(' ').length <= FEW_WORDS || EVERYDAY_ENGLISH.test(text);
+  return all > 0 && letters(/[a-z]|(?<=caf)é/g) === all && readsAsEnglish;
 }
 
 function statesOnly(given: number[], text: string): boolean {

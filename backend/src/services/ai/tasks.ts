@@ -15,6 +15,7 @@ export type Task<Route extends Contract> = (
   request: RequestOf<Route>,
 ) => Promise<ResponseOf<Route>>;
 
+/** "The last 7 days" is no invented figure. */
 const DAYS_IN_WEEK = 7;
 
 const sentences = z.array(z.object({ id: z.string(), text: z.string() }));
@@ -91,7 +92,7 @@ export const writeReport: Task<typeof api.writeReport> = async (ask, request) =>
   const answer = api.writeReport.response;
   const reply = await ask({ task: 'report', locale, facts, notes, answer });
   const check = (wording: string, maxLength: number) =>
-    checkWording(wording, { locale, facts, notes, maxLength });
+    checkWording(wording, { locale, facts: [facts, DAYS_IN_WEEK], notes, maxLength });
   return {
     headline: check(reply.headline, 100),
     overview: check(reply.overview, 700),

@@ -1,6 +1,7 @@
 import type { Finding } from '@pado/core/coach/observation';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
@@ -9,30 +10,50 @@ import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
-import { wordingStatusOf } from '../../services/coach/wordDailyInsight';
+import { failureCodeOf, type FailureCode } from '../../services/api/ApiError';
+import { wordDailyInsight, wordingStatusOf } from '../../services/coach/wordDailyInsight';
 import { useSession, useSettings } from '../../store/useSession';
 import { useWatched } from '../../store/useWatched';
 import { size, space } from '../../theme/sizes';
 import { AiMark } from './AiMark';
 import { Byline } from './Byline';
+import { CardLink } from './CardLink';
 import { LocalMark } from './LocalMark';
 import { OfferAiButton } from './OfferAiButton';
 import { useDailyInsight } from './useDailyInsight';
 import { useFindingText } from './useFindingText';
 
-function LocalWording({ finding }: { finding: Finding }): ReactElement {
+const WORTH_RETRYING: (FailureCode | null)[] = ['ai_unavailable', 'timeout', 'unreachable'];
+
+/** Why the wording is not the AI's, and what can be done about it. */
+function AiStatus(): ReactElement {
   const t = useT('coach');
+  const common = useT('common');
+  const session = useSession();
   const { aiConsent } = useSettings();
-  const { isWriting, error } = useWatched(wordingStatusOf(useSession()));
-  const mark = isWriting ? (
-    <Byline icon={Hourglass} text={t('writing')} />
-  ) : (
-    <LocalMark error={error} />
+  const { isWriting, error } = useWatched(wordingStatusOf(session));
+
+  if (!aiConsent) return <OfferAiButton />;
+  if (isWriting) return <Byline icon={Hourglass} text={t('writing')} />;
+  return (
+    <>
+      <LocalMark error={error} />
+      {WORTH_RETRYING.includes(failureCodeOf(error)) && (
+        <CardLink
+          icon={RotateCw}
+          label={common('retry')}
+          onPress={() => void wordDailyInsight(session)}
+        />
+      )}
+    </>
   );
+}
+
+function LocalWording({ finding }: { finding: Finding }): ReactElement {
   return (
     <>
       <Text>{useFindingText(finding)}</Text>
-      {aiConsent ? mark : <OfferAiButton />}
+      <AiStatus />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -11,6 +12,6 @@ export function LocalMark({ error }: { error: unknown }): ReactElement {
   const code = failureCodeOf(error);
   const reason = code === 'offline' || code === 'quota_exhausted' ? code : 'other';
   const failure = error ? t(`failure.${reason}`) : null;
-  useAnnouncement(failure);
+  useAnnouncement(useIsFocused() ? failure : null);
   return <Byline icon={Smartphone} text={failure ?? t('byApp')} />;
 }

@@ -1,27 +1,12 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { useT } from '../../i18n/useT';
-import { space } from '../../theme/sizes';
 import { useRouter } from '../routes';
+import { CardLink } from './CardLink';
 
 /** Leads to the consent switch, beside the words that say what it sends. */
 export function OfferAiButton(): ReactElement {
-  const t = useT('coach');
+  const label = useT('coach')('offerAi');
   const router = useRouter();
-  return (
-    <Button
-      compact
-      look="plain"
-      icon={Sparkles}
-      label={t('offerAi')}
-      onPress={() => router.navigate('AiSettings')}
-      style={styles.link}
-    />
-  );
+  return <CardLink icon={Sparkles} label={label} onPress={() => router.navigate('AiSettings')} />;
 }
-
-const styles = StyleSheet.create({
-  link: { justifyContent: 'flex-start', paddingHorizontal: 0, marginVertical: -space.sm },
-});

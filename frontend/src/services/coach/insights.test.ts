@@ -32,7 +32,7 @@ const edit = ({ db }, entry, changes) =>
 
 async function openHome(session) {
   if (!(await readDailyInsight(session))) await chooseDailyInsight(session);
-  await wordDailyInsight(session).catch(() => undefined);
+  await wordDailyInsight(session);
   return readDailyInsight(session);
 }
 

@@ -4,6 +4,7 @@ import type { Finding } from '@pado/core/coach/observation';
 import { lastDays } from '@pado/core/time/localTime';
 import { createStore } from 'zustand/vanilla';
 import { addInsight } from '../../database/insights';
+import { oneAtATime } from '../oneAtATime';
 import { perSession } from '../session/perSession';
 import type { Session } from '../session/Session';
 import { whenAwake } from '../session/whenAwake';
@@ -28,8 +29,7 @@ export async function insightRequest(
   return { request: { observation, notes, triggers, ...askerOf(session) }, noteEntryIds };
 }
 
-/** One call words today's insight and the triggers with it. Once it has, this does nothing. */
-export async function wordDailyInsight(session: Session): Promise<void> {
+async function wordIfDue(session: Session): Promise<void> {
   const insight = session.settings.getState().aiConsent ? await readDailyInsight(session) : null;
   if (!insight?.choice.finding || insight.text !== null) return;
 
@@ -44,16 +44,24 @@ export async function wordDailyInsight(session: Session): Promise<void> {
   await keepTriggerWording(session, request, triggers, noteEntryIds);
 }
 
-/** Tries whenever a call may newly be due or able to succeed, one attempt at a time. */
+const runnerOf = perSession((session) => {
+  const finish = (error: unknown) => wordingStatusOf(session).setState({ isWriting: false, error });
+  return oneAtATime(() => wordIfDue(session).then(() => finish(null), finish));
+});
+
+/**
+ * One call words today's insight and the triggers with it; after that this does nothing. It never
+ * rejects: a failure goes into the status.
+ */
+export function wordDailyInsight(session: Session): Promise<void> {
+  return runnerOf(session)();
+}
+
+/** Tries whenever the call may newly be due, or newly able to succeed. */
 export function keepInsightWorded(session: Session): void {
   const { db, settings, preferences, profile, onEnd } = session;
-  const finish = (error: unknown) => wordingStatusOf(session).setState({ isWriting: false, error });
-  let attempts = Promise.resolve();
-  const attempt = () =>
-    (attempts = attempts.then(() => wordDailyInsight(session)).then(() => finish(null), finish));
-
-  onEnd(db.onChange([dailyChoices.topic], () => void attempt()));
-  for (const watched of [settings, preferences, profile])
-    onEnd(watched.subscribe(() => void attempt()));
-  whenAwake(session, attempt);
+  const attempt = () => void wordDailyInsight(session);
+  onEnd(db.onChange([dailyChoices.topic], attempt));
+  for (const watched of [settings, preferences, profile]) onEnd(watched.subscribe(attempt));
+  whenAwake(session, () => wordDailyInsight(session));
 }

@@ -11,7 +11,7 @@ export const ACTION_BRIEFS: Record<ActionKey, string> = {
   pause: 'stopping briefly to name the feeling and what it needs',
   coolOff: 'stepping away and cooling the hands and face before responding',
   parkWorries: 'writing worries down, each with a next step, and leaving them for tomorrow',
-  grounding: 'naming things they can see, feel, hear, smell and taste',
+  grounding: 'naming things around them with each of the 5 senses',
   muscleRelease: 'tensing and releasing each muscle group in turn',
   selfKindness: 'speaking to themselves as they would to a friend',
   reachOut: 'sending a short message to someone they feel easy with',

@@ -10,7 +10,7 @@ Voice
 Facts
 - Use only the facts given. Name no situation, place, weekday or activity that is not among them.
 - Write a number only if it is given, in digits, exactly as given. Never round, add up, subtract, or turn one into a percentage or a multiple.
-- pleasure (say "mood"), arousal ("energy") and dominance ("sense of control") run from -1 to +1. "direction" says whether mood is higher or lower. earlierPleasure is the mean it is compared with.
+- pleasure (say "mood"), arousal ("energy") and dominance ("sense of control") run from -1 to +1; do not quote the scale. "direction" says whether mood is higher or lower. earlierPleasure is the mean it is compared with.
 - The situation or place "other" has a private name: call it "this situation" or "this place" under a title, and otherwise "one of your situations" or "one of your places". Never guess it.
 - Four feelings are terms of art: dependent (warmly stirred), docile (snug), disdainful (unmoved), bored (flat or low). Describe them; never use them as a judgement.
 

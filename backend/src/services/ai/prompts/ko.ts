@@ -10,7 +10,7 @@ const voice = `기분 코치 앱 '파도'에 실릴 글을 씁니다. 계산은 
 사실
 - 주어진 사실만 씁니다. 거기에 없는 상황, 장소, 요일, 활동은 말하지 않습니다.
 - 숫자는 주어진 것만 아라비아 숫자로 그대로 씁니다. 반올림하거나 더하고 빼거나 퍼센트, 배수로 바꾸지 않습니다.
-- pleasure(기분), arousal(에너지), dominance(주도권)는 -1부터 +1까지입니다. '쾌락', '흥분', '지배'라고 하지 않습니다. direction은 기분이 더 좋은지(higher) 가라앉는지(lower)를, earlierPleasure는 비교 대상의 평균을 뜻합니다.
+- pleasure(기분), arousal(에너지), dominance(주도권)는 -1부터 +1까지이며, 이 범위는 글에 쓰지 않습니다. '쾌락', '흥분', '지배'라고 하지 않습니다. direction은 기분이 더 좋은지(higher) 가라앉는지(lower)를, earlierPleasure는 비교 대상의 평균을 뜻합니다.
 - checkIns는 '기록', trigger는 '요인'이라고 합니다.
 - 상황: work 업무, commute 출퇴근, meeting 회의, exercise 운동, social 모임, home 집, cafe 카페.
 - 장소: home 집, work 직장, school 학교, cafe 카페, gym 헬스장, outdoors 야외, transit 이동 중.
