@@ -8,11 +8,11 @@ test('triggers are graded, and each opens to its evidence', async ({ openPhone }
   const phone = await openPhone({ rows });
   await phone.openInsights('triggers');
 
-  await expect(phone.role('heading', /^What (lifts|weighs)|^Worth|^Probably/)).toHaveText([
+  await expect(phone.role('heading', /^What (lifts|weighs)|^Worth|^Part of/)).toHaveText([
     'What lifts you',
     'What weighs on you',
     'Worth watching',
-    'Probably something else',
+    'Part of another pattern',
   ]);
   await expect(phone.button(/Strong pattern/)).toHaveText([
     /^Exercise.*Pleasure \+0\.\d\d · likely \+0\.\d\d to \+0\.\d\d/,
@@ -44,6 +44,12 @@ test('triggers are graded, and each opens to its evidence', async ({ openPhone }
     await expect(phone.button(/^Meetings Strong pattern/)).toBeVisible();
     await expect(phone.button(/^Piano/)).toHaveCount(0);
   });
+
+  await test.step('a place opens on the map', async () => {
+    await phone.tap(/^The gym Overlaps/);
+    await phone.tap('Show on the map');
+    await expect(phone.role('dialog', /Gym/)).toBeVisible();
+  });
 });
 
 test('finding nothing says why, and a failed read is not mistaken for it', async ({
@@ -51,7 +57,7 @@ test('finding nothing says why, and a failed read is not mistaken for it', async
 }) => {
   const phone = await openPhone({ locale: 'ko', rows: evenDays(40) });
   await phone.openInsights('triggers');
-  await expect(phone.text('기분을 크게 흔드는 요인이 없어요')).toBeVisible();
+  await expect(phone.text('두드러지는 요인이 없어요')).toBeVisible();
   await phone.tap('요인을 찾는 방법');
   await expect(phone.role('dialog')).toContainText('원인을 뜻하지는 않아요');
   await phone.tap('닫기');

@@ -14,10 +14,18 @@ tour('triggers', async ({ openPhone, shoot }) => {
   await phone.button(phone.t('close')).hover();
   await shoot(phone, 'triggers-method');
   await phone.tap(phone.t('close'));
-  await phone.tap(new RegExp(`^${phone.t('factors:situation.cafe.name')}`));
+  await phone.tap(new RegExp(`^${phone.t('factors:place.cafe.name')}`));
   await shoot(phone, 'triggers-detail');
   await scrollToTop(heading('detail.certainty'));
   await shoot(phone, 'triggers-detail-end');
+});
+
+tour('triggers worded by the AI', async ({ openPhone, shoot }) => {
+  const history = { days: 90, perDay: 4 };
+  const phone = await openPhone({ premium: true, settings: { aiConsent: true }, history });
+  await phone.text(phone.t('coach:byAi')).waitFor();
+  await phone.openInsights('triggers');
+  await shoot(phone, 'triggers-ai');
 });
 
 tour('no triggers', async ({ openPhone, shoot }) => {

@@ -55,7 +55,8 @@ export function triggerWords(locale: Locale, own: OwnSituation[]): TriggerWords 
       return sentences(`${direction}.strong.${turnOfPhrase(trigger)}`, { when });
     if (overlap?.role === 'explains') {
       const other = word(overlap.factor, 'when');
-      return sentences(`${direction}.${overlap.relation}`, { other, n, shared: overlap.count });
+      const tie = overlap.relation === 'with' && overlap.count === n ? 'always' : overlap.relation;
+      return sentences(`${direction}.${tie}`, { other, n, shared: overlap.count });
     }
     // That exercise happens at the gym is no reason to doubt it.
     if (overlap?.role === 'inseparable' && overlap.factor.kind !== 'place') {

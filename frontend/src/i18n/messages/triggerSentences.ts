@@ -5,9 +5,9 @@ export const triggerSentences = defineMessages({
   en: {
     lifts: {
       strong: {
-        a: 'You tend to feel brighter {{when}} than at other times.',
-        b: 'Your check-ins are more pleasant {{when}}, even allowing for good and bad days.',
-        c: 'Your mood tends to lift {{when}}, more than chance would suggest.',
+        a: 'Things tend to feel brighter {{when}}.',
+        b: 'Time and again, your check-ins are more pleasant {{when}}.',
+        c: 'Your mood often lifts {{when}}. It doesn’t look like luck.',
       },
       early: {
         a: 'Could things be brighter {{when}}? More check-ins will tell.',
@@ -17,6 +17,7 @@ export const triggerSentences = defineMessages({
       inseparable:
         'Do you feel better {{when}}? Most of these were also logged {{other}}, so it’s hard to say which matters.',
       with: 'Bright here too, but {{shared}} of these {{n}} were logged {{other}}.',
+      always: 'Bright here too, but all {{n}} of these were logged {{other}}.',
       without: 'Brighter here, but that may just be the contrast with how you feel {{other}}.',
     },
     weighs: {
@@ -33,6 +34,7 @@ export const triggerSentences = defineMessages({
       inseparable:
         'Do you feel lower {{when}}? Most of these were also logged {{other}}, so it’s hard to say which matters.',
       with: 'Low here too, but {{shared}} of these {{n}} were logged {{other}}.',
+      always: 'Low here too, but all {{n}} of these were logged {{other}}.',
       without: 'Lower here, but that may just be the contrast with how you feel {{other}}.',
     },
   },
@@ -40,8 +42,8 @@ export const triggerSentences = defineMessages({
     lifts: {
       strong: {
         a: '{{when}}는 다른 때보다 기분이 좋은 편이에요.',
-        b: '그날그날의 기복을 감안해도 {{when}} 기분이 더 밝았어요.',
-        c: '{{when}} 기분이 나아지곤 해요. 우연으로 보기는 어려워요.',
+        b: '{{when}} 남긴 기록은 여러 날에 걸쳐 더 밝았어요.',
+        c: '{{when}} 기분이 나아지는 날이 많아요.',
       },
       early: {
         a: '{{when}} 기분이 더 좋은 걸까요? 기록이 더 쌓이면 알 수 있어요.',
@@ -51,6 +53,7 @@ export const triggerSentences = defineMessages({
       inseparable:
         '{{when}} 기분이 더 좋은 걸까요? 대부분 {{other}} 남긴 기록이기도 해서 어느 쪽인지 가리기 어려워요.',
       with: '기분이 좋긴 했지만, {{n}}번 중 {{shared}}번은 {{other}} 남긴 기록이에요.',
+      always: '기분이 좋긴 했지만, {{n}}번 모두 {{other}} 남긴 기록이에요.',
       without: '좋아 보이지만, {{other}} 기분이 가라앉아서 생긴 차이일 수 있어요.',
     },
     weighs: {
@@ -67,6 +70,7 @@ export const triggerSentences = defineMessages({
       inseparable:
         '{{when}} 기분이 가라앉는 걸까요? 대부분 {{other}} 남긴 기록이기도 해서 어느 쪽인지 가리기 어려워요.',
       with: '기분이 가라앉긴 했지만, {{n}}번 중 {{shared}}번은 {{other}} 남긴 기록이에요.',
+      always: '기분이 가라앉긴 했지만, {{n}}번 모두 {{other}} 남긴 기록이에요.',
       without: '낮아 보이지만, {{other}} 기분이 좋아서 생긴 차이일 수 있어요.',
     },
   },

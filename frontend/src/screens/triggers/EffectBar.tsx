@@ -29,7 +29,8 @@ interface EffectBarProps {
 }
 
 /** The effect as a dot on its likely range. The figures beside it say the same in words. */
-export function EffectBar({ trigger: { effect, range }, reach }: EffectBarProps): ReactElement {
+export function EffectBar({ trigger, reach }: EffectBarProps): ReactElement {
+  const { effect, range, grade } = trigger;
   const t = useT('triggers');
   const styles = useStyles();
   const [lowest, low, , high, highest] = useTheme().colours.pleasure;
@@ -43,6 +44,7 @@ export function EffectBar({ trigger: { effect, range }, reach }: EffectBarProps)
         <View
           style={[
             styles.range,
+            grade !== 'strong' && styles.unproven,
             {
               left: `${percent(range.low)}%`,
               right: `${100 - percent(range.high)}%`,
@@ -74,6 +76,7 @@ const useStyles = themedStyles(({ colours }) => ({
   plot: { height: DOT + 2 * LINE, justifyContent: 'center' },
   axis: { height: LINE, borderRadius: radius.pill, backgroundColor: colours.hairline },
   range: { position: 'absolute', height: DOT / 2 + LINE, borderRadius: radius.pill },
+  unproven: { opacity: 0.5 },
   usual: {
     position: 'absolute',
     alignSelf: 'center',

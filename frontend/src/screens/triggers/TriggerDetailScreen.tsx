@@ -36,7 +36,7 @@ export function TriggerDetailScreen({
             <>
               <VerdictCard trigger={trigger} reach={reachOf(triggers)} />
               <ComparisonCard trigger={trigger} entries={entries} />
-              <CertaintyCard trigger={trigger} />
+              <CertaintyCard grade={trigger.grade} />
               <OverlapList trigger={trigger} allTriggers={triggers} />
               <EntriesBehind trigger={trigger} />
             </>

@@ -7,6 +7,8 @@ import { Text } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
 import { EffectBar } from './EffectBar';
 import { factorIcon } from './factorIcon';
+import { GradeBadge } from './GradeBadge';
+import { ShowOnMap } from './ShowOnMap';
 import { TriggerSentence } from './TriggerSentence';
 import { useTriggerWords } from './useTriggerWords';
 
@@ -16,6 +18,12 @@ export function VerdictCard({ trigger, reach }: { trigger: Trigger; reach: numbe
   const words = useTriggerWords();
   return (
     <Card>
+      <Row spread wrap>
+        <GradeBadge grade={trigger.grade} />
+        <Text variant="caption" tone="muted">
+          {words.counts(trigger)}
+        </Text>
+      </Row>
       <Row gap="md">
         <IconTile of={factorIcon(trigger)} />
         <Column grow>
@@ -29,6 +37,7 @@ export function VerdictCard({ trigger, reach }: { trigger: Trigger; reach: numbe
       </Row>
       <TriggerSentence trigger={trigger} />
       <EffectBar trigger={trigger} reach={reach} />
+      {trigger.kind === 'place' && <ShowOnMap lat={trigger.lat} lng={trigger.lng} />}
     </Card>
   );
 }
