@@ -9,8 +9,10 @@ import { readTimestamp, writeTimestamp } from './timestamp';
 
 const { shape } = entrySchema;
 
-const timestampSchema = z.iso
-  .datetime({ offset: true })
+const timestampSchema = z
+  .string()
+  .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true }))
   .transform(readTimestamp)
   .pipe(z.object({ createdAt: instantSchema, utcOffset: utcOffsetSchema }));
 
@@ -78,6 +80,7 @@ export function createEntryReader({
     const { createdAt, utcOffset } = entry.createdAt;
     return {
       ...entry,
+      note: entry.note || null,
       situations: [...new Set(entry.situations.map(keyOf))],
       createdAt,
       utcOffset,

@@ -5,6 +5,7 @@ import { Flaw } from './problems';
 import { createEntryIds, createSituationList } from './stableIds';
 import { createMomentReader, splitMoment, type MomentText, type Zone } from './table/moments';
 import { readRows, type Row, type Table } from './table/table';
+import { readNumber, readOptional } from './table/values';
 import { writeTimestamp } from './timestamp';
 
 // prettier-ignore
@@ -15,7 +16,6 @@ const COLUMNS = [
 
 /** Text that a spreadsheet would run, or that looks like such text once guarded by apostrophes. */
 const FORMULA = /^'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
-const NO_VALUE = /^(?:|-|n\/?a|#n\/a|nan|null|none)$/i;
 
 /** Excel takes a file for UTF-8 only when it starts with a byte-order mark. */
 export function writePadoCsv(archive: Archive): string {
@@ -49,7 +49,7 @@ export function readPadoCsv(table: Table, zone: Zone): Reading {
       dominance: readNumber(row.text('dominance')),
       label: readOptional(row.text('label')),
       situations: readNames(unguard(row.text('situations'))),
-      note: unguard(row.untrimmed('note')) || null,
+      note: unguard(row.untrimmed('note')),
       placeName: readOptional(row.text('placeName').toLowerCase()),
       lat: readNumber(row.text('lat')),
       lng: readNumber(row.text('lng')),
@@ -71,16 +71,6 @@ function createdText(row: Row): MomentText {
 
 function unguard(text: string): string {
   return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
-}
-
-function readOptional(text: string): string | undefined {
-  return NO_VALUE.test(text) ? undefined : text;
-}
-
-/** Text that is no number is passed on as it is, to be quoted in the row's flaw. */
-function readNumber(text: string): number | string | undefined {
-  const plain = text.replace(/^'/, '').replace('−', '-').replace(',', '.');
-  return /^[+-]?(?:\d+|\d*\.\d+)(?:e[+-]?\d+)?$/i.test(plain) ? Number(plain) : readOptional(text);
 }
 
 function readNames(text: string): string[] {

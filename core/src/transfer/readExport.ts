@@ -7,7 +7,7 @@ import { check, createEntryReader } from './exportedEntry';
 import { RefusedFile, sift, type Flaw } from './problems';
 import { createSituationList } from './stableIds';
 
-const headSchema = z.object({ format: z.literal(EXPORT_FORMAT), version: z.number() });
+const headSchema = z.object({ format: z.literal(EXPORT_FORMAT), version: z.coerce.number() });
 
 const listSchema = z.array(z.unknown());
 const listsSchema = z.object({

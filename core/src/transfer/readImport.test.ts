@@ -41,6 +41,7 @@ describe('a Pado CSV that has been through a spreadsheet', () => {
     ['tabs', 'createdAt\tpleasure\tnote\r2027-01-17 21:05:00+0900\t−0.50\ta, b'],
     ['a title', 'My "moods;;\n\nNote;Created At;PLEASURE\n;;\na, b;17.01.2027 21:05;-5E-01\n;;'],
     ['American dates', 'createdAt,pleasure,note,\n1/17/27 9:05 PM, -.5 ,"a, b",'],
+    ['padding and accounting style', 'createdAt; pleasure; note\n2027-01-17 21:05; (０.50); a, b'],
     ['a row typed in', 'date,time,pleasure,note,createdAt\n17 Jan 2027,21:05,-0.5,"a, b"'],
   ])('reads the same with %s', (_, file) => {
     expect(clean).toMatchObject([{ pleasure: -0.5, note: 'a, b', source: 'import' }]);

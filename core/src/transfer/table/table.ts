@@ -11,6 +11,7 @@ export interface Row {
   number: number;
   /** A cell by its column's name. A missing column reads as empty. */
   text: (column: string) => string;
+  /** Keeps the spaces around a cell's text, unless the file puts one after every separator. */
   untrimmed: (column: string) => string;
 }
 
@@ -28,7 +29,7 @@ const foldHeading = (heading: string): string => heading.toLowerCase().replace(/
 
 /** Opens CSV text whose header is the first line with one of `landmarks` among its headings. */
 export function openTable(text: string, landmarks: string[]): Table {
-  const { headings, dialect, rowNumber, end } = findHeader(text, landmarks);
+  const { headings, dialect, isPadded, rowNumber, end } = findHeader(text, landmarks);
   const indexOf = createColumnFinder(headings);
   const records = parseRecords(text.slice(end), dialect)
     .map((cells, index) => ({ cells, number: rowNumber + 1 + index }))
@@ -43,8 +44,9 @@ export function openTable(text: string, landmarks: string[]): Table {
     else if (cells.length > width || !cells.slice(headings.length).every(isBlank)) {
       broken.push([number, new Flaw('extraCells')]);
     } else {
-      const untrimmed = (column: string): string => cells[indexOf(column)] ?? '';
-      rows.push({ number, untrimmed, text: (column) => untrimmed(column).trim() });
+      const raw = (column: string): string => cells[indexOf(column)] ?? '';
+      const trimmed = (column: string): string => raw(column).trim();
+      rows.push({ number, text: trimmed, untrimmed: isPadded ? trimmed : raw });
     }
   }
 
@@ -68,6 +70,7 @@ export function readRows<Value>(
 interface Header {
   headings: string[];
   dialect: Dialect;
+  isPadded: boolean;
   rowNumber: number;
   /** Where the rows begin in the text. */
   end: number;
@@ -82,7 +85,8 @@ function findHeader(text: string, landmarks: string[]): Header {
       if (headings.filter(Boolean).length < 2) continue;
       if (!landmarks.some((landmark) => headings.includes(foldHeading(landmark)))) continue;
       const dialect: Dialect = { delimiter, newline: ending === '\r' ? '\r' : '\n' };
-      return { headings, dialect, rowNumber: index + 1, end: match.index + whole.length };
+      const isPadded = line.includes(`${delimiter} `);
+      return { headings, dialect, isPadded, rowNumber: index + 1, end: match.index + whole.length };
     }
   }
   throw new RefusedFile('unknownFormat');
