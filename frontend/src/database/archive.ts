@@ -1,17 +1,18 @@
 import type { RowKind } from '@pado/core/model/rowKinds';
 import { applyEdit } from '@pado/core/sync/applyEdit';
+import type { DateRange } from '@pado/core/time/localTime';
 import type { Archive, ArchivedEntry } from '@pado/core/transfer/archive';
 import { and, eq } from 'drizzle-orm';
 import { isOneOf, readRows } from './content';
 import { storeCopies } from './copies';
 import type { Sql, Writer } from './Database';
-import { isShown, listEntries } from './entries';
+import { isShown, isWithin, listEntries } from './entries';
 import { readStoredHealthDays } from './healthDays';
 import { entries } from './tables/content';
 import { rowVersions } from './tables/rowVersions';
 
-export function countEntries(sql: Sql): Promise<number> {
-  return sql.$count(entries, isShown);
+export function countEntries(sql: Sql, range?: DateRange): Promise<number> {
+  return sql.$count(entries, and(isShown, range && isWithin(range)));
 }
 
 /** Everything this phone can read, oldest first. Names and places that are locked stay behind. */

@@ -1,20 +1,15 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
-import { countLocked } from '../../database/lockedRows';
 import { useT } from '../../i18n/useT';
-import { useLocalQuery } from '../../store/useLocalQuery';
+import { useLockedCounts } from '../../store/useSync';
 import { useRouter } from '../routes';
 
 /** Says what a file made on this phone would lack, for want of the recovery code. */
 export function LockedNotice(): ReactElement | null {
   const t = useT('exporting');
   const router = useRouter();
-  const { data: locked } = useLocalQuery({
-    key: ['lockedCounts'],
-    topics: ['versions'],
-    read: ({ db }) => db.read(countLocked),
-  });
+  const locked = useLockedCounts();
   const sentences = [
     locked?.notes && t('lockedNotes', { count: locked.notes }),
     locked?.places && t('lockedPlaces', { count: locked.places }),
