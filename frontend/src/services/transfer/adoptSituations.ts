@@ -1,6 +1,7 @@
 import type { SituationKey } from '@pado/core/model/situation';
 import type { ArchivedEntry, NamedSituation } from '@pado/core/transfer/archive';
 import { foldName, isIdFromName } from '@pado/core/transfer/stableIds';
+import { group, sort } from 'd3-array';
 import { v4 as uuid } from 'uuid';
 import { sortByStanding } from '../../database/archive';
 import { readRows } from '../../database/content';
@@ -15,16 +16,20 @@ export async function adoptSituations(
 ): Promise<Map<SituationKey, SituationKey>> {
   const own = await readRows(writer.sql, 'situation');
   const ownIds = new Map(own.map(({ id, name }) => [name && foldName(name), id]));
-  const inUse = new Set(arriving.flatMap((entry) => entry.situations));
+  const uses = group(
+    arriving.flatMap((entry) => entry.situations),
+    (key) => key,
+  );
   const standing = await sortByStanding(writer.sql, 'situation', situations);
   const wanted = [
-    ...standing.new.filter((situation) => inUse.has(situation.id) || !isIdFromName(situation)),
-    ...standing.deleted.filter(({ id }) => inUse.has(id)),
+    ...standing.new.filter((situation) => uses.has(situation.id) || !isIdFromName(situation)),
+    ...standing.deleted.filter(({ id }) => uses.has(id)),
   ];
 
   const keys = new Map<SituationKey, SituationKey>();
   const added: NamedSituation[] = [];
-  for (const situation of wanted) {
+  // Check-in offers the newest situation first, so the most used are added last.
+  for (const situation of sort(wanted, ({ id }) => uses.get(id)?.length ?? 0)) {
     const ownId = ownIds.get(foldName(situation.name));
     // The server sees ids, and could guess a sealed name from an id that was made of it.
     const id = ownId ?? (isIdFromName(situation) ? uuid() : situation.id);
