@@ -8,12 +8,13 @@ import { syncNow } from '../../frontend/src/services/sync/syncNow';
 import { anEntry } from '../support/entries';
 import { openTestPhone } from '../support/phone';
 import { startTestServer } from '../support/server';
+import { dumpTables } from '../support/serverDatabase';
 import { aWireEntry } from './wireRows';
 
 const log = [];
 const logger = pino({ level: 'trace', base: null }, { write: (line) => log.push(line) });
 const server = await startTestServer({ logger });
-const pool = server.dependencies.db.$client;
+const { db } = server.dependencies;
 afterAll(server.close);
 
 const mood = { pleasure: 0.7312345, arousal: -0.4198765, label: 'overwhelmed' };
@@ -70,16 +71,8 @@ function foundIn(text, secrets) {
   return secrets.map(String).filter((secret) => forms(secret).some((form) => text.includes(form)));
 }
 
-async function dumpDatabase() {
-  const tables = await pool.query(`select tablename from pg_tables where schemaname = 'public'`);
-  const dumps = tables.rows.map(({ tablename }) =>
-    pool.query(`select t::text from "${tablename}" t`),
-  );
-  return (await Promise.all(dumps)).flatMap((dump) => dump.rows.map(({ t }) => t)).join('\n');
-}
-
 test('a dump of the database holds nothing in clear', async () => {
-  const dump = await dumpDatabase();
+  const dump = JSON.stringify(await dumpTables(db));
   expect(dump).toContain(entry.id);
   expect(foundIn(dump, [...endToEnd, ...atRest])).toEqual([]);
   expect(dump).not.toMatch(signInCode);
@@ -96,7 +89,7 @@ test('the log holds nothing, even of requests that were refused or failed', asyn
   const push = (body) => server.call(pushRows, body, first.token);
   await push({ rows: [aWireEntry({ fields: entry })] });
   await expect(push({ rows: entry })).rejects.toMatchObject({ status: 400 });
-  await pool.query('alter table sync_rows add constraint broken check (false) not valid');
+  await db.execute('alter table sync_rows add constraint broken check (false) not valid');
   await expect(push({ rows: [aWireEntry({ fields: mood })] })).rejects.toMatchObject({
     status: 500,
   });

@@ -9,6 +9,7 @@ import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { HeroWave } from '../../components/wave/HeroWave';
 import { useLocale, useT } from '../../i18n/useT';
+import { leaveAccount } from '../../services/account/manageAccount';
 import { failureText } from '../../services/api/failureText';
 import { restoreProgress } from '../../services/sync/restoreProgress';
 import { syncNow } from '../../services/sync/syncNow';
@@ -54,7 +55,7 @@ function WaysOn({ isRetrying }: { isRetrying: boolean }): ReactElement {
   const t = useT('sync');
   const common = useT('common');
   const session = useSession();
-  const signOut = useAction(({ end }) => end('signedOut'));
+  const signOut = useAction(leaveAccount);
   return (
     <>
       <Button label={common('retry')} busy={isRetrying} onPress={() => void syncNow(session)} />
