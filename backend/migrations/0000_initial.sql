@@ -95,8 +95,7 @@ CREATE TABLE "sync_rows" (
 	"position" bigint NOT NULL,
 	"updated_at" bigint NOT NULL,
 	"install_id" text NOT NULL,
-	"deleted" boolean NOT NULL,
-	"sealed_body" "bytea",
+	"sealed_body" "bytea" NOT NULL,
 	"purge_at" bigint,
 	CONSTRAINT "sync_rows_key" PRIMARY KEY("user_id","kind","id")
 );

@@ -1,8 +1,9 @@
-import type { Contract, Reply } from '@pado/core/api/contract';
+import type { Contract } from '@pado/core/api/contract';
 import type { RequestHandler } from 'express';
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { authenticate, type User } from '../services/auth/sessions.service';
+import { JsonText } from './JsonText';
 import { inputReader } from './readInput';
 
 interface UserByAccess {
@@ -28,7 +29,10 @@ export interface Route {
 /** Serves a contract: checks the token, then the input, and wraps what `handle` returns. */
 export function route<Declared extends Contract>(
   contract: Declared,
-  handle: (dependencies: Dependencies, call: Call<Declared>) => Promise<ResultOf<Declared>>,
+  handle: (
+    dependencies: Dependencies,
+    call: Call<Declared>,
+  ) => Promise<ResultOf<Declared> | JsonText>,
 ): Route {
   const readInput = inputReader(contract);
   return {
@@ -41,7 +45,9 @@ export function route<Declared extends Contract>(
       const user = needsUser ? await authenticate(dependencies, authorization) : null;
       const input = await readInput(request, response);
       const data = await handle(dependencies, { input, user, ip } as Call<Declared>);
-      response.json({ success: true, data } satisfies Reply<unknown>);
+      const json = data instanceof JsonText ? data.text : JSON.stringify(data);
+      response.setHeader('Content-Type', 'application/json; charset=utf-8');
+      response.end(`{"success":true,"data":${json}}`);
     },
   };
 }

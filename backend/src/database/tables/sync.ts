@@ -1,14 +1,5 @@
 import { isNotNull } from 'drizzle-orm';
-import {
-  bigint,
-  boolean,
-  index,
-  pgTable,
-  primaryKey,
-  text,
-  uniqueIndex,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { bigint, index, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { bytes, instant } from '../columns';
 import { owner } from '../owner';
 
@@ -23,9 +14,8 @@ export const syncRows = pgTable(
     position: bigint({ mode: 'number' }).notNull(),
     updatedAt: instant().notNull(),
     installId: text().notNull(),
-    deleted: boolean().notNull(),
-    /** The rest of the row. Null once a tombstone has been purged. */
-    sealedBody: bytes(),
+    sealedBody: bytes().notNull(),
+    /** Set on a tombstone, until it has been purged. */
     purgeAt: instant(),
   },
   (table) => [

@@ -4,41 +4,48 @@ import { PAGE_BYTES, PAGE_ROWS } from '@pado/core/sync/limits';
 import { sql } from 'drizzle-orm';
 import { prepared } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
+import { JsonText } from '../../http/JsonText';
 import { isInHistory, newestPush } from './history';
-import { openStoredRow } from './storedRow';
+import { openBody } from './storedRow';
 
 const userId = sql.placeholder('userId');
 const position = sql.placeholder('position');
 const token = sql.placeholder('token');
 
-// One statement, so the page and the push that vouches for it come from one snapshot.
+// The limit is hidden from the planner. Shown one above the average user's row count, it sorts
+// all of a long history for every page, instead of walking the index.
+const nextRows = sql`
+  select position, sealed_body, sum(octet_length(sealed_body)) over earlier as bytes_before
+  from sync_rows
+  where user_id = ${userId} and position > start.position
+  window earlier as (order by position rows between unbounded preceding and 1 preceding)
+  order by position limit (select ${PAGE_ROWS}::int)`;
+
+// One statement, so the page and the push that vouches for it come from one snapshot. One result
+// row, because mapping a row costs the driver as much as decrypting it.
 const findPage = prepared((db) =>
   db
     .select({
-      kind: sql<string>`page.kind`,
-      id: sql<string>`page.id`,
-      updatedAt: sql`page.updated_at`.mapWith(Number),
-      installId: sql<string>`page.install_id`,
-      deleted: sql<boolean>`page.deleted`,
-      sealedBody: sql<Buffer | null>`page.sealed_body`,
-      position: sql`coalesce(page.position, 0)`.mapWith(Number),
       start: sql`start.position`.mapWith(Number),
-      head: sql`coalesce(newest.position, 0)`.mapWith(Number),
-      token: sql<string | null>`newest.token`,
+      end: sql`coalesce(page.position, start.position)`.mapWith(Number),
+      head: sql`newest.position`.mapWith(Number),
+      token: sql<string>`newest.token`,
+      bodies: sql<string | null>`page.bodies`,
     })
     .from(
       sql`
-      (select case when ${isInHistory(userId, { position, token })}
-        then ${position}::bigint else 0 end as position offset 0) start
-      left join (${newestPush(userId)}) newest on true
-      left join lateral (
-        select *, sum(octet_length(sealed_body)) over earlier as bytes_before from sync_rows
-        where user_id = ${userId} and position > start.position
-        window earlier as (order by position rows between unbounded preceding and 1 preceding)
-        order by position limit ${sql.raw(String(PAGE_ROWS))}
-      ) page on coalesce(bytes_before, 0) < ${PAGE_BYTES}`,
+      (${newestPush(userId)}) newest,
+      (
+        select coalesce(max(${position}::bigint), 0) as position
+        where ${isInHistory(userId, { position, token })}
+      ) start,
+      lateral (
+        select
+          max(position) as position,
+          string_agg(encode(sealed_body, 'hex'), ',' order by position) as bodies
+        from (${nextRows}) next where coalesce(bytes_before, 0) < ${PAGE_BYTES}
+      ) page`,
     )
-    .orderBy(sql`page.position`)
     .prepare('find_sync_page'),
 );
 
@@ -46,15 +53,18 @@ export async function pull(
   { db, keys }: Dependencies,
   userId: string,
   since: string | undefined,
-): Promise<PulledPage> {
+): Promise<PulledPage | JsonText> {
   const cursor = since ? parseCursor(since) : { position: 0, token: null };
-  const found = await findPage(db).execute({ userId, ...cursor });
-  const { start = 0, head = 0, token, position } = found.at(-1) ?? {};
-  const end = position || start;
-  return {
-    rows: position ? found.map((row) => openStoredRow(keys, userId, row)) : [],
-    cursor: token ? formatCursor({ position: end, token }) : null,
-    remaining: head - end,
-    restarted: since !== undefined && start === 0,
+  const [page] = await findPage(db).execute({ userId, ...cursor });
+  const restarted = (page?.start ?? 0) !== cursor.position;
+  if (!page) return { rows: [], cursor: null, remaining: 0, restarted };
+
+  const bodies = page.bodies?.split(',') ?? [];
+  const rows = bodies.map((body) => openBody(keys, userId, Buffer.from(body, 'hex')));
+  const rest: Omit<PulledPage, 'rows'> = {
+    cursor: formatCursor({ position: page.end, token: page.token }),
+    remaining: page.head - page.end,
+    restarted,
   };
+  return new JsonText(`{"rows":[${rows.join()}],${JSON.stringify(rest).slice(1)}`);
 }

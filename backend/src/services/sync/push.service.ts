@@ -90,20 +90,19 @@ async function store(
   await tx.execute(sql`
     with written as (
       insert into sync_rows
-        (user_id, kind, id, position, updated_at, install_id, deleted, sealed_body, purge_at)
+        (user_id, kind, id, position, updated_at, install_id, sealed_body, purge_at)
       select ${userId}::uuid, * from unnest(
         ${column(writes, ({ row }) => row.kind)}::text[],
         ${column(writes, ({ row }) => row.id)}::text[],
         ${column(writes, ({ position }) => position)}::bigint[],
         ${column(writes, ({ row }) => row.updatedAt)}::bigint[],
         ${column(writes, ({ row }) => row.installId)}::text[],
-        ${column(writes, ({ row }) => row.deleted)}::boolean[],
         ${column(writes, ({ row }) => sealBody(keys, userId, row))}::bytea[],
         ${column(writes, ({ row }) => (row.deleted ? now() + PURGE_AFTER_MS : null))}::bigint[])
       on conflict (user_id, kind, id) do update set
-        (position, updated_at, install_id, deleted, sealed_body, purge_at) = (
+        (position, updated_at, install_id, sealed_body, purge_at) = (
           excluded.position, excluded.updated_at, excluded.install_id,
-          excluded.deleted, excluded.sealed_body, excluded.purge_at)
+          excluded.sealed_body, excluded.purge_at)
       returning position
     )
     insert into sync_pushes (user_id, position, token)
