@@ -79,12 +79,12 @@ test('an entry changed on two phones offers the other version', async ({ openPho
 
   await setOnline(phone, true);
   await expect(phone.button(/^Tired.*Also changed on another phone/)).toBeVisible();
-  await phone.tap('Review');
+  await phone.tap(/1 check-in to look over/);
   await expect(phone.text('Written offline')).toBeVisible();
   await phone.expectAccessible();
   await phone.tap('Use other');
   await expect(phone.role('textbox', phone.t('checkIn:note.label'))).toHaveValue('Written offline');
   await phone.back();
   await expect(phone.button(/^Calm.*Written offline/)).toBeVisible();
-  await expect(phone.button('Review')).toHaveCount(0);
+  await expect(phone.button(/to look over/)).toHaveCount(0);
 });

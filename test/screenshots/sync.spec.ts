@@ -24,6 +24,7 @@ tour('sync-first-phone', async ({ openPhone, shoot, server }) => {
       : 'Tea by the window. The first quiet hour all week.';
   await phone.role('textbox', phone.t('checkIn:note.label')).fill(note);
   await save(phone);
+  await phone.text(phone.t('sync:backup.done')).waitFor({ state: 'detached' });
   await phone.button(phone.t('sync:codeCard.action')).scrollIntoViewIfNeeded();
   await shoot(phone, 'sync-home');
   await phone.tap(phone.t('sync:codeCard.action'));
@@ -36,9 +37,10 @@ tour('sync-first-phone', async ({ openPhone, shoot, server }) => {
 
   await editElsewhere(server, phone.email, entry.id, { label: 'tired', pleasure: -0.3 });
   await setOnline(phone, true);
-  await phone.button(phone.t('sync:conflict.review')).scrollIntoViewIfNeeded();
+  const review = phone.text(phone.t('sync:conflict.review', { count: 1 }));
+  await review.scrollIntoViewIfNeeded();
   await shoot(phone, 'sync-home-conflict');
-  await phone.tap(phone.t('sync:conflict.review'));
+  await review.click();
   await phone.button(phone.t('sync:conflict.keep')).waitFor();
   await shoot(phone, 'sync-conflict');
 });

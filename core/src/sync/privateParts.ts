@@ -1,4 +1,4 @@
-import type { RowKind, RowOf } from '../model/rowKinds';
+import { ROW_KINDS, type RowKind, type RowOf } from '../model/rowKinds';
 
 /**
  * The fields that are encrypted end to end, grouped by the envelope that holds them. A new private
@@ -16,6 +16,10 @@ export function privatePartsOf(kind: RowKind): [part: string, fields: string[]][
   return Object.entries(PRIVATE_PARTS[kind] ?? {});
 }
 
+const PRIVATE_FIELDS = new Map(
+  ROW_KINDS.map((kind) => [kind, privatePartsOf(kind).flatMap(([, fields]) => fields)]),
+);
+
 export function privateFieldsOf(kind: RowKind): string[] {
-  return privatePartsOf(kind).flatMap(([, fields]) => fields);
+  return PRIVATE_FIELDS.get(kind) ?? [];
 }

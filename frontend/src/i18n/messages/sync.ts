@@ -77,9 +77,8 @@ export const sync = defineMessages({
       body: 'It came from another phone, and is kept as it is if you edit the rest.',
     },
     conflict: {
-      notice_one: '{{count}} check-in was also changed on another phone.',
-      notice_other: '{{count, number}} check-ins were also changed on another phone.',
-      review: 'Review',
+      review_one: '{{count}} check-in to look over',
+      review_other: '{{count, number}} check-ins to look over',
       edited: 'You’re looking at the later version. This is the other one:',
       deleted: 'It was deleted on one phone and edited later on another, so it is still here.',
       noNote: 'No note',
@@ -172,8 +171,7 @@ export const sync = defineMessages({
       body: '다른 휴대폰에서 남긴 내용이에요. 나머지를 수정해도 그대로 남아요.',
     },
     conflict: {
-      notice_other: '기록 {{count, number}}개가 다른 휴대폰에서도 수정됐어요.',
-      review: '확인',
+      review_other: '확인할 기록 {{count, number}}개',
       edited: '지금은 더 나중에 수정한 내용이 보여요. 다른 버전은 이래요.',
       deleted: '한 휴대폰에서 삭제한 뒤 다른 휴대폰에서 수정해서 아직 남아 있어요.',
       noNote: '메모 없음',

@@ -1,6 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { readConflictIds } from '../../database/copies';
 import { useT } from '../../i18n/useT';
@@ -19,13 +21,13 @@ export function SyncCards(): ReactElement {
     <>
       {failure && unsent > 0 && <Notice icon={CloudOff} text={t('willSyncLater')} />}
       {needsUpdate && <Notice text={t('needsUpdate')} />}
-      <ConflictsNotice />
+      <ConflictsRow />
       <KeyCards />
     </>
   );
 }
 
-function ConflictsNotice(): ReactElement | null {
+function ConflictsRow(): ReactElement | null {
   const t = useT('sync');
   const title = useT('common')('entry.conflict');
   const router = useRouter();
@@ -37,10 +39,13 @@ function ConflictsNotice(): ReactElement | null {
       ? router.navigate('EntryDetail', { entryId })
       : router.navigate('EntryList', { title, of: ids });
   return (
-    <Notice
-      icon={Copy}
-      text={t('conflict.notice', { count: ids.length })}
-      action={{ label: t('conflict.review'), onPress }}
-    />
+    <ListGroup>
+      <ListRow
+        icon={Copy}
+        label={title}
+        detail={t('conflict.review', { count: ids.length })}
+        onPress={onPress}
+      />
+    </ListGroup>
   );
 }

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { defineLocalValue } from '../../database/localValue';
 import type { Watched } from '../../device/Watched';
 import { failureCodeOf } from '../api/ApiError';
+import { oneAtATime } from '../oneAtATime';
 import { perSession } from '../session/perSession';
 import type { Session } from '../session/Session';
 import { whenAwake } from '../session/whenAwake';
@@ -19,13 +20,10 @@ export const lastSyncedAt = defineLocalValue<number | null>('lastSyncedAt', null
 
 const runnerOf = perSession((session) => {
   const status = createStore<SyncStatus>(() => ({ isSyncing: false, failure: null }));
-  let settled: Promise<unknown> = Promise.resolve();
-  let waiting: Promise<void> | null = null;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
 
-  async function run(): Promise<void> {
-    waiting = null;
+  const request = oneAtATime(async () => {
     clearTimeout(retry);
     if (session.signal.aborted) throw new Error('The session has ended.');
     status.setState({ isSyncing: true });
@@ -40,23 +38,16 @@ const runnerOf = perSession((session) => {
       if (failureCodeOf(error) !== 'offline') scheduleRetry();
       throw error;
     }
-  }
+  });
 
   function scheduleRetry(): void {
     const delay = retryDelay(++failures, session.device.visibility.getState());
     retry = setTimeout(() => void request(), delay);
   }
 
-  /** Syncs run one at a time, and all who ask during one share the next. */
-  function request(): Promise<void> {
-    waiting ??= settled.then(run);
-    settled = waiting.catch(() => undefined);
-    return waiting;
-  }
-
   session.onEnd(async (ending) => {
-    await settled;
-    clearTimeout(retry);
+    // This last run only waits for the one under way, and cancels its retry.
+    await Promise.allSettled([request()]);
     if (ending === 'deleted') await forgetSecret(session);
   });
   return { status, request };
