@@ -7,7 +7,7 @@ export const PLACES = {
   work: { lat: 37.5703, lng: 126.9828 },
   cafe: { lat: 37.5772, lng: 126.9722 },
   gym: { lat: 37.5497, lng: 126.9142 },
-  outdoors: { lat: 37.5531, lng: 126.8972 },
+  outdoors: { lat: 37.5646, lng: 126.8958 },
   transit: { lat: 37.5574, lng: 126.956 },
   other: { lat: 37.5622, lng: 126.9247 },
 } satisfies Partial<Record<PlaceCategory, Coordinates>>;

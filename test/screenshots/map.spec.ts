@@ -1,4 +1,5 @@
 import { openMap, placeRow, strewnEntries } from '../browser/map';
+import { backUp } from '../browser/sync';
 import { anEntry } from '../support/entries';
 import { tour } from './tour';
 
@@ -34,6 +35,20 @@ tour('map without places', async ({ openPhone, shoot }) => {
     visibility.setState('active');
   });
   await shoot(phone, 'map-denied');
+});
+
+tour('map of rough and locked places', async ({ openPhone, shoot }) => {
+  const entry = [anEntry({ lat: 51.51, lng: -0.11, accuracy: 3000 })];
+  const phone = await openPhone({ sensors: true, rows: { entry } });
+  await backUp(phone);
+  await openMap(phone);
+  await phone.tap(new RegExp(`^${phone.t('map:place.rough')}`));
+  await shoot(phone, 'map-rough');
+
+  const second = await openPhone({ email: phone.email });
+  await second.openTab('Map');
+  await second.text(second.t('map:locked', { count: 1 })).waitFor();
+  await shoot(second, 'map-locked');
 });
 
 const HISTORIES = {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { boxAround, overlaps, placeLabels } from './labels';
+import { boxAround, gapBetween, placeLabels } from './labels';
 
 const BELOW = { x: 0, y: 20 };
 const ABOVE = { x: 0, y: -20 };
@@ -25,7 +25,7 @@ test('no label ever covers a pin or another label', () => {
         pins,
       ).map(({ spot, shift }) => boxAround({ x: spot.x + shift.x, y: spot.y + shift.y }, SIZE));
       const clashes = boxes.filter((box) =>
-        [...pins, ...boxes].some((other) => other !== box && overlaps(box, other)),
+        [...pins, ...boxes].some((other) => other !== box && gapBetween(box, other) < 0),
       );
       expect(clashes).toEqual([]);
     }),

@@ -2,11 +2,14 @@ import type { Size } from './camera';
 import type { Box, Point } from './projection';
 
 export function boxAround({ x, y }: Point, { width, height }: Size): Box {
+  'worklet';
   return { left: x - width / 2, right: x + width / 2, top: y - height / 2, bottom: y + height / 2 };
 }
 
-export function overlaps(a: Box, b: Box): boolean {
-  return a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+/** The space between two boxes, which is negative when they overlap. */
+export function gapBetween(a: Box, b: Box): number {
+  'worklet';
+  return Math.max(a.left - b.right, b.left - a.right, a.top - b.bottom, b.top - a.bottom);
 }
 
 export interface Label {
@@ -26,7 +29,7 @@ export function placeLabels<Wanted extends Label>(
   return labels.flatMap((label) => {
     for (const shift of label.shifts) {
       const box = boxAround({ x: label.spot.x + shift.x, y: label.spot.y + shift.y }, label.size);
-      if (taken.some((other) => overlaps(box, other))) continue;
+      if (taken.some((other) => gapBetween(box, other) < 0)) continue;
       taken.push(box);
       return [{ ...label, shift }];
     }

@@ -26,7 +26,10 @@ function isWellLocated<Member extends PlaceEntry>(entry: Member): entry is Membe
   return entry.lat !== null && entry.lng !== null && (entry.accuracy ?? 0) <= PLACE_RADIUS_METRES;
 }
 
-function nearestName(centre: Coordinates, namedPlaces: readonly NamedPlace[]): NamedPlace | null {
+export function nearestName(
+  centre: Coordinates,
+  namedPlaces: readonly NamedPlace[],
+): NamedPlace | null {
   let nearest = null;
   let reach = PLACE_RADIUS_METRES;
   for (const named of namedPlaces) {

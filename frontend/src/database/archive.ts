@@ -1,4 +1,5 @@
 import type { RowKind } from '@pado/core/model/rowKinds';
+import { nearestName } from '@pado/core/places/clusterPlaces';
 import { applyEdit } from '@pado/core/sync/applyEdit';
 import type { DateRange } from '@pado/core/time/localTime';
 import type { Archive, ArchivedEntry } from '@pado/core/transfer/archive';
@@ -19,8 +20,15 @@ export function countEntries(sql: Sql, range?: DateRange): Promise<number> {
 export async function readArchive(sql: Sql): Promise<Archive> {
   const situations = await readRows(sql, 'situation');
   const places = await readRows(sql, 'place');
+  // An entry holds the category suggested at the time, which the user may since have changed.
+  function withChosenCategory(entry: ArchivedEntry): ArchivedEntry {
+    const { lat, lng, placeName } = entry;
+    if (lat === null || lng === null || placeName === null) return entry;
+    const chosen = nearestName({ lat, lng }, places);
+    return chosen ? { ...entry, placeName: chosen.category } : entry;
+  }
   return {
-    entries: (await listEntries(sql, undefined)).reverse(),
+    entries: (await listEntries(sql, undefined)).reverse().map(withChosenCategory),
     healthDays: await readStoredHealthDays(sql),
     situations: situations.flatMap(({ name, ...rest }) => (name === null ? [] : { ...rest, name })),
     places: places.filter(({ lat, category }) => lat !== null && category !== null),

@@ -18,9 +18,9 @@ export const MAP_COLOURS: Record<Scheme, MapColours> = {
     pinRim: '#FFFFFF',
   },
   dark: {
-    land: '#252C2F',
-    water: '#153A3F',
-    border: '#4C565B',
+    land: '#2D3538',
+    water: '#10282C',
+    border: '#566166',
     grid: '#F2F0EC0D',
     pinRim: '#DAD8D3',
   },

@@ -1,5 +1,5 @@
 import { fitCamera, type Camera, type Size } from '@pado/core/map/camera';
-import { project, type Point } from '@pado/core/map/projection';
+import { project, type Box, type Point } from '@pado/core/map/projection';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -24,6 +24,16 @@ import { ScaleBar } from './ScaleBar';
 
 /** Keeps the outermost pins and their names clear of the edges, the buttons and the scale bar. */
 const MARGIN = { x: 48, y: 76 };
+const BUTTONS = { width: 148, height: 52 };
+const SMALL_PRINT_HEIGHT = 32;
+
+function coveredIn({ width, height }: Size): Box[] {
+  const [right, bottom] = [width / 2, height / 2];
+  return [
+    { left: right - BUTTONS.width, right, top: -bottom, bottom: BUTTONS.height - bottom },
+    { left: -right, right, top: bottom - SMALL_PRINT_HEIGHT, bottom },
+  ];
+}
 
 interface MapViewProps {
   moodMap: MoodMap;
@@ -40,6 +50,7 @@ export function MapView({ moodMap, size, destination, onOpen }: MapViewProps): R
   const theme = useTheme();
   const play = useHaptics();
   const paints = useMemo(() => makePaints(theme), [theme]);
+  const covered = useMemo(() => coveredIn(size), [size]);
   const home = useMemo(
     () =>
       fitCamera(
@@ -69,7 +80,13 @@ export function MapView({ moodMap, size, destination, onOpen }: MapViewProps): R
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Drawing {...size} label={t('described', { checkIns, count: moodMap.places.length })}>
             {scene && (
-              <ScenePicture scene={scene} camera={camera.live} size={size} paints={paints} />
+              <ScenePicture
+                scene={scene}
+                camera={camera.live}
+                size={size}
+                covered={covered}
+                paints={paints}
+              />
             )}
           </Drawing>
         </View>

@@ -1,3 +1,4 @@
+import { addDays } from '@pado/core/time/localTime';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components/ListRow';
@@ -23,7 +24,8 @@ export function PlaceRow({
   const today = useToday();
   const { isTextLarge } = useTheme();
   const checkIns = useT('common')('checkIns', { count: place.entries.length });
-  const date = format.relativeDate(place.entries[0]?.localDate ?? today, today);
+  const lastVisit = place.entries[0]?.localDate ?? today;
+  const date = format.date(lastVisit, lastVisit > addDays(today, -365) ? 'day' : 'year');
   return (
     <ListRow
       icon={place.isRough ? CircleDashed : PLACE_ICONS[place.category]}

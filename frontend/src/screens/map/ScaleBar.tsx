@@ -17,7 +17,7 @@ export function ScaleBar({ camera: { anchor, live } }: { camera: MapCamera }): R
   const length = useAnimatedStyle(() => ({ width: span * worldSize(live.get().zoom) }));
   return (
     <Column>
-      <Text variant="micro" tone="ink" maxScale={LARGEST_MAP_TEXT} tabular>
+      <Text variant="micro" maxScale={LARGEST_MAP_TEXT}>
         {metres < 1000
           ? t('metres', { length: metres })
           : t('kilometres', { length: metres / 1000 })}

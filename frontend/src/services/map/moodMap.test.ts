@@ -4,7 +4,7 @@ import { range, sum } from 'd3-array';
 import { expect, test } from 'vitest';
 import { anEntry } from '../../../../test/support/entries';
 import { openTestPhone } from '../../../../test/support/phone';
-import { readRows } from '../../database/content';
+import { readArchive } from '../../database/archive';
 import { deleteRows } from '../../database/rows';
 import { hitTest } from './hitTest';
 import { findAgain, LATEST_ENTRIES, meanMoodOf, namePlace, readMoodMap } from './moodMap';
@@ -86,7 +86,7 @@ test('an imported entry’s missing axes are left out of a place’s mood', asyn
   expect(meanMoodOf(moodMap.places[0])).toEqual({ pleasure: 0.5, arousal: 0.4, dominance: null });
 });
 
-test('a chosen category is one row, and outlasts the entry that began the place', async () => {
+test('a chosen category is one row, is exported, and outlasts the entry that began the place', async () => {
   const { session, moodMap } = await mapOf(visits(WORK, 0, 0), visits(HOME, 1));
   const [work] = moodMap.places;
   const again = async () => findAgain(await readMoodMap(session, 'latest'), work);
@@ -96,7 +96,9 @@ test('a chosen category is one row, and outlasts the entry that began the place'
   await forget(work.id);
   await namePlace(session, await again(), 'school');
   expect(await again()).toMatchObject({ category: 'school' });
-  expect(await session.db.read((sql) => readRows(sql, 'place'))).toHaveLength(1);
+  const exported = await session.db.read(readArchive);
+  expect(exported.places).toHaveLength(1);
+  expect(exported.entries.map(({ placeName }) => placeName).sort()).toEqual(['home', 'school']);
 
   await forget((await again()).id);
   expect(await again()).toBeUndefined();
