@@ -1,9 +1,9 @@
 import { greatest, group, pairs, sort } from 'd3-array';
-import { studentt } from 'jstat';
 import type { Entry } from '../model/entry';
 import type { Recommendation } from '../model/recommendation';
 import type { Interval } from '../statistics/correlation';
 import { Tally, type Summary } from '../statistics/Tally';
+import { welchInterval } from '../statistics/welchInterval';
 import { DAY_MS } from '../time/localTime';
 import { isActionKey, type ActionKey } from './catalogue';
 
@@ -13,8 +13,6 @@ export const TRACK_RECORD_DAYS = 180;
 export const MIN_TIMES_EACH = 10;
 /** A later check-in says nothing about the action. */
 const FOLLOW_UP_MS = DAY_MS;
-/** No one places a mood more finely, so identical values must not pass for certainty. */
-const MIN_SD = 0.05;
 
 export type CheckIn = Pick<Entry, 'id' | 'createdAt' | 'pleasure'>;
 export type Offer = Pick<Recommendation, 'entryId' | 'actionKey' | 'status'>;
@@ -34,16 +32,6 @@ export interface Tendency extends ActionRecord {
   afterDoing: Summary;
   afterSkipping: Summary;
   direction: 'higher' | 'lower';
-}
-
-function welchInterval(first: Summary | null, second: Summary | null): Interval | null {
-  if (!first || !second || first.sd === null || second.sd === null) return null;
-  const a = Math.max(first.sd, MIN_SD) ** 2 / first.count;
-  const b = Math.max(second.sd, MIN_SD) ** 2 / second.count;
-  const freedom = (a + b) ** 2 / (a ** 2 / (first.count - 1) + b ** 2 / (second.count - 1));
-  const margin = studentt.inv(0.975, freedom) * Math.sqrt(a + b);
-  const difference = first.mean - second.mean;
-  return { low: difference - margin, high: difference + margin };
 }
 
 /**

@@ -4,6 +4,7 @@ import { countCharacters, tidyText } from '../text/typedText';
 import { localDateAt, type LocalMoment } from '../time/localTime';
 import { suggestLabel, type Feeling, type Mood, type Octant } from './feelings';
 
+export const AXES = ['pleasure', 'arousal', 'dominance'] as const;
 export type Axis = keyof Mood;
 
 /** A mood being set. Pleasure is null until the pad has been touched. */

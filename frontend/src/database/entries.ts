@@ -74,8 +74,12 @@ export async function countEntriesUpTo(sql: Sql, limit: number): Promise<number>
   return found.length;
 }
 
-async function readFirstDate(sql: Sql, order: SQL): Promise<LocalDate | undefined> {
-  const dates = sql.select({ date: entries.localDate }).from(entries).where(isShown);
+export async function readFirstDate(
+  sql: Sql,
+  order: SQL,
+  where?: SQL,
+): Promise<LocalDate | undefined> {
+  const dates = sql.select({ date: entries.localDate }).from(entries).where(and(isShown, where));
   const [first] = await dates.orderBy(order).limit(1);
   return first?.date;
 }

@@ -1,6 +1,6 @@
 import type { ActionKey } from '@pado/core/actions/catalogue';
 import type { Coordinates } from '@pado/core/model/place';
-import type { DateRange } from '@pado/core/time/localTime';
+import type { DateRange, LocalDate } from '@pado/core/time/localTime';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -13,7 +13,8 @@ export type InsightSegment = 'trend' | 'space' | 'calendar' | 'reports' | 'trigg
 export type TabRoutes = {
   Home: undefined;
   History: undefined;
-  Insights: { segment: InsightSegment } | undefined;
+  /** `date` is the day that Calendar opens on. */
+  Insights: { segment: InsightSegment; date?: LocalDate } | undefined;
   Map: { focus: Coordinates } | undefined;
 };
 

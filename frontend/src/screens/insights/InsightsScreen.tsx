@@ -1,12 +1,14 @@
 import { MIN_ENTRIES_FOR_PATTERNS } from '@pado/core/analysis/trigger';
+import { lastDays } from '@pado/core/time/localTime';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { TabHeader } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
-import { countEntriesUpTo } from '../../database/entries';
+import { countEntriesUpTo, readHistorySpan } from '../../database/entries';
 import { useT } from '../../i18n/useT';
+import { useToday } from '../../store/useClock';
 import { useLocalQuery } from '../../store/useLocalQuery';
 import { CalendarSegment } from '../calendar/CalendarSegment';
 import { AdBanner } from '../premium/AdBanner';
@@ -15,9 +17,10 @@ import type { InsightSegment, TabRoutes } from '../routes';
 import { SpaceSegment } from '../space/SpaceSegment';
 import { TrendSegment } from '../trend/TrendSegment';
 import { TriggersSegment } from '../triggers/TriggersSegment';
+import type { SegmentProps } from './SegmentProps';
 import { TooFewEntries } from './TooFewEntries';
 
-const SEGMENTS: Record<InsightSegment, ComponentType> = {
+const SEGMENTS: Record<InsightSegment, ComponentType<SegmentProps>> = {
   trend: TrendSegment,
   space: SpaceSegment,
   calendar: CalendarSegment,
@@ -31,6 +34,8 @@ export function InsightsScreen({
 }: BottomTabScreenProps<TabRoutes, 'Insights'>): ReactElement {
   const t = useT('insights');
   const title = useT('common')('tabs.Insights');
+  const today = useToday();
+  const [recentDays, setRecentDays] = useState<number>();
   const current = route.params?.segment ?? 'trend';
   const Segment = SEGMENTS[current];
   const options = (Object.keys(SEGMENTS) as InsightSegment[]).map((value) => ({
@@ -40,7 +45,11 @@ export function InsightsScreen({
   const logged = useLocalQuery({
     key: ['entriesTowardsPatterns'],
     topics: ['entry'],
-    read: ({ db }) => db.read((sql) => countEntriesUpTo(sql, MIN_ENTRIES_FOR_PATTERNS)),
+    read: ({ db }) =>
+      db.read(async (sql) => ({
+        count: await countEntriesUpTo(sql, MIN_ENTRIES_FOR_PATTERNS),
+        history: await readHistorySpan(sql),
+      })),
   });
 
   return (
@@ -49,11 +58,23 @@ export function InsightsScreen({
         label={title}
         options={options}
         value={current}
-        onChange={(segment) => navigation.setParams({ segment })}
+        onChange={(segment) => navigation.setParams({ segment, date: undefined })}
       />
       <Loaded query={logged}>
-        {(count) =>
-          count < MIN_ENTRIES_FOR_PATTERNS ? <TooFewEntries count={count} /> : <Segment />
+        {({ count, history }) =>
+          history && count >= MIN_ENTRIES_FOR_PATTERNS ? (
+            <Segment
+              today={today}
+              history={history}
+              // A first week would be a speck at the edge of a month.
+              recentDays={recentDays ?? (history.start < lastDays(7, today).start ? 30 : 7)}
+              onRecentDays={setRecentDays}
+              calendarDate={route.params?.date}
+              onOpenCalendar={(date) => navigation.setParams({ segment: 'calendar', date })}
+            />
+          ) : (
+            <TooFewEntries count={count} />
+          )
         }
       </Loaded>
       <AdBanner />

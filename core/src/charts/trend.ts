@@ -1,0 +1,54 @@
+import type { HealthDay } from '../model/health';
+import type { Axis } from '../mood/draft';
+import {
+  periodStatistics,
+  type CountedEntry,
+  type PeriodStatistics,
+} from '../statistics/periodStatistics';
+import { dayNumber, type DateRange, type LocalDate } from '../time/localTime';
+import { changeOf, type Change } from './change';
+
+export interface Trend {
+  range: DateRange;
+  /** Days in the range, logged or not. */
+  length: number;
+  statistics: PeriodStatistics;
+  /** Of Pleasure, from as many days before. */
+  change: Change | null;
+}
+
+export interface TrendPoint {
+  date: LocalDate;
+  /** Days since the range began. */
+  position: number;
+  value: number;
+}
+
+interface TrendSource {
+  entries: CountedEntry[];
+  earlierEntries: CountedEntry[];
+  healthDays: HealthDay[];
+}
+
+export function positionIn(range: DateRange, date: LocalDate): number {
+  return dayNumber(date) - dayNumber(range.start);
+}
+
+export function trendOf(range: DateRange, source: TrendSource): Trend {
+  const statistics = periodStatistics(source.entries, source.healthDays);
+  const change = changeOf('pleasure', statistics, periodStatistics(source.earlierEntries));
+  return { range, length: positionIn(range, range.end) + 1, statistics, change };
+}
+
+/** An axis's daily means, in runs of consecutive days. A day without a value ends the run. */
+export function runsOf({ range, statistics }: Trend, axis: Axis): TrendPoint[][] {
+  const runs: TrendPoint[][] = [];
+  let run: TrendPoint[] = [];
+  for (const { date, [axis]: value } of statistics.days) {
+    if (value === null) continue;
+    const position = positionIn(range, date);
+    if (run.at(-1)?.position !== position - 1) runs.push((run = []));
+    run.push({ date, position, value });
+  }
+  return runs;
+}

@@ -1,0 +1,47 @@
+import { WIDENED_DAYS, type HealthFigure } from '@pado/core/charts/report';
+import { toDirection } from '@pado/core/coach/facts';
+import { MIN_PAIRED_DAYS } from '@pado/core/statistics/correlation';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactElement } from 'react';
+import { IconTile } from '../../components/IconTile';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useFormat, useT } from '../../i18n/useT';
+
+const ICONS = { steps: Footprints, sleep: Moon };
+
+function useWords({ measure, r, isLink, pairedDays }: HealthFigure): [string, string] {
+  const t = useT('reports');
+  const format = useFormat();
+  if (r !== null) {
+    const finding = t(`health.${measure}.${isLink ? toDirection(r) : 'unclear'}`);
+    return [finding, t('health.figures', { r: format.signed(r), days: pairedDays })];
+  }
+  const reason =
+    pairedDays < MIN_PAIRED_DAYS
+      ? t('health.tooFew', { needed: MIN_PAIRED_DAYS, days: pairedDays })
+      : t('health.unvaried');
+  return [t(`health.${measure}.name`), reason];
+}
+
+export function CorrelationRow({ figure }: { figure: HealthFigure }): ReactElement {
+  const t = useT('reports');
+  const [finding, basis] = useWords(figure);
+  return (
+    <Row accessible gap="md" testID={`correlation-${figure.measure}`}>
+      <IconTile of={ICONS[figure.measure]} />
+      <Column grow>
+        <Text weight="semibold">{finding}</Text>
+        <Text variant="caption" tone="muted">
+          {basis}
+        </Text>
+        {figure.isWidened && (
+          <Text variant="caption" tone="muted">
+            {t('health.widened', { days: WIDENED_DAYS })}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,87 @@
+import type { Report } from '@pado/core/charts/report';
+import { AXES, type Axis } from '@pado/core/mood/draft';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactElement } from 'react';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { SectionLabel } from '../../components/ListGroup';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useFormat, useT } from '../../i18n/useT';
+import { AXIS_COLOURS } from '../../theme/axisColours';
+import { useTheme } from '../../theme/Theme';
+import { AxisEnds } from '../insights/AxisLabel';
+import { Gauge } from './Gauge';
+
+const ARROWS = { higher: ArrowUp, lower: ArrowDown };
+
+function AxisFigures({ report, axis }: { report: Report; axis: Axis }): ReactElement {
+  const t = useT('reports');
+  const insights = useT('insights');
+  const format = useFormat();
+  const colour = AXIS_COLOURS[useTheme().scheme][axis];
+  const name = <Text weight="semibold">{useT('mood')(`axis.${axis}.name`)}</Text>;
+  const [summary, change] = [report.statistics[axis], report.changes[axis]];
+  if (!summary) {
+    return (
+      <Row accessible spread wrap>
+        {name}
+        <Text tone="muted">{insights('notRecorded')}</Text>
+      </Row>
+    );
+  }
+
+  const verdict = change?.verdict;
+  const facts = [
+    summary.sd === null ? t('noSpread') : t('spread', { sd: summary.sd.toFixed(2) }),
+    change &&
+      t('difference', {
+        difference: format.signed(change.difference),
+        before: t(`before.${report.kind}`),
+      }),
+  ];
+  return (
+    <Column accessible gap="xs" testID={`mean-${axis}`}>
+      <Column>
+        <Row spread wrap>
+          <Row wrap>
+            {name}
+            {(verdict === 'higher' || verdict === 'lower') && (
+              <Badge tone="primary" icon={ARROWS[verdict]} label={t(`verdict.${verdict}`)} />
+            )}
+          </Row>
+          <Text variant="figure">{format.signed(summary.mean)}</Text>
+        </Row>
+        <Text variant="caption" tone="muted">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+      <Column>
+        <Gauge {...summary} earlierMean={change?.earlierMean} colour={colour} />
+        <AxisEnds axis={axis} />
+      </Column>
+    </Column>
+  );
+}
+
+export function AxesCard({ report }: { report: Report }): ReactElement {
+  const t = useT('reports');
+  const before = t(`before.${report.kind}`);
+  return (
+    <Column gap="sm">
+      <SectionLabel>{t('averages')}</SectionLabel>
+      <Card>
+        <Column gap="xl">
+          {AXES.map((axis) => (
+            <AxisFigures key={axis} report={report} axis={axis} />
+          ))}
+          <Text variant="caption" tone="muted">
+            {t('gaugeKey')}
+            {report.changes.pleasure && ` ${t('changeKey', { before })}`}
+          </Text>
+        </Column>
+      </Card>
+    </Column>
+  );
+}

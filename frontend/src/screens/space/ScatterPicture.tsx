@@ -1,0 +1,68 @@
+import { QUADRANTS, type Scatter } from '@pado/core/charts/scatter';
+import { Circle, Group, Path } from '@shopify/react-native-skia';
+import { Fragment, memo, type ReactElement } from 'react';
+import { Drawing } from '../../components/Drawing';
+import { PadGround } from '../../components/PadGround';
+import { useT } from '../../i18n/useT';
+import { pleasureColour } from '../../theme/pleasureColour';
+import { useTheme } from '../../theme/Theme';
+import type { ScatterScales } from './scatterScales';
+import { useDotWords } from './useDotWords';
+
+const CROSS = 'M-6 0H6M0 -6V6';
+
+interface ScatterPictureProps {
+  scatter: Scatter;
+  scales: ScatterScales;
+}
+
+function useScatterInWords({ whole, regions }: Scatter): string {
+  const t = useT('space');
+  const mood = useT('mood');
+  const counts = QUADRANTS.map((name) => `${mood(`feeling.${name}`)} ${regions[name].length}`);
+  return t('inWords', {
+    average: useDotWords(whole).position,
+    counts: [...counts, `${mood('pleasure.neutral')} ${regions.centre.length}`].join(', '),
+  });
+}
+
+/** Memoised, so that moving from dot to dot never redraws it. */
+export const ScatterPicture = memo(function ScatterPicture({
+  scatter,
+  scales,
+}: ScatterPictureProps): ReactElement {
+  const { colours } = useTheme();
+  const { side, place } = scales;
+  const average = place(scatter.whole);
+  return (
+    <Drawing width={side} height={side} label={useScatterInWords(scatter)}>
+      <PadGround width={side} height={side} colours={colours} />
+      <Path
+        path={`M0 ${side / 2}H${side}M${side / 2} 0V${side}`}
+        style="stroke"
+        strokeWidth={1}
+        color={colours.ink}
+        opacity={0.16}
+      />
+      {scatter.dots.map((dot, index) => {
+        const { radius, ...centre } = place(dot);
+        return (
+          <Fragment key={index}>
+            <Circle c={centre} r={radius} color={pleasureColour(dot.pleasure, colours.pleasure)} />
+            <Circle
+              c={centre}
+              r={radius}
+              style="stroke"
+              strokeWidth={1}
+              color={`${colours.ink}99`}
+            />
+          </Fragment>
+        );
+      })}
+      <Group style="stroke" strokeCap="round" transform={[{ translate: [average.x, average.y] }]}>
+        <Path path={CROSS} strokeWidth={6} color={colours.card} />
+        <Path path={CROSS} strokeWidth={2.5} color={colours.ink} />
+      </Group>
+    </Drawing>
+  );
+});

@@ -1,0 +1,117 @@
+import { runsOf, type Trend } from '@pado/core/charts/trend';
+import type { Axis } from '@pado/core/mood/draft';
+import { DashPathEffect, Group, Line, LinearGradient, Path, vec } from '@shopify/react-native-skia';
+import { greatest, least } from 'd3-array';
+import { memo, type ReactElement } from 'react';
+import { Drawing } from '../../components/Drawing';
+import { useFormat, useT } from '../../i18n/useT';
+import { AXIS_COLOURS } from '../../theme/axisColours';
+import { useTheme, type Theme } from '../../theme/Theme';
+import {
+  AXIS_LOOKS,
+  axisShapes,
+  LEVEL_WIDTH,
+  markPath,
+  PLOT_HEIGHT,
+  type TrendScales,
+} from './trendShapes';
+
+const GRID_LEVELS = [-1, -0.5, 0, 0.5, 1];
+/** Beyond this many logged days the lines thin, and only the front one keeps its full colour. */
+const ROOMY_DAYS = 30;
+
+interface TrendPictureProps {
+  trend: Trend;
+  axes: Axis[];
+  scales: TrendScales;
+}
+
+function AxisLine({
+  trend,
+  axes,
+  axis,
+  scales,
+  theme,
+}: TrendPictureProps & { axis: Axis; theme: Theme }): ReactElement {
+  const { line, fill, marks } = axisShapes(trend, axis, scales);
+  const { weight, dashes } = AXIS_LOOKS[axis];
+  const [lowest, , , , highest] = theme.colours.pleasure;
+  const isCrowded = trend.statistics.days.length > ROOMY_DAYS;
+  const scale = isCrowded ? 0.65 : 1;
+  return (
+    <Group
+      color={AXIS_COLOURS[theme.scheme][axis]}
+      opacity={isCrowded && axis !== axes[0] ? 0.7 : 1}
+    >
+      {fill !== '' && (
+        <Path path={fill}>
+          <LinearGradient
+            start={vec(0, scales.y(1))}
+            end={vec(0, scales.y(-1))}
+            colors={[`${highest}70`, `${highest}0D`, `${lowest}26`, `${lowest}8C`]}
+            positions={[0, 0.5, 0.5, 1]}
+          />
+        </Path>
+      )}
+      {line !== '' && (
+        <Path
+          path={line}
+          style="stroke"
+          strokeWidth={scale * weight}
+          strokeCap="round"
+          strokeJoin="round"
+        >
+          {dashes && <DashPathEffect intervals={dashes.map((length) => scale * length)} />}
+        </Path>
+      )}
+      {marks.map(({ x, y }) => (
+        <Path key={x} path={markPath(axis)} transform={[{ translate: [x, y] }, { scale }]} />
+      ))}
+    </Group>
+  );
+}
+
+function useTrendInWords(trend: Trend, axes: Axis[]): string {
+  const t = useT('trend');
+  const mood = useT('mood');
+  const format = useFormat();
+  const lines = axes.flatMap((axis) => {
+    const points = runsOf(trend, axis).flat();
+    const [lowest, highest, latest] = [
+      least(points, ({ value }) => value),
+      greatest(points, ({ value }) => value),
+      points.at(-1),
+    ].map((point) =>
+      point ? `${format.signed(point.value)} (${format.date(point.date, 'day')})` : '',
+    );
+    return latest
+      ? t('lineInWords', { axis: mood(`axis.${axis}.name`), lowest, highest, latest })
+      : [];
+  });
+  const logged = trend.statistics.days.length;
+  return [t('inWords', { logged, days: trend.length }), ...lines].join(' ');
+}
+
+/** Memoised, so that moving the cursor never redraws it. */
+export const TrendPicture = memo(function TrendPicture(picture: TrendPictureProps): ReactElement {
+  const theme = useTheme();
+  const { trend, axes, scales } = picture;
+  const { width, y } = scales;
+  return (
+    <Drawing width={width} height={PLOT_HEIGHT} label={useTrendInWords(trend, axes)}>
+      {GRID_LEVELS.map((level) => (
+        <Line
+          key={level}
+          p1={vec(LEVEL_WIDTH, y(level))}
+          p2={vec(width, y(level))}
+          strokeWidth={1}
+          color={theme.colours.muted}
+          opacity={level === 0 ? 0.5 : 0.14}
+        />
+      ))}
+      {[...axes].reverse().map((axis) => (
+        <AxisLine key={axis} {...picture} axis={axis} theme={theme} />
+      ))}
+    </Drawing>
+  );
+});
