@@ -9,6 +9,10 @@ afterAll(close);
 test.each([
   ['a failed query', () => dependencies.db.execute(sql`select ${'my secret'} from nowhere`)],
   ['a refused value', () => dependencies.db.execute(sql`select ${'my secret'}::uuid`)],
+  [
+    'a refused recipient',
+    () => Promise.reject(Object.assign(new Error('550 my secret'), { responseCode: 550 })),
+  ],
   ['unreadable JSON', async () => JSON.parse('my secret')],
 ])('%s is described without what it quotes', async (_, fail) => {
   const error = await fail().catch((thrown) => thrown);

@@ -15,7 +15,9 @@ export function describeError(error: unknown): ErrorDescription {
   if (!(error instanceof Error)) return { type: typeof error };
 
   const code = 'code' in error ? String(error.code) : undefined;
-  const quotesInput = error instanceof SyntaxError || POSTGRES_DATA_EXCEPTION.test(code ?? '');
+  const isSmtpReply = 'responseCode' in error;
+  const quotesInput =
+    error instanceof SyntaxError || isSmtpReply || POSTGRES_DATA_EXCEPTION.test(code ?? '');
   return {
     type: error.constructor.name,
     code,
