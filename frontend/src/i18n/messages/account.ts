@@ -52,7 +52,7 @@ export const account = defineMessages({
       body: 'Every check-in, note and insight is erased from the server and this phone, and from your other signed-in phones when they next connect. This can’t be undone.',
       subscription:
         'This doesn’t end a subscription. Cancel that separately in the App Store or Google Play.',
-      exportFirst: 'Export my check-ins first',
+      exportFirst: 'Export my data first',
       confirm: 'Delete everything',
     },
   },

@@ -20,7 +20,7 @@ export const signIn = defineMessages({
       deleted: 'Your account and its data have been deleted.',
     },
     email: {
-      title: 'What’s your e-mail?',
+      title: 'Your e-mail address',
       body: 'We’ll send a code that signs you in, or creates your account if you’re new. There is no password.',
       label: 'E-mail address',
       invalid: 'Enter an address such as name@example.com.',

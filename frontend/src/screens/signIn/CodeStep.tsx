@@ -52,7 +52,9 @@ export function CodeStep({ email, onSubmit, onBack, ...resend }: CodeStepProps):
       </Text>
       <Column>
         <Text tone="muted">{t('code.body', { digits: EMAIL_CODE_DIGITS })}</Text>
-        <Text weight="semibold">{email}</Text>
+        <Text weight="semibold" maxScale={1.6}>
+          {email}
+        </Text>
       </Column>
       <CodeField label={t('code.label')} code={code} onChange={enter} />
       <SignInFailure error={verify.error} />

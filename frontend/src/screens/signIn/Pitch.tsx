@@ -9,6 +9,7 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { space } from '../../theme/sizes';
+import { useTheme } from '../../theme/Theme';
 import { WaveCircle } from './WaveCircle';
 
 const SHORT_SCREEN = 700;
@@ -21,10 +22,10 @@ const POINTS = [
 export function Pitch(): ReactElement {
   const t = useT('signIn');
   const { height } = useWindowDimensions();
-  const isShort = height < SHORT_SCREEN;
+  const isCramped = useTheme().isTextLarge || height < SHORT_SCREEN;
   return (
     <Arrive style={styles.pitch}>
-      <WaveCircle size={Math.round(height / 5)} />
+      <WaveCircle size={Math.round(height / (isCramped ? 6 : 5))} />
       <Column gap="sm">
         <Text role="heading" variant="title" centred>
           {t('title')}
@@ -33,7 +34,7 @@ export function Pitch(): ReactElement {
           {t('tagline')}
         </Text>
       </Column>
-      {!isShort && (
+      {!isCramped && (
         <Column gap="md" style={styles.points}>
           {POINTS.map(({ name, icon }) => (
             <Row key={name} gap="md">

@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { useT } from '../../i18n/useT';
 import { useApp, useIsOnline } from '../../store/useApp';
 import { useWatched } from '../../store/useWatched';
+import { useTheme } from '../../theme/Theme';
 import { useRouter } from '../routes';
 import { PasskeySheet } from './PasskeySheet';
 
@@ -15,6 +16,7 @@ export function SignInChoices(): ReactElement {
   const router = useRouter();
   const { device, signInState } = useApp();
   const { lastEnding } = useWatched(signInState);
+  const { isTextLarge } = useTheme();
   const isOnline = useIsOnline();
   const [isPasskeyOpen, setIsPasskeyOpen] = useState(false);
   return (
@@ -25,7 +27,7 @@ export function SignInChoices(): ReactElement {
         <Notice icon={WifiOff} text={t('offline')} />
       )}
       <Button
-        icon={Mail}
+        icon={isTextLarge ? undefined : Mail}
         label={t('withEmail')}
         disabled={!isOnline}
         onPress={() => router.navigate('EmailSignIn')}
@@ -33,7 +35,7 @@ export function SignInChoices(): ReactElement {
       {device.passkeys.isSupported && (
         <Button
           look="soft"
-          icon={KeyRound}
+          icon={isTextLarge ? undefined : KeyRound}
           label={t('withPasskey')}
           disabled={!isOnline}
           onPress={() => setIsPasskeyOpen(true)}
