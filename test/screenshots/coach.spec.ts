@@ -1,6 +1,9 @@
 import { checkIn } from '../browser/checkIn';
 import { tour } from './tour';
 
+const scrollTo = (phone, key: string) =>
+  phone.role('heading', phone.t(key)).evaluate((heading) => heading.scrollIntoView());
+
 tour('coach, free', async ({ openPhone, shoot }) => {
   const phone = await openPhone({ history: { days: 21, perDay: 3, endsYesterday: true } });
   const button = (key: string) => phone.button(phone.t(`recommendation:${key}`)).first();
@@ -9,6 +12,13 @@ tour('coach, free', async ({ openPhone, shoot }) => {
   await phone.tap(phone.t('coach:offerAi'));
   await shoot(phone, 'coach-settings');
   await phone.back();
+
+  await phone.openInsights('reports');
+  await scrollTo(phone, 'coach:report.title.weekly');
+  await shoot(phone, 'coach-report-free');
+  await phone.openInsights('triggers');
+  await scrollTo(phone, 'coach:helps.title');
+  await shoot(phone, 'coach-what-helps-empty');
 
   await checkIn(phone, { pleasure: -0.6, arousal: 0.6 });
   await shoot(phone, 'coach-recommendation');
@@ -36,8 +46,6 @@ tour('coach, premium', async ({ openPhone, shoot }) => {
     settings: { aiConsent: true, notesConsent: true },
     history: { days: 90, perDay: 4, withActions: true },
   });
-  const scrollTo = (key: string) =>
-    phone.role('heading', phone.t(key)).evaluate((heading) => heading.scrollIntoView());
   const aiMark = phone.text(phone.t('coach:byAi')).first();
   await aiMark.scrollIntoViewIfNeeded();
   await shoot(phone, 'coach-insight-ai');
@@ -48,13 +56,20 @@ tour('coach, premium', async ({ openPhone, shoot }) => {
 
   await phone.openInsights('triggers');
   await phone.text(phone.t('coach:helps.caveat')).waitFor();
-  await scrollTo('coach:helps.title');
+  await scrollTo(phone, 'coach:helps.title');
   await shoot(phone, 'coach-what-helps');
+
+  await phone.openInsights('reports');
+  await scrollTo(phone, 'coach:report.title.weekly');
+  await shoot(phone, 'coach-report-local');
+  await phone.tap(phone.t('coach:report.write'));
+  await aiMark.scrollIntoViewIfNeeded();
+  await shoot(phone, 'coach-report-ai');
 
   await phone.openSettings('AiSettings');
   await phone.tap(new RegExp(phone.t('aiPrivacy:whatIsSent')));
   await shoot(phone, 'coach-sent-insight');
   await phone.role('radio', phone.t('aiPrivacy:request.report')).click();
-  await scrollTo('aiPrivacy:field.period');
+  await scrollTo(phone, 'aiPrivacy:field.period');
   await shoot(phone, 'coach-sent-report');
 });

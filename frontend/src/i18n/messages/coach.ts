@@ -40,7 +40,7 @@ export const coach = defineMessages({
     helps: {
       title: 'What helps you',
       higher: 'Your next check-in tends to be brighter when you do this.',
-      lower: 'Your next check-in has tended to be lower after this, so Pado offers it less.',
+      lower: 'Your next check-in has tended to be lower after this, so Pado puts others first.',
       done: 'Done, {{times}} times',
       skipped: 'Not done, {{times}} times',
       caveat: 'Mean Pleasure at the next check-in. A tendency, not proof: you choose when to act.',
@@ -88,7 +88,7 @@ export const coach = defineMessages({
     helps: {
       title: '나에게 맞는 활동',
       higher: '이 활동을 하면 다음 기록의 기분이 더 좋은 편이에요.',
-      lower: '이 활동 뒤에는 기분이 더 낮은 편이어서 덜 권하고 있어요.',
+      lower: '이 활동 뒤에는 기분이 더 낮은 편이어서 다른 활동을 먼저 권해요.',
       done: '했을 때 {{times}}회',
       skipped: '안 했을 때 {{times}}회',
       caveat: '다음 기록의 평균 기분이에요. 경향일 뿐, 효과를 증명하지는 않아요.',

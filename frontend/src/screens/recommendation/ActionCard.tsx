@@ -14,6 +14,7 @@ import { useLocale, useT } from '../../i18n/useT';
 import { markSuggestions, touchSuggestion } from '../../services/coach/recommend';
 import { useSession } from '../../store/useSession';
 import { space } from '../../theme/sizes';
+import { useTheme } from '../../theme/Theme';
 import { themedStyles } from '../../theme/themedStyles';
 import { ACTION_ICONS } from '../coach/actionIcons';
 import { AiMark } from '../coach/AiMark';
@@ -36,6 +37,7 @@ export function ActionCard({ suggestion }: { suggestion: Suggestion }): ReactEle
   const { id, actionKey, status } = suggestion;
   const t = useT('recommendation');
   const styles = useStyles();
+  const { isTextLarge } = useTheme();
   const name = useActionName(actionKey);
   const session = useSession();
   const router = useRouter();
@@ -59,7 +61,7 @@ export function ActionCard({ suggestion }: { suggestion: Suggestion }): ReactEle
     <Card>
       <Column gap="md" role="group" aria-label={name}>
         <Row gap="md" style={styles.top}>
-          <IconTile of={isDone ? Check : ACTION_ICONS[actionKey]} />
+          {!isTextLarge && <IconTile of={isDone ? Check : ACTION_ICONS[actionKey]} />}
           <Column grow>
             <Text role="heading" variant="subheading">
               {name}
