@@ -1,10 +1,12 @@
 import { sum } from 'd3-array';
+import { alsoHolding, type Adjustment } from './adjustment';
 import type { Estimate } from './effect';
-import { evidenceIn, freedomOf } from './evidence';
+import { evidenceIn } from './evidence';
 import { association, RELATED, type Group, type History } from './groups';
 import type { NoiseFilter } from './noiseFilter';
-import { dot, removingAll, type Series } from './series';
+import type { Series } from './series';
 import type { Suspect } from './shortlist';
+import { soften } from './soften';
 
 /** A factor whose first and last days hold less of the history than this belongs to one stretch. */
 const MOST_OF_HISTORY = 0.75;
@@ -14,6 +16,7 @@ export interface Hearing {
   filter: NoiseFilter;
   /** Pleasure, put through the filter. */
   mood: Series;
+  unadjusted: Adjustment;
   shortlisted: readonly Suspect[];
   passedOver: readonly Suspect[];
 }
@@ -33,37 +36,34 @@ function stretchOf({ entries }: Group, history: History): Series | null {
   return sum(stretch) < MOST_OF_HISTORY * history.length ? new Float64Array(stretch) : null;
 }
 
-function measure(suspect: Suspect, mood: Series, heldFixed: readonly Series[]) {
-  const adjust = removingAll(heldFixed);
-  const [moodLeft, factorLeft] = [adjust(mood), adjust(suspect.series)];
-  const evidenceFor = evidenceIn(moodLeft, heldFixed.length);
-  const size = dot(factorLeft, factorLeft);
-  const difference = dot(factorLeft, moodLeft) / size;
-  const unexplained = Math.max(0, dot(moodLeft, moodLeft) - difference ** 2 * size);
-  const freedom = freedomOf(mood, heldFixed.length);
-  return {
-    estimate: { difference, standardError: Math.sqrt(unexplained / freedom / size), freedom },
-    evidence: evidenceFor(factorLeft),
-    evidenceForRival: (rival: Suspect) => evidenceFor(adjust(rival.series)),
-  };
+function leastSquares(mood: Series, factor: Series, { product, freedom }: Adjustment): Estimate {
+  const size = product(factor, factor);
+  const difference = product(mood, factor) / size;
+  const unexplained = Math.max(0, product(mood, mood) - difference ** 2 * size);
+  return { difference, standardError: Math.sqrt(unexplained / freedom / size), freedom };
 }
 
 /** Tests one shortlisted factor with the others held fixed, and against those it could stand for. */
-export function crossExamine(suspect: Suspect, hearing: Hearing): Finding {
-  const { history, filter, mood, shortlisted, passedOver } = hearing;
-  const others = shortlisted.filter((other) => other !== suspect).map((other) => other.series);
-  const overall = measure(suspect, mood, others);
+export function crossExamine({ group, series }: Suspect, hearing: Hearing): Finding {
+  const { history, filter, mood, unadjusted, shortlisted, passedOver } = hearing;
+  // Softened afresh, because a moment that another factor explains is no longer extreme.
+  const weigh = (adjustment: Adjustment) => evidenceIn(soften(adjustment.rest(mood)), adjustment);
+  const overall = shortlisted
+    .filter((other) => other.group !== group)
+    .reduce((adjustment, other) => alsoHolding(adjustment, other.series), unadjusted);
+  const evidenceFor = weigh(overall);
+  const evidence = evidenceFor(series);
+  const rivals = passedOver.filter((other) => Math.abs(association(group, other.group)) >= RELATED);
+  const rivalry = sum(rivals, (rival) => Math.exp(evidenceFor(rival.series) - evidence));
+
+  const stretch = stretchOf(group, history);
+  if (!stretch) return { estimate: leastSquares(mood, series, overall), evidence, rivalry };
 
   // A hotel seen only in one hard fortnight must stand out from the rest of that fortnight.
-  const stretch = stretchOf(suspect.group, history);
-  const local = stretch ? measure(suspect, mood, [...others, filter.surprises(stretch)]) : overall;
-
-  const rivals = passedOver.filter(
-    (other) => Math.abs(association(suspect.group, other.group)) >= RELATED,
-  );
+  const local = alsoHolding(overall, filter.surprises(stretch));
   return {
-    estimate: local.estimate,
-    evidence: Math.min(overall.evidence, local.evidence),
-    rivalry: sum(rivals, (rival) => Math.exp(overall.evidenceForRival(rival) - overall.evidence)),
+    estimate: leastSquares(mood, series, local),
+    evidence: Math.min(evidence, weigh(local)(series)),
+    rivalry,
   };
 }

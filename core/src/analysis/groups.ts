@@ -75,6 +75,7 @@ export function groupByFactor(history: History, namedPlaces: readonly NamedPlace
 }
 
 export function countShared(a: Group, b: Group): number {
+  if (a.rows.length > b.rows.length) return countShared(b, a);
   return a.rows.reduce((count, row) => count + (b.indicator[row] as number), 0);
 }
 

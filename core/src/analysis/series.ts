@@ -12,24 +12,10 @@ export function dot(a: Series, b: Series): number {
   return total;
 }
 
-/** Gives a function that takes out of a series the part that moves with `known`. */
-export function removing(known: Series): (series: Series) => Series {
-  const size = dot(known, known);
-  return (series) => {
-    if (size < EXHAUSTED) return series;
-    const slope = dot(series, known) / size;
-    const rest = new Float64Array(series.length);
-    for (let row = rest.length - 1; row >= 0; row--) {
-      rest[row] = (series[row] as number) - slope * (known[row] as number);
-    }
-    return rest;
-  };
-}
-
-/** The same for several series at once: what least squares on all of them leaves over. */
-export function removingAll(known: readonly Series[]): (series: Series) => Series {
-  const steps: ((series: Series) => Series)[] = [];
-  const removeAll = (series: Series) => steps.reduce((rest, step) => step(rest), series);
-  for (const series of known) steps.push(removing(removeAll(series)));
-  return removeAll;
+export function subtractScaled(from: Series, scale: number, part: Series): Series {
+  const rest = new Float64Array(from.length);
+  for (let row = rest.length - 1; row >= 0; row--) {
+    rest[row] = (from[row] as number) - scale * (part[row] as number);
+  }
+  return rest;
 }

@@ -1,7 +1,8 @@
 import { greatest } from 'd3-array';
+import { alsoHolding, type Adjustment } from './adjustment';
 import { evidenceIn } from './evidence';
 import type { Group } from './groups';
-import { removing, type Series } from './series';
+import type { Series } from './series';
 
 const MAX_SHORTLIST = 6;
 /** A low bar: a factor is worth allowing for long before it is worth announcing. */
@@ -13,23 +14,23 @@ export interface Suspect {
   series: Series;
 }
 
-/** Takes the best-supported factor, removes what it explains, and repeats while any is left. */
-export function shortlist(mood: Series, suspects: readonly Suspect[]): Suspect[] {
+/** Takes the best-supported factor, holds it fixed, and repeats while any has support left. */
+export function shortlist(
+  mood: Series,
+  suspects: readonly Suspect[],
+  start: Adjustment,
+): Suspect[] {
   const bar = Math.log(MIN_ODDS * suspects.length);
   const chosen: Suspect[] = [];
-  let unexplained = mood;
-  let waiting = suspects.map((suspect) => ({ suspect, rest: suspect.series }));
+  let adjustment = start;
 
-  for (;;) {
-    const evidenceFor = evidenceIn(unexplained, chosen.length);
-    const best = greatest(waiting, ({ rest }) => evidenceFor(rest));
-    if (!best || evidenceFor(best.rest) < bar) return chosen;
-    if (chosen.push(best.suspect) === MAX_SHORTLIST) return chosen;
-
-    const remove = removing(best.rest);
-    unexplained = remove(unexplained);
-    waiting = waiting
-      .filter((other) => other !== best)
-      .map(({ suspect, rest }) => ({ suspect, rest: remove(rest) }));
+  while (chosen.length < MAX_SHORTLIST) {
+    const evidenceFor = evidenceIn(mood, adjustment);
+    const waiting = suspects.filter((suspect) => !chosen.includes(suspect));
+    const best = greatest(waiting, ({ series }) => evidenceFor(series));
+    if (!best || evidenceFor(best.series) < bar) break;
+    chosen.push(best);
+    adjustment = alsoHolding(adjustment, best.series);
   }
+  return chosen;
 }

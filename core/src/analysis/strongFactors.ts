@@ -1,9 +1,11 @@
+import { nothingHeld } from './adjustment';
 import { crossExamine } from './crossExamine';
 import { cautiousEffect, type Estimate } from './effect';
 import { fitNoise } from './fitNoise';
 import type { Group, History } from './groups';
 import { scepticismFor } from './scepticism';
 import { shortlist } from './shortlist';
+import { soften } from './soften';
 import { testableGroups } from './testable';
 
 /** A smaller difference may be real, but nobody would feel it. */
@@ -21,9 +23,10 @@ export function strongFactors(history: History, groups: readonly Group[]): Map<G
   const filter = fitNoise(history, pleasure);
   const mood = filter.surprises(pleasure);
   const suspects = testable.map((group) => ({ group, series: filter.surprises(group.indicator) }));
-  const shortlisted = shortlist(mood, suspects);
+  const unadjusted = nothingHeld(history.length);
+  const shortlisted = shortlist(soften(mood), suspects, unadjusted);
   const passedOver = suspects.filter((suspect) => !shortlisted.includes(suspect));
-  const hearing = { history, filter, mood, shortlisted, passedOver };
+  const hearing = { history, filter, mood, unadjusted, shortlisted, passedOver };
   const oddsAgainst = scepticismFor(history, suspects.length);
 
   for (const suspect of shortlisted) {
