@@ -43,7 +43,7 @@ export function scheduleJobs(
   let round = Promise.resolve();
   const timer = setInterval(() => {
     round = round.then(() => runJobs(dependencies, jobs));
-  }, ROUND_EVERY_MS).unref();
+  }, ROUND_EVERY_MS);
   return () => {
     clearInterval(timer);
     return round;
