@@ -1,18 +1,22 @@
 import type { Coordinates } from '@pado/core/model/place';
 import { metresBetween } from '@pado/core/places/distance';
-import { cross, least, mean, range } from 'd3-array';
+import { cross, least, mean, pairs, range } from 'd3-array';
 import { polygonContains } from 'd3-polygon';
 import type { Feature } from 'geojson';
 import { cornersOf } from './lakes';
 import type { Position, Ring, Shape } from './sources';
 
 // The source breaks rivers into scraps at every bridge. In these cities the river is the landmark,
-// so its course is traced through the scraps between two rough ends.
+// so its course is traced through the scraps from one rough waypoint to the next.
 // prettier-ignore
-const RIVERS: { name: string; metresWide: number; ends: [Position, Position] }[] = [
-  { name: 'Han', metresWide: 750, ends: [[127.31, 37.52], [126.62, 37.78]] },
-  { name: 'Nakdong', metresWide: 550, ends: [[128.82, 35.37], [128.94, 35.08]] },
-  { name: 'Thames', metresWide: 260, ends: [[-0.25, 51.48], [0.45, 51.47]] },
+const RIVERS: { name: string; metresWide: number; via: Position[] }[] = [
+  { name: 'Han', metresWide: 750,
+    via: [[127.31, 37.52], [126.67, 37.7], [126.665, 37.77], [126.57, 37.775]] },
+  { name: 'Nakdong', metresWide: 550,
+    via: [[128.82, 35.37], [128.94, 35.08]] },
+  { name: 'Thames', metresWide: 260,
+    via: [[-0.22, 51.47], [-0.034, 51.507], [-0.01, 51.484], [0.002, 51.506],
+      [0.38, 51.45], [0.47, 51.495], [0.58, 51.495]] },
 ];
 
 const SAMPLE_DEGREES = 0.002;
@@ -56,7 +60,7 @@ function middleOf(points: Coordinates[]): Coordinates {
   };
 }
 
-function traceRiver(waters: Ring[], ends: [Position, Position]): Position[] {
+function traceReach(waters: Ring[], ends: [Position, Position]): Position[] {
   const water = sampleWater(waters, ends);
   const [from, to] = ends.map(([lng, lat]) => ({ lng, lat })) as [Coordinates, Coordinates];
   const midstream = wettestCourse(from, to, water).map((point) =>
@@ -68,9 +72,12 @@ function traceRiver(waters: Ring[], ends: [Position, Position]): Position[] {
 
 export function traceRivers(dryLand: Shape[]): Feature[] {
   const waters = dryLand.flatMap(([, ...holes]) => holes);
-  return RIVERS.map(({ metresWide, ends }) => ({
+  return RIVERS.map(({ metresWide, via }) => ({
     type: 'Feature',
     properties: { metresWide },
-    geometry: { type: 'LineString', coordinates: traceRiver(waters, ends) },
+    geometry: {
+      type: 'LineString',
+      coordinates: pairs(via).flatMap((ends) => traceReach(waters, ends)),
+    },
   }));
 }
