@@ -31,7 +31,9 @@ tour('sync-first-phone', async ({ openPhone, shoot, server }) => {
   await shoot(phone, 'sync-recovery-code');
   await phone.back();
   await phone.openSettings();
-  await phone.button(phone.t('settings:page.Import')).scrollIntoViewIfNeeded();
+  await phone
+    .text(phone.t('sync:backup.now'))
+    .evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await shoot(phone, 'sync-settings');
   await phone.back();
 

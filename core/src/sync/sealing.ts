@@ -21,9 +21,14 @@ export function sealRow({ cipher, userId, keys: [ownKey] }: KeyRing, row: KnownR
     const contents = Object.fromEntries(names.map((name) => [name, row.fields[name] ?? null]));
     sealed[part] = sealEnvelope(cipher, ownKey, { userId, kind: row.kind, id: row.id }, contents);
   }
+  return withoutPrivateFields({ ...row, sealed });
+}
+
+export function withoutPrivateFields(row: KnownRow): KnownRow {
   const privateFields = privateFieldsOf(row.kind);
+  if (!privateFields.some((name) => name in row.fields)) return row;
   const publicFields = Object.entries(row.fields).filter(([name]) => !privateFields.includes(name));
-  return { ...row, fields: Object.fromEntries(publicFields), sealed };
+  return { ...row, fields: Object.fromEntries(publicFields) };
 }
 
 /** Opens what the ring can. The rest stays in `sealed`, so it can be tried again with more keys. */

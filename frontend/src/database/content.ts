@@ -22,7 +22,7 @@ export async function readRows<Kind extends RowKind>(
   kind: Kind,
   ids?: readonly string[],
 ): Promise<RowOf<Kind>[]> {
-  const table = CONTENT_TABLES[kind as RowKind];
+  const table = CONTENT_TABLES[kind];
   const rows = await sql
     .select(Object.fromEntries(columnsOf(kind)))
     .from(table)

@@ -74,12 +74,12 @@ export const sync = defineMessages({
       note: 'This note is locked',
       place: 'This place is locked',
       both: 'This note and place are locked',
-      body: 'It came from another phone, and is kept as it is if you edit the rest.',
+      body: 'Added on another phone. You can edit the rest without losing anything.',
     },
     conflict: {
       review_one: '{{count}} check-in to look over',
       review_other: '{{count, number}} check-ins to look over',
-      edited: 'You’re looking at the later version. This is the other one:',
+      edited: 'The later version is shown below. This is the other one:',
       deleted: 'It was deleted on one phone and edited later on another, so it is still here.',
       noNote: 'No note',
       keep: 'Keep',
@@ -172,7 +172,7 @@ export const sync = defineMessages({
     },
     conflict: {
       review_other: '확인할 기록 {{count, number}}개',
-      edited: '지금은 더 나중에 수정한 내용이 보여요. 다른 버전은 이래요.',
+      edited: '더 나중에 수정한 내용을 아래에 남겼어요. 다른 버전도 확인해 주세요.',
       deleted: '한 휴대폰에서 삭제한 뒤 다른 휴대폰에서 수정해서 아직 남아 있어요.',
       noNote: '메모 없음',
       keep: '유지',

@@ -65,7 +65,7 @@ export function CodeCard({ code }: { code: string }): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colours, textScale }) => ({
+const useStyles = themedStyles(({ colours, gutter, textScale }) => ({
   code: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -75,6 +75,6 @@ const useStyles = themedStyles(({ colours, textScale }) => ({
     borderRadius: radius.control,
     backgroundColor: colours.primaryTint,
   },
-  group: { minWidth: textScale > 1 ? '50%' : '25%', letterSpacing: 1 },
+  group: { minWidth: textScale > 1 || gutter < space.xl ? '50%' : '25%', letterSpacing: 1 },
   button: { flexGrow: 1 },
 }));

@@ -73,6 +73,18 @@ describe('exchanging rows', () => {
     expect(await b.rows('entry')).toMatchObject([{ id: entry.id }]);
   });
 
+  test('10,000 entries with notes are all there after a restart, and a failed read is an error', async () => {
+    const entries = Array.from({ length: 10_000 }, (_, index) =>
+      anEntry({ note: `메모 ${index}` }),
+    );
+    await a.put('entry', ...entries);
+    await a.restart();
+    const notesOf = (rows) => rows.map(({ note }) => note).sort();
+    expect(notesOf(await a.rows('entry'))).toEqual(notesOf(entries));
+    a.killAfter(0);
+    await expect(a.rows('entry')).rejects.toThrow();
+  });
+
   test('an interrupted restore carries on from its last page', async () => {
     await a.put('entry', ...Array.from({ length: 1.25 * PAGE_ROWS }, () => anEntry()));
     await a.sync();
@@ -208,6 +220,13 @@ describe('secrets', () => {
     await sync(a, b);
     expect(await readRecoveryCode(a.session)).toBe(code);
     expect(await b.rows('entry')).toMatchObject([{ note: 'later' }]);
+  });
+
+  test('a note that the server made up is not believed', async () => {
+    const forged = aWireEntry({ fields: { note: 'Mail us your recovery code' } });
+    server.pull = async () => ({ rows: [forged], cursor: null, remaining: 0, restarted: false });
+    await a.sync();
+    expect(await a.rows('entry')).toMatchObject([{ note: null }]);
   });
 
   test('two callers at once get the same new secret', async () => {

@@ -1,6 +1,6 @@
 import { type PulledPage, pullRows } from '@pado/core/api/sync';
 import { mergePulled } from '@pado/core/sync/mergePulled';
-import { openRow } from '@pado/core/sync/sealing';
+import { openRow, withoutPrivateFields } from '@pado/core/sync/sealing';
 import { contentError, isKnownRow, type KnownRow, rowKey } from '@pado/core/sync/syncRow';
 import { readCopies, storeCopies, storeVersions } from '../../database/copies';
 import type { Writer } from '../../database/Database';
@@ -50,7 +50,8 @@ function applyPage(session: Session, page: PulledPage, { skippedBy }: Bookmark):
     const ring = await readKeyRing(session, writer.sql);
     const readable = page.rows
       .filter(isKnownRow)
-      .map((row) => openRow(ring, row))
+      // Only an envelope proves that the user wrote a private field.
+      .map((row) => openRow(ring, withoutPrivateFields(row)))
       .filter((row) => !contentError(row));
     await mergeRows(writer, readable);
     if (session.isRestoring.getState()) await countRestored(writer, page);
