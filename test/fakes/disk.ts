@@ -17,11 +17,11 @@ export function createFakeDisk(memory: Memory, sqlite: SqlDriver): FakeDisk {
       const connection = await sqlite.open(name, key);
       return {
         ...connection,
-        execute: async (sql, params, wantRows) => {
+        execute: async (sql, params) => {
           const now = condition.getState();
           if (now === 'unreadable') throw new Error('disk I/O error');
           if (now === 'full' && sql === 'commit') throw new Error('database or disk is full');
-          return connection.execute(sql, params, wantRows);
+          return connection.execute(sql, params);
         },
       };
     },

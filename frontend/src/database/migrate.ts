@@ -3,7 +3,7 @@ import { inTransaction } from './transaction';
 
 /** Applies the pending migrations, each whole or not at all. */
 export async function migrate(connection: SqlConnection, migrations: string[][]): Promise<void> {
-  const [row] = await connection.execute('pragma user_version', [], true);
+  const [row] = await connection.execute('pragma user_version', []);
   let version = Number(row?.[0]);
   if (version > migrations.length) throw new Error('The database is from a newer version of Pado.');
 
@@ -11,7 +11,7 @@ export async function migrate(connection: SqlConnection, migrations: string[][])
     version += 1;
     await inTransaction(connection, async () => {
       for (const statement of [...statements, `pragma user_version = ${version}`]) {
-        await connection.execute(statement, [], false);
+        await connection.execute(statement, []);
       }
     });
   }

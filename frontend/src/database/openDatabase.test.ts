@@ -36,7 +36,7 @@ test('a migration that is cut short leaves no trace, and runs whole next time', 
     migrate(connection, [released, ['update a set x = x + 1', 'not sql']]),
   ).rejects.toThrow();
   await migrate(connection, [released, ['update a set x = x + 1']]);
-  expect(await connection.execute('select x from a', [], true)).toEqual([[2]]);
+  expect(await connection.execute('select x from a', [])).toEqual([[2]]);
 });
 
 test('a database from a newer app is refused, not changed', async () => {

@@ -24,7 +24,7 @@ const savedInstallId = defineLocalValue<string | null>('installId', null);
 
 function builderOn(connection: SqlConnection): Sql {
   return drizzle(async (statement, params, method) => {
-    const rows = await connection.execute(statement, params as SqlValue[], method !== 'run');
+    const rows = await connection.execute(statement, params as SqlValue[]);
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
   });
 }
@@ -54,7 +54,7 @@ export async function openDatabase(connection: SqlConnection, clock: Clock): Pro
     const result = await inTransaction(connection, async () => {
       const outcome = await change({
         sql,
-        run: (statement, params) => connection.execute(statement, params, false),
+        run: (statement, params) => connection.execute(statement, params),
         now: clock.now(),
         installId,
         touch: (topic) => touched.add(topic),
