@@ -1,3 +1,4 @@
+import type { ThemeChoice } from '@pado/core/model/settings';
 import type { ComponentType } from 'react';
 import type { AdSlot } from './AdSlot';
 import type { Billing } from './Billing';
@@ -54,5 +55,5 @@ export interface Device {
   adSlot: AdSlot;
   DateTimeField: DateTimeField;
   /** Keeps the status bar and the system's own controls in step with the app's theme. */
-  SystemBars: ComponentType;
+  SystemBars: ComponentType<{ theme: ThemeChoice }>;
 }

@@ -1,11 +1,9 @@
 import {
   CachesDirectoryPath,
   exists,
-  MainBundlePath,
   mkdir,
   moveFile,
   readFile,
-  readFileAssets,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -15,6 +13,7 @@ import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import Share from 'react-native-share';
 import { v4 as uuid } from 'uuid';
 import type { Files } from '../device/Files';
+import { readFont } from './readFont';
 
 // Android can share only from the cache, and neither system backs it up.
 const TEMPORARY = `${CachesDirectoryPath}/transfer`;
@@ -59,11 +58,5 @@ export const files: Files = {
     if (await exists(TEMPORARY)) await unlink(TEMPORARY);
   },
 
-  readFont: async (name) =>
-    toByteArray(
-      Platform.OS === 'android'
-        ? await readFileAssets(`fonts/${name}.otf`, 'base64')
-        : await readFile(`${MainBundlePath}/${name}.otf`, 'base64'),
-      true,
-    ),
+  readFont,
 };

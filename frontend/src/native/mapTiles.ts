@@ -3,15 +3,13 @@ import {
   copyFileAssets,
   MainBundlePath,
   read,
-  readFile,
-  readFileAssets,
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { toByteArray } from 'react-native-quick-base64';
 import type { MapTiles } from '../device/MapTiles';
+import { readFont } from './readFont';
 
 const ARCHIVE = 'world.tiles';
-const FONT = 'Pretendard-SemiBold.otf';
 
 /** An Android asset can only be read whole, so ranges come from a copy made once a launch. */
 async function findArchive(): Promise<string> {
@@ -34,10 +32,5 @@ export const mapTiles: MapTiles = {
       throw error;
     }
   },
-  readLabelFont: async () =>
-    toByteArray(
-      await (Platform.OS === 'ios'
-        ? readFile(`${MainBundlePath}/${FONT}`, 'base64')
-        : readFileAssets(`fonts/${FONT}`, 'base64')),
-    ),
+  readLabelFont: () => readFont('Pretendard-SemiBold'),
 };

@@ -20,7 +20,7 @@ export function Appearance({ device, preferences, children }: AppearanceProps): 
         <HapticsContext value={preferences.haptics ? device.haptics : null}>
           {children}
         </HapticsContext>
-        <device.SystemBars />
+        <device.SystemBars theme={preferences.theme} />
       </ThemeProvider>
     </LocaleContext>
   );
