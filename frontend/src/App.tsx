@@ -11,6 +11,16 @@ import { launchApp, type RunningApp } from './services/session/launchApp';
 import { AppContext } from './store/useApp';
 import { useWatched } from './store/useWatched';
 
+/** Android can rebuild every view while JavaScript runs on, which must not start a second app. */
+const launches = new WeakMap<Device, Promise<RunningApp>>();
+
+function launchOnce(device: Device): Promise<RunningApp> {
+  const launch = launches.get(device) ?? launchApp(device);
+  launches.set(device, launch);
+  launch.catch(() => launches.delete(device));
+  return launch;
+}
+
 function Launched({ app }: { app: RunningApp }): ReactElement {
   return (
     <AppContext value={app}>
@@ -33,7 +43,7 @@ function Launched({ app }: { app: RunningApp }): ReactElement {
 export function App({ device }: { device: Device }): ReactElement {
   const [launch, setLaunch] = useState<RunningApp | 'starting' | 'failed'>('starting');
   useEffect(() => {
-    if (launch === 'starting') launchApp(device).then(setLaunch, () => setLaunch('failed'));
+    if (launch === 'starting') launchOnce(device).then(setLaunch, () => setLaunch('failed'));
   }, [device, launch]);
 
   return (

@@ -7,7 +7,7 @@ import {
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../i18n/useT';
 import { motion, radius, space } from '../theme/sizes';
@@ -56,8 +56,11 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
   useHardwareBack(isShown ? onClose : null);
   useCoverScreens(isShown);
   useEffect(() => {
-    if (isShown) modal.current?.present();
-    else if (isPresented.current) modal.current?.dismiss();
+    if (isShown) {
+      // A sheet rises only for its own fields, so it would open behind the screen's keyboard.
+      Keyboard.dismiss();
+      modal.current?.present();
+    } else if (isPresented.current) modal.current?.dismiss();
     isPresented.current = isShown;
   }, [isShown]);
 

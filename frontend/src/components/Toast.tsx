@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { radius, size, space } from '../theme/sizes';
@@ -56,10 +56,14 @@ export function ToastHost({ children }: { children?: ReactElement | null }): Rea
     return () => clearTimeout(timer);
   }, [message]);
   return (
-    <View style={[styles.host, { bottom }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={LIFT}
+      style={[styles.host, { bottom }]}
+    >
       {message && <Toast {...message} />}
       {children}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -13,6 +13,9 @@ import { useTheme } from '../theme/Theme';
 
 export const Stack = createNativeStackNavigator<Routes>();
 
+/** From iOS 26 a swipe anywhere goes back, which would fight the pad, the slider and the charts. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export interface FlowProps {
   ref?: Ref<NavigationContainerRef<Routes>>;
   initialState?: InitialState;
@@ -31,7 +34,7 @@ export function Flow({ toast, children, ...container }: FlowProps): ReactElement
   return (
     <NavigationContainer {...container} theme={theme} documentTitle={{ enabled: false }}>
       <SheetHost>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>{children}</Stack.Navigator>
       </SheetHost>
       <ToastHost>{toast}</ToastHost>
     </NavigationContainer>

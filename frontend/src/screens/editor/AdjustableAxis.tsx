@@ -48,7 +48,7 @@ export function AdjustableAxis({ editor, axis, ...view }: AdjustableAxisProps): 
       {...keyboard}
       accessible
       tabIndex={0}
-      role="slider"
+      accessibilityRole="adjustable" // With `role="slider"`, VoiceOver could not adjust it.
       aria-label={name}
       aria-valuemin={-100}
       aria-valuemax={100}

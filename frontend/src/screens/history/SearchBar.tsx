@@ -64,6 +64,7 @@ const useStyles = themedStyles(({ colours, font }) => ({
   box: { borderRadius: radius.sheet, backgroundColor: colours.soft },
   input: {
     ...font('body'),
+    lineHeight: undefined, // On iOS it would push a single line below the middle.
     flex: 1,
     minWidth: 0,
     minHeight: size.touch,
