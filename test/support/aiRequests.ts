@@ -58,6 +58,7 @@ export const aReportRequest = (fields = {}) => ({
     pleasure: 0.29,
     spread: 0.35,
     earlierPleasure: -0.07,
+    change: 'higher',
     arousal: -0.21,
     dominance: 0.08,
     commonFeeling: { feeling: 'relaxed', times: 6 },

@@ -64,6 +64,8 @@ const periodFacts = z.strictObject({
   pleasure: figure,
   spread: figure.nullable(),
   earlierPleasure: figure.nullable(),
+  /** Null unless the change is beyond the usual ups and downs. */
+  change: direction.nullable(),
   arousal: figure.nullable(),
   dominance: figure.nullable(),
   commonFeeling: z.strictObject({ feeling, times: count }).nullable(),

@@ -2,7 +2,8 @@ import type { ActionKey } from '../actions/catalogue';
 import { tendencies, type ActionRecord } from '../actions/whatHelps';
 import type { Trigger } from '../analysis/trigger';
 import type { CandidateFacts, MomentFacts, PeriodFacts, TriggerFacts } from '../api/ai';
-import type { CountedEntry, PeriodStatistics, SituationMood } from '../statistics/periodStatistics';
+import type { Report } from '../charts/report';
+import type { CountedEntry, SituationMood } from '../statistics/periodStatistics';
 import { DAY_PARTS, dayPartAt } from '../time/localTime';
 import { toDirection, toFigure, toSituation, toSubject } from './facts';
 import { healthLinks } from './healthLinks';
@@ -55,21 +56,20 @@ function describeSituation({ key, mean, count }: SituationMood) {
 }
 
 /** Null for a period without entries. */
-export function describePeriod(
-  length: PeriodFacts['length'],
-  statistics: PeriodStatistics,
-  earlier: PeriodStatistics,
-): PeriodFacts | null {
+export function describePeriod({ kind, statistics, changes, health }: Report): PeriodFacts | null {
   const { pleasure, topLabel, bestSituation: best, worstSituation: worst } = statistics;
   if (!pleasure) return null;
   const isContrast = best && worst && best !== worst;
+  const shown = Object.fromEntries(health.map((figure) => [figure.measure, figure]));
+  const verdict = changes.pleasure?.verdict;
   return {
-    length,
+    length: kind,
     checkIns: statistics.count,
     days: statistics.days.length,
     pleasure: toFigure(pleasure.mean),
     spread: figureOrNull(pleasure.sd),
-    earlierPleasure: figureOrNull(earlier.pleasure?.mean),
+    earlierPleasure: figureOrNull(changes.pleasure?.earlierMean),
+    change: verdict === 'higher' || verdict === 'lower' ? verdict : null,
     arousal: figureOrNull(statistics.arousal?.mean),
     dominance: figureOrNull(statistics.dominance?.mean),
     commonFeeling: topLabel && { feeling: topLabel.label, times: topLabel.count },
@@ -79,6 +79,6 @@ export function describePeriod(
       const part = statistics.dayParts[dayPart];
       return part ? { dayPart, pleasure: toFigure(part.mean), checkIns: part.count } : [];
     }),
-    healthLinks: healthLinks(statistics),
+    healthLinks: healthLinks({ ...statistics, ...shown }),
   };
 }

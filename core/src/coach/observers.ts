@@ -1,6 +1,7 @@
 import { greatest, group, least, mean } from 'd3-array';
 import type { Tendency } from '../actions/whatHelps';
 import type { Trigger } from '../analysis/trigger';
+import { changeOf } from '../charts/change';
 import type { HealthDay } from '../model/health';
 import { isBuiltInSituation, type SituationKey } from '../model/situation';
 import { periodStatistics, type CountedEntry } from '../statistics/periodStatistics';
@@ -33,14 +34,6 @@ function daysAgo({ today, entries }: RecentLife, from: number, to = 0) {
 
 function timeOf({ localDate, createdAt, utcOffset }: CountedEntry) {
   return { weekday: weekdayOf(localDate), dayPart: dayPartAt(createdAt, utcOffset) };
-}
-
-function shift(kind: 'weekShift' | 'yesterday', later: CountedEntry[], earlier: CountedEntry[]) {
-  const pleasure = toFigure(mean(later, (entry) => entry.pleasure) ?? 0);
-  const earlierPleasure = toFigure(mean(earlier, (entry) => entry.pleasure) ?? 0);
-  const gap = toFigure(pleasure - earlierPleasure);
-  if (earlier.length < MIN_ENTRIES || Math.abs(gap) < MIN_GAP) return [];
-  return found({ kind, direction: toDirection(gap), pleasure, earlierPleasure });
 }
 
 export const patterns =
@@ -78,14 +71,30 @@ export const health: Observer = (life) =>
     observation: { kind: 'healthLink', ...link },
   }));
 
+/** By the test that Reports uses, so that the two never disagree. */
 export const weekShift: Observer = (life) => {
-  const week = daysAgo(life, 6);
-  return week.length < MIN_ENTRIES ? [] : shift('weekShift', week, daysAgo(life, 13, 7));
+  const week = periodStatistics(daysAgo(life, 6));
+  const change = changeOf('pleasure', week, periodStatistics(daysAgo(life, 13, 7)));
+  if (change?.verdict !== 'higher' && change?.verdict !== 'lower') return [];
+  return found({
+    kind: 'weekShift',
+    direction: change.verdict,
+    pleasure: toFigure(change.earlierMean + change.difference),
+    earlierPleasure: toFigure(change.earlierMean),
+  });
 };
 
 export const yesterday: Observer = (life) => {
-  const day = daysAgo(life, 1, 1);
-  return day.length < 2 ? [] : shift('yesterday', day, daysAgo(life, 29, 2));
+  const day = periodStatistics(daysAgo(life, 1, 1)).pleasure;
+  const usual = periodStatistics(daysAgo(life, 29, 2)).pleasure;
+  if (!day || !usual || day.count < 2 || usual.count < MIN_ENTRIES) return [];
+  if (Math.abs(day.mean - usual.mean) < MIN_GAP) return [];
+  return found({
+    kind: 'yesterday',
+    direction: toDirection(day.mean - usual.mean),
+    pleasure: toFigure(day.mean),
+    earlierPleasure: toFigure(usual.mean),
+  });
 };
 
 export const energyRhythm: Observer = (life) => {

@@ -1,4 +1,4 @@
-import type { Period } from '@pado/core/time/periods';
+import type { Report } from '@pado/core/charts/report';
 import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -9,7 +9,8 @@ import { useTier } from '../../store/useSession';
 import { ReportPitch } from './ReportPitch';
 import { ReportWording } from './ReportWording';
 
-export function AiReportCard({ kind, range }: Period): ReactElement {
+export function AiReportCard({ report }: { report: Report }): ReactElement {
+  const { kind, range } = report;
   const t = useT('coach');
   const isPremium = useTier() === 'premium';
   return (
@@ -20,11 +21,7 @@ export function AiReportCard({ kind, range }: Period): ReactElement {
         </Text>
         {!isPremium && <Badge tone="primary" label={t('report.premium')} />}
       </Row>
-      {isPremium ? (
-        <ReportWording key={kind + range.start} period={{ kind, range }} />
-      ) : (
-        <ReportPitch />
-      )}
+      {isPremium ? <ReportWording key={kind + range.start} report={report} /> : <ReportPitch />}
     </Card>
   );
 }

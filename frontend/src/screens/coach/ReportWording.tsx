@@ -1,5 +1,4 @@
-import type { PeriodStatistics } from '@pado/core/statistics/periodStatistics';
-import type { Period } from '@pado/core/time/periods';
+import type { Report } from '@pado/core/charts/report';
 import { useMutation } from '@tanstack/react-query';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
@@ -10,12 +9,7 @@ import { Notice } from '../../components/Notice';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat, useLocale, useT } from '../../i18n/useT';
-import {
-  readAiReport,
-  readPeriodFigures,
-  writeAiReport,
-  type AiReport,
-} from '../../services/coach/report';
+import { readAiReport, writeAiReport, type AiReport } from '../../services/coach/report';
 import { useLocalQuery } from '../../store/useLocalQuery';
 import { useSession, useSettings } from '../../store/useSession';
 import { useSituationName } from '../../store/useSituationName';
@@ -47,45 +41,38 @@ function WrittenReport({ report }: { report: AiReport }): ReactElement {
   );
 }
 
-function LocalReport({
-  current,
-  earlier,
-}: Record<'current' | 'earlier', PeriodStatistics>): ReactElement {
+function LocalReport({ statistics, changes }: Report): ReactElement {
   const t = useT('coach');
-  const checkIns = useT('common')('checkIns', { count: current.count });
+  const { count, pleasure, bestSituation: best, worstSituation: worst } = statistics;
+  const checkIns = useT('common')('checkIns', { count });
   const { signed } = useFormat();
   const nameOf = useSituationName();
-  const { pleasure, bestSituation: best, worstSituation: worst } = current;
+  const isContrast = best && worst && best !== worst;
   const sentences = [
     pleasure && t('report.mean', { pleasure: signed(pleasure.mean), checkIns }),
-    earlier.pleasure && t('report.before', { pleasure: signed(earlier.pleasure.mean) }),
-    best &&
-      worst &&
-      best !== worst &&
-      t('report.contrast', { best: nameOf(best.key), worst: nameOf(worst.key) }),
+    changes.pleasure && t('report.before', { pleasure: signed(changes.pleasure.earlierMean) }),
+    isContrast && t('report.contrast', { best: nameOf(best.key), worst: nameOf(worst.key) }),
   ];
   return <Text>{sentences.filter(Boolean).join(' ')}</Text>;
 }
 
 /** The AI's report if there is one, and the app's own summary until then or when it fails. */
-export function ReportWording({ period }: { period: Period }): ReactElement {
+export function ReportWording({ report }: { report: Report }): ReactElement {
   const t = useT('coach');
   const session = useSession();
   const { aiConsent } = useSettings();
+  // One at a time, so that leaving and asking again finds the first report and pays for no second.
   const write = useMutation({
-    mutationFn: () => writeAiReport(session, period),
+    mutationFn: () => writeAiReport(session, report),
     scope: { id: 'aiReport' },
   });
   const query = useLocalQuery({
-    key: ['aiReport', period, useLocale()],
+    key: ['aiReport', report.kind, report.range, useLocale()],
     topics: ['entry', 'insight'],
-    read: async () => ({
-      report: await readAiReport(session, period),
-      figures: await readPeriodFigures(session, period),
-    }),
+    read: () => readAiReport(session, report),
   });
-  const label = t(query.data?.report ? 'report.rewrite' : 'report.write');
-  const writeButton = aiConsent ? (
+  const label = t(query.data ? 'report.rewrite' : 'report.write');
+  const writeButton = (
     <Button
       compact
       look="tinted"
@@ -94,26 +81,23 @@ export function ReportWording({ period }: { period: Period }): ReactElement {
       busy={write.isPending}
       onPress={write.mutate}
     />
-  ) : (
-    <OfferAiButton />
   );
 
   return (
     <Loaded query={query}>
-      {({ report, figures }) => {
-        if (figures.current.count === 0) return <Text tone="muted">{t('report.empty')}</Text>;
-        if (report && !report.isOutdated) return <WrittenReport report={report} />;
+      {(written) => {
+        if (written && !written.isOutdated) return <WrittenReport report={written} />;
         return (
           <>
-            {report && !write.isError ? (
-              <WrittenReport report={report} />
+            {written && !write.isError ? (
+              <WrittenReport report={written} />
             ) : (
               <>
-                <LocalReport {...figures} />
+                <LocalReport {...report} />
                 <LocalMark error={write.error} />
               </>
             )}
-            {writeButton}
+            {aiConsent ? writeButton : <OfferAiButton />}
           </>
         );
       }}

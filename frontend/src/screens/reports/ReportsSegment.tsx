@@ -59,7 +59,7 @@ export function ReportsSegment({ today, history }: SegmentProps): ReactElement {
                 <Highlights report={report} />
                 <DayPartsCard report={report} />
                 <HealthCard report={report} />
-                <AiReportCard kind={report.kind} range={report.range} />
+                <AiReportCard report={report} />
               </>
             )}
           </>

@@ -1,15 +1,13 @@
 import { writeReport } from '@pado/core/api/ai';
 import type { RequestOf, ResponseOf } from '@pado/core/api/contract';
 import { describePeriod } from '@pado/core/coach/describe';
-import { periodStatistics, type PeriodStatistics } from '@pado/core/statistics/periodStatistics';
 import { addDays } from '@pado/core/time/localTime';
-import { rangeBefore, type Period } from '@pado/core/time/periods';
+import type { Period } from '@pado/core/time/periods';
 import type { Sql } from '../../database/Database';
-import { readEntries } from '../../database/entries';
-import { readHealthDays } from '../../database/healthDays';
 import { addInsight, readEntriesChecksum, readInsights } from '../../database/insights';
 import { deleteRows } from '../../database/rows';
 import { currentAnalysis } from '../analysis/currentTriggers';
+import { readReport } from '../charts/readCharts';
 import type { Session } from '../session/Session';
 import { askAi, askerOf, sharedNotes } from './askAi';
 import { describeTriggers } from './triggerWording';
@@ -36,24 +34,12 @@ export function readAiReport(session: Session, period: Period): Promise<AiReport
   });
 }
 
-export function readPeriodFigures(
-  { db }: Session,
-  period: Period,
-): Promise<{ current: PeriodStatistics; earlier: PeriodStatistics }> {
-  const { range } = period;
-  return db.read(async (sql) => ({
-    current: periodStatistics(await readEntries(sql, range), await readHealthDays(sql, range)),
-    earlier: periodStatistics(await readEntries(sql, rangeBefore(period))),
-  }));
-}
-
 /** Null for a period without entries. */
 export async function reportRequest(
   session: Session,
   { kind, range }: Period,
 ): Promise<{ request: RequestOf<typeof writeReport>; noteEntryIds: string[] } | null> {
-  const { current, earlier } = await readPeriodFigures(session, { kind, range });
-  const period = describePeriod(kind, current, earlier);
+  const period = describePeriod(await readReport(session, { kind, range }));
   if (!period) return null;
   const { triggers } = await currentAnalysis(session, range.end);
   const strong = triggers.filter(({ grade }) => grade === 'strong');

@@ -47,7 +47,7 @@ Give each a reason of at most 24 words that ties it to how they feel now. The ca
 
   report: `Write the report of one week or month. It may be long past, so call it "the week" or "the month". "days" is the number of days with a check-in, and "spread" the standard deviation of mood. The triggers come from the longer stretch that ends with this period.
 - headline: the period's character in at most 9 words, with no numbers and no full stop.
-- overview: two or three sentences on mood, energy and control, and the change from the period before if it is given.
+- overview: two or three sentences on mood, energy and control. Call it brighter or heavier than the period before only if "change" says so.
 - patterns: two or three sentences on what went with brighter and heavier moments. Where few check-ins stand behind something, say so.
 - suggestion: one small thing to try or to notice next, drawn from these facts, as a question.`,
 };
