@@ -1,4 +1,5 @@
 import { range } from 'd3-array';
+import { chartOf, showDays } from '../browser/charts';
 import {
   entriesOn,
   oldImport,
@@ -8,23 +9,21 @@ import {
 import { tour } from './tour';
 
 const scrollToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
-const choose = (phone, key, values = {}) => phone.role('radio', phone.t(key, values)).click();
-const chartOf = (phone) => phone.role('img').filter({ has: phone.page.locator('canvas') });
 
 tour('insights', async ({ openPhone, shoot }) => {
   const phone = await openPhone({ premium: true, history: { days: 330, perDay: 6 } });
   await phone.openInsights('trend');
   await shoot(phone, 'trend-30');
-  await choose(phone, 'days', { count: 7 });
+  await showDays(phone, 7);
   await chartOf(phone).click();
   await scrollToTop(chartOf(phone));
   await shoot(phone, 'trend-7');
-  await choose(phone, 'days', { count: 90 });
+  await showDays(phone, 90);
   await shoot(phone, 'trend-90');
 
   await phone.openInsights('space');
   await shoot(phone, 'space-90');
-  await choose(phone, 'days', { count: 7 });
+  await showDays(phone, 7);
   await chartOf(phone).click();
   await scrollToTop(chartOf(phone));
   await shoot(phone, 'space-7');
@@ -38,7 +37,8 @@ tour('insights', async ({ openPhone, shoot }) => {
   await phone.button(phone.t('close')).hover();
   await shoot(phone, 'calendar-jump');
   await phone.tap(phone.t('close'));
-  await choose(phone, 'insights:year.name');
+  await phone.role('radio', phone.t('insights:year.name')).click();
+  await phone.button(phone.t('insights:year.next')).waitFor();
   await shoot(phone, 'calendar-year');
 
   await phone.openInsights('reports');

@@ -1,4 +1,5 @@
 import { pairs, sum } from 'd3-array';
+import { toFigure } from '../coach/facts';
 import type { Axis } from '../mood/draft';
 import type { DailyMood } from '../statistics/dailyMeans';
 import type { PeriodStatistics } from '../statistics/periodStatistics';
@@ -41,7 +42,8 @@ export function changeOf(
 ): Change | null {
   const [now, before] = [current[axis], earlier[axis]];
   if (!now || !before) return null;
-  const difference = now.mean - before.mean;
+  // From the means as they are shown, so that the figures on a page add up.
+  const difference = toFigure(toFigure(now.mean) - toFigure(before.mean));
   const figures = { earlierMean: before.mean, difference };
   const interval = welchInterval(evidenceIn(current.days, axis), evidenceIn(earlier.days, axis));
 

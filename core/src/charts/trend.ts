@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import type { HealthDay } from '../model/health';
 import type { Axis } from '../mood/draft';
 import {
@@ -7,6 +8,9 @@ import {
 } from '../statistics/periodStatistics';
 import { dayNumber, type DateRange, type LocalDate } from '../time/localTime';
 import { changeOf, type Change } from './change';
+
+/** Days on each side that a smoothed day draws on. */
+const SMOOTHING_REACH = 3;
 
 export interface Trend {
   range: DateRange;
@@ -51,4 +55,14 @@ export function runsOf({ range, statistics }: Trend, axis: Axis): TrendPoint[][]
     run.push({ date, position, value });
   }
   return runs;
+}
+
+/** Each day as a mean of the week around it, nearer days weighing more. It never spans a gap. */
+export function smoothed(run: TrendPoint[]): TrendPoint[] {
+  return run.map((day, index) => {
+    const week = run.slice(Math.max(0, index - SMOOTHING_REACH), index + SMOOTHING_REACH + 1);
+    const weight = ({ position }: TrendPoint) =>
+      SMOOTHING_REACH + 1 - Math.abs(position - day.position);
+    return { ...day, value: sum(week, (other) => weight(other) * other.value) / sum(week, weight) };
+  });
 }

@@ -47,7 +47,7 @@ export const insights = defineMessages({
     change: {
       higher: 'Brighter than {{before}}',
       lower: 'Heavier than {{before}}',
-      unclear: 'No clear change from {{before}}',
+      unclear: 'No clear change in Pleasure from {{before}}',
     },
     level: {
       high: 'On the pleasant side overall',
@@ -86,7 +86,7 @@ export const insights = defineMessages({
     change: {
       higher: '{{before}}보다 기분이 좋았어요',
       lower: '{{before}}보다 기분이 가라앉았어요',
-      unclear: '{{before, 와/과}} 뚜렷한 차이는 없어요',
+      unclear: '{{before, 와/과}} 뚜렷한 기분 차이는 없어요',
     },
     level: {
       high: '대체로 기분이 좋은 편이었어요',

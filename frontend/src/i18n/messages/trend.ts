@@ -4,6 +4,7 @@ export const trend = defineMessages({
   en: {
     before: 'the {{days}} days before',
     hint: 'Daily averages. Tap or slide to see a day.',
+    smoothedHint: 'Lines show 7-day averages. Tap for a day.',
     allOff: 'Switch a line on below.',
     seeDay_one: 'See the check-in on {{date}}',
     seeDay_other: 'See the {{count, number}} check-ins on {{date}}',
@@ -13,6 +14,7 @@ export const trend = defineMessages({
   ko: {
     before: '이전 {{days}}일',
     hint: '하루 평균이에요. 누르거나 밀어서 살펴보세요.',
+    smoothedHint: '선은 7일 평균이에요. 누르면 그날 값이 보여요.',
     allOff: '아래에서 보고 싶은 선을 켜 주세요.',
     seeDay_other: '{{date}} 기록 {{count, number}}개 보기',
     inWords:

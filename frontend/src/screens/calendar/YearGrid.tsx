@@ -18,8 +18,8 @@ import { AxisLabel, LABEL_SCALE } from '../insights/AxisLabel';
 import { useMoodLabel } from '../insights/useMoodLabel';
 
 const [COLUMNS, ROWS, MOST_WEEKS] = [3, 4, 6];
-const GAP = space.md;
-const NAME_HEIGHT = space.xxl;
+const GAP = space.lg;
+const NAME_HEIGHT = 28;
 
 interface MonthPixelsProps {
   month: CalendarPage;
@@ -108,5 +108,5 @@ export function YearGrid({ page, bounds, onOpen }: YearGridProps): ReactElement 
 
 const styles = StyleSheet.create({
   month: { position: 'absolute' },
-  name: { height: NAME_HEIGHT, gap: 0, paddingHorizontal: 1 },
+  name: { height: NAME_HEIGHT, gap: 0, paddingTop: space.xs, paddingHorizontal: 1 },
 });

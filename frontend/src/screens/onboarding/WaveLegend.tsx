@@ -1,3 +1,4 @@
+import { AXES } from '@pado/core/mood/draft';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
@@ -5,7 +6,6 @@ import { Text } from '../../components/Text';
 import { WaveGlyph } from '../../components/wave/WaveGlyph';
 import { useT } from '../../i18n/useT';
 
-const AXES = ['pleasure', 'arousal', 'dominance'] as const;
 const ORDINARY = { pleasure: 0.7, arousal: 0, dominance: 0 };
 
 /** Shows each axis at its two ends, so the wave can be read from the first check-in on. */

@@ -1,10 +1,10 @@
 import { QUADRANTS, type Scatter } from '@pado/core/charts/scatter';
 import { Circle, Group, Path } from '@shopify/react-native-skia';
+import { scaleLinear } from 'd3-scale';
 import { Fragment, memo, type ReactElement } from 'react';
 import { Drawing } from '../../components/Drawing';
 import { PadGround } from '../../components/PadGround';
 import { useT } from '../../i18n/useT';
-import { pleasureColour } from '../../theme/pleasureColour';
 import { useTheme } from '../../theme/Theme';
 import type { ScatterScales } from './scatterScales';
 import { useDotWords } from './useDotWords';
@@ -34,6 +34,9 @@ export const ScatterPicture = memo(function ScatterPicture({
   const { colours } = useTheme();
   const { side, place } = scales;
   const average = place(scatter.whole);
+  // The ramp's own middle would vanish into the ground, so dots reach its ends sooner.
+  const [lowest, , , , highest] = colours.pleasure;
+  const dotColour = scaleLinear([-0.3, 0, 0.3], [lowest, colours.muted, highest]).clamp(true);
   return (
     <Drawing width={side} height={side} label={useScatterInWords(scatter)}>
       <PadGround width={side} height={side} colours={colours} />
@@ -48,13 +51,13 @@ export const ScatterPicture = memo(function ScatterPicture({
         const { radius, ...centre } = place(dot);
         return (
           <Fragment key={index}>
-            <Circle c={centre} r={radius} color={pleasureColour(dot.pleasure, colours.pleasure)} />
+            <Circle c={centre} r={radius} color={dotColour(dot.pleasure)} />
             <Circle
               c={centre}
               r={radius}
               style="stroke"
-              strokeWidth={1}
-              color={`${colours.ink}99`}
+              strokeWidth={Math.min(2, radius / 3)}
+              color={colours.card}
             />
           </Fragment>
         );

@@ -1,4 +1,5 @@
 import type { Entry } from '@pado/core/model/entry';
+import { AXES } from '@pado/core/mood/draft';
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
@@ -16,8 +17,6 @@ import { useRouter } from '../routes';
 import { EntrySummary } from '../shared/EntrySummary';
 import { useAction } from '../shared/useAction';
 import { CardTitle } from './CardTitle';
-
-const AXES = ['pleasure', 'arousal', 'dominance'] as const;
 
 /** Shows the version of an entry that lost to the one on screen, and asks which to keep. */
 export function ConflictCard({ entryId }: { entryId: string }): ReactElement | null {

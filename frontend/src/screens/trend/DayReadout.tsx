@@ -1,3 +1,4 @@
+import type { Trend } from '@pado/core/charts/trend';
 import type { Axis } from '@pado/core/mood/draft';
 import type { DailyMood } from '@pado/core/statistics/dailyMeans';
 import type { ReactElement } from 'react';
@@ -8,6 +9,13 @@ import { useFormat, useT } from '../../i18n/useT';
 import { space } from '../../theme/sizes';
 import { AxisLabel, LABEL_SCALE } from '../insights/AxisLabel';
 import { AxisKey } from './AxisKey';
+import { isSmoothed } from './trendShapes';
+
+interface DayReadoutProps {
+  trend: Trend;
+  day?: DailyMood;
+  axes: Axis[];
+}
 
 function Figure({ children }: { children: string }): ReactElement {
   return (
@@ -18,15 +26,16 @@ function Figure({ children }: { children: string }): ReactElement {
 }
 
 /** The inspected day's means. It sits above the chart, where the hand does not cover it. */
-export function DayReadout({ day, axes }: { day?: DailyMood; axes: Axis[] }): ReactElement {
+export function DayReadout({ trend, day, axes }: DayReadoutProps): ReactElement {
   const t = useT('trend');
   const format = useFormat();
+  const hint = isSmoothed(trend) ? 'smoothedHint' : 'hint';
   return (
     <Row spread style={styles.readout}>
       {day ? (
         <Figure>{format.date(day.date, 'day')}</Figure>
       ) : (
-        <AxisLabel>{t(axes.length > 0 ? 'hint' : 'allOff')}</AxisLabel>
+        <AxisLabel>{t(axes.length > 0 ? hint : 'allOff')}</AxisLabel>
       )}
       <Row>
         {axes.map((axis) => {

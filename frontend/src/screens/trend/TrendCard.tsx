@@ -35,7 +35,7 @@ export function TrendCard({ trend, axes, children }: TrendCardProps): ReactEleme
       <Takeaway sentence={sentence} basis={[dates, common('checkIns', { count })]} />
       {children}
       <Column>
-        <DayReadout day={day} axes={axes} />
+        <DayReadout trend={trend} day={day} axes={axes} />
         <TrendChart
           trend={trend}
           axes={axes}

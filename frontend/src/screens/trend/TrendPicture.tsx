@@ -17,8 +17,6 @@ import {
 } from './trendShapes';
 
 const GRID_LEVELS = [-1, -0.5, 0, 0.5, 1];
-/** Beyond this many logged days the lines thin, and only the front one keeps its full colour. */
-const ROOMY_DAYS = 30;
 
 interface TrendPictureProps {
   trend: Trend;
@@ -33,16 +31,20 @@ function AxisLine({
   scales,
   theme,
 }: TrendPictureProps & { axis: Axis; theme: Theme }): ReactElement {
-  const { line, fill, marks } = axisShapes(trend, axis, scales);
+  const { line, fill, specks, marks } = axisShapes(trend, axis, scales);
   const { weight, dashes } = AXIS_LOOKS[axis];
   const [lowest, , , , highest] = theme.colours.pleasure;
-  const isCrowded = trend.statistics.days.length > ROOMY_DAYS;
-  const scale = isCrowded ? 0.65 : 1;
   return (
-    <Group
-      color={AXIS_COLOURS[theme.scheme][axis]}
-      opacity={isCrowded && axis !== axes[0] ? 0.7 : 1}
-    >
+    <Group color={AXIS_COLOURS[theme.scheme][axis]}>
+      {specks !== '' && (
+        <Path
+          path={specks}
+          style="stroke"
+          strokeWidth={3}
+          strokeCap="round"
+          opacity={axis === axes[0] ? 0.5 : 0.2}
+        />
+      )}
       {fill !== '' && (
         <Path path={fill}>
           <LinearGradient
@@ -54,18 +56,12 @@ function AxisLine({
         </Path>
       )}
       {line !== '' && (
-        <Path
-          path={line}
-          style="stroke"
-          strokeWidth={scale * weight}
-          strokeCap="round"
-          strokeJoin="round"
-        >
-          {dashes && <DashPathEffect intervals={dashes.map((length) => scale * length)} />}
+        <Path path={line} style="stroke" strokeWidth={weight} strokeCap="round" strokeJoin="round">
+          {dashes && <DashPathEffect intervals={dashes} />}
         </Path>
       )}
       {marks.map(({ x, y }) => (
-        <Path key={x} path={markPath(axis)} transform={[{ translate: [x, y] }, { scale }]} />
+        <Path key={x} path={markPath(axis)} transform={[{ translate: [x, y] }]} />
       ))}
     </Group>
   );

@@ -1,4 +1,4 @@
-import { runsOf, type Trend, type TrendPoint } from '@pado/core/charts/trend';
+import { runsOf, smoothed, type Trend, type TrendPoint } from '@pado/core/charts/trend';
 import type { Axis } from '@pado/core/mood/draft';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, curveMonotoneX, symbol, symbolCircle, symbolSquare, symbolTriangle } from 'd3-shape';
@@ -7,6 +7,7 @@ export const PLOT_HEIGHT = 208;
 /** Room on the left for the labels of the levels. */
 export const LEVEL_WIDTH = 24;
 const INSET = 10;
+const MOST_PLAIN_DAYS = 30;
 
 /** Dashes and marks tell the axes apart without their colours. */
 export const AXIS_LOOKS = {
@@ -23,9 +24,10 @@ export interface TrendScales {
 }
 
 interface AxisShapes {
-  /** SVG paths: the curve, and the ground between it and zero. */
+  /** SVG paths: the curve, the ground between it and zero, and the days behind a smoothed curve. */
   line: string;
   fill: string;
+  specks: string;
   marks: { x: number; y: number }[];
 }
 
@@ -42,9 +44,15 @@ export function markPath(axis: Axis): string {
   return symbol(AXIS_LOOKS[axis].mark, axis === 'pleasure' ? 56 : 32)() ?? '';
 }
 
+/** Three daily lines over more days than a month's are a tangle, so they are smoothed. */
+export function isSmoothed({ statistics }: Trend): boolean {
+  return statistics.days.length > MOST_PLAIN_DAYS;
+}
+
 export function axisShapes(trend: Trend, axis: Axis, { x, y }: TrendScales): AxisShapes {
   const runs = runsOf(trend, axis);
   const joined = runs.filter((run) => run.length > 1);
+  const [curves, behind] = isSmoothed(trend) ? [joined.map(smoothed), joined.flat()] : [joined, []];
   // A week has room to mark every day. Otherwise only a day that no line reaches needs it.
   const marked = runs.filter((run) => trend.length <= 7 || run.length === 1).flat();
   const fill = area<TrendPoint>(
@@ -54,8 +62,9 @@ export function axisShapes(trend: Trend, axis: Axis, { x, y }: TrendScales): Axi
   ).curve(curveMonotoneX);
   const line = fill.lineY1();
   return {
-    line: joined.map((run) => line(run)).join(''),
-    fill: axis === 'pleasure' ? joined.map((run) => fill(run)).join('') : '',
+    line: curves.map((run) => line(run)).join(''),
+    fill: axis === 'pleasure' ? curves.map((run) => fill(run)).join('') : '',
+    specks: behind.map(({ position, value }) => `M${x(position)} ${y(value)}h0.01`).join(''),
     marks: marked.map(({ position, value }) => ({ x: x(position), y: y(value) })),
   };
 }
