@@ -3,7 +3,7 @@ import { describeMood, save } from '../browser/checkIn';
 import { expect, test } from '../browser/fixtures';
 import { simulatePerson } from '../support/simulation/simulatePerson';
 
-const WRITTEN_IN_LATIN = /\S+@\S+|English|AI/g;
+const WRITTEN_IN_LATIN = /\S+@\S+|English|AI|km|OpenStreetMap|GeoNames/g;
 
 /** Everything on the screen in front, seen or heard. */
 function wordsOn(phone) {

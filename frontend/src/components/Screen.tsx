@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentPropsWithRef, ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../theme/sizes';
@@ -13,11 +13,20 @@ interface ScreenProps {
   isTab?: boolean;
   /** The content scrolls by itself and sets its own padding: a list or a map. */
   isFixed?: boolean;
+  /** For a screen that follows or moves its own scrolling. */
+  scroller?: ComponentPropsWithRef<typeof ScrollView>;
   children: ReactNode;
 }
 
 /** The ground of every screen: safe areas, gutters, scrolling and the keyboard. */
-export function Screen({ header, footer, isTab, isFixed, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  footer,
+  isTab,
+  isFixed,
+  scroller,
+  children,
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const safeArea = { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom };
@@ -29,6 +38,7 @@ export function Screen({ header, footer, isTab, isFixed, children }: ScreenProps
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
+            {...scroller}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, isTab && styles.aboveTabs]}
           >

@@ -10,9 +10,13 @@ export const reports = defineMessages({
     noSpread: 'One check-in',
     difference: '{{difference}} from {{before}}',
     verdict: { higher: 'Higher', lower: 'Lower' },
-    gaugeKey: 'The dot is the average, and the band one standard deviation (SD) each way.',
-    changeKey:
-      'The ring is {{before}}. Only a change beyond your daily ups and downs gets an arrow.',
+    same: 'same as {{before}}',
+    key: {
+      gauge: 'The dot is the average, and the band one standard deviation (SD) each way.',
+      ring: 'The ring is {{before}}.',
+      arrow: 'Only a change beyond your daily ups and downs gets an arrow.',
+      untested: 'Too few days were logged to tell a change from chance.',
+    },
     highlights: 'Feelings and situations',
     topLabel: 'Most frequent feeling',
     situation: {
@@ -57,8 +61,13 @@ export const reports = defineMessages({
     noSpread: '기록 1개',
     difference: '{{before}} 대비 {{difference}}',
     verdict: { higher: '높아짐', lower: '낮아짐' },
-    gaugeKey: '점은 평균, 띠는 표준편차 범위예요.',
-    changeKey: '고리는 {{before}} 평균이에요. 평소의 오르내림보다 큰 변화에만 화살표가 붙어요.',
+    same: '{{before, 와/과}} 같음',
+    key: {
+      gauge: '점은 평균, 띠는 표준편차 범위예요.',
+      ring: '고리는 {{before}} 평균이에요.',
+      arrow: '평소의 오르내림보다 큰 변화에만 화살표가 붙어요.',
+      untested: '기록한 날이 적어서 우연한 차이일 수도 있어요.',
+    },
     highlights: '감정과 상황',
     topLabel: '가장 잦은 감정',
     situation: {

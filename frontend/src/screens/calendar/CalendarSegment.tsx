@@ -20,7 +20,12 @@ const UNITS = ['month', 'year'] as const;
 /** After a longer silence the calendar opens where the history ends, not on a blank month. */
 const LAPSE_DAYS = 31;
 
-export function CalendarSegment({ today, history, calendarDate }: SegmentProps): ReactElement {
+export function CalendarSegment({
+  today,
+  history,
+  calendarDate,
+  onReveal,
+}: SegmentProps): ReactElement {
   const t = useT('insights');
   const format = useFormat();
   const hasLapsed = history.end < addDays(today, -LAPSE_DAYS);
@@ -70,7 +75,7 @@ export function CalendarSegment({ today, history, calendarDate }: SegmentProps):
               <PleasureLegend />
             </Card>
             {unit === 'month' && openDay !== undefined && isInRange(openDay, page.range) && (
-              <DayCard date={openDay} />
+              <DayCard date={openDay} onReveal={onReveal} />
             )}
             {page.count > 0 ? (
               <PageSummary page={page} title={title} />

@@ -1,17 +1,25 @@
 import type { LocalDate } from '@pado/core/time/localTime';
 import { mean } from 'd3-array';
-import type { ReactElement } from 'react';
-import { Arrive } from '../../components/Arrive';
+import { useEffect, useState, type ReactElement } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
 import { Column } from '../../components/Stack';
 import { listEntriesOn } from '../../database/entries';
 import { useFormat, useT } from '../../i18n/useT';
 import { useLocalQuery } from '../../store/useLocalQuery';
+import type { SegmentProps } from '../insights/SegmentProps';
 import { Takeaway } from '../insights/Takeaway';
 import { EntryRow } from '../shared/EntryRow';
 
-export function DayCard({ date }: { date: LocalDate }): ReactElement {
+/** The heading and the first entry. */
+const GLIMPSE_HEIGHT = 150;
+
+/** A day's entries. On a small screen they would open out of sight, so the page moves up. */
+export function DayCard({
+  date,
+  onReveal,
+}: { date: LocalDate } & Pick<SegmentProps, 'onReveal'>): ReactElement {
   const t = useT('calendar');
   const insights = useT('insights');
   const common = useT('common');
@@ -24,8 +32,13 @@ export function DayCard({ date }: { date: LocalDate }): ReactElement {
     keepsPrevious: true,
   });
 
+  const [depth, setDepth] = useState(0);
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    setDepth(layout.y + Math.min(layout.height, GLIMPSE_HEIGHT));
+  useEffect(() => onReveal(depth), [onReveal, depth, date]);
+
   return (
-    <Arrive>
+    <View onLayout={measure}>
       <Card>
         <Loaded query={query}>
           {({ day, entries }) => {
@@ -48,6 +61,6 @@ export function DayCard({ date }: { date: LocalDate }): ReactElement {
           }}
         </Loaded>
       </Card>
-    </Arrive>
+    </View>
   );
 }

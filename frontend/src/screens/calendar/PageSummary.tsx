@@ -1,4 +1,4 @@
-import { DAY_TONES, type CalendarPage } from '@pado/core/charts/calendar';
+import { DAY_TONES, toneOf, type CalendarPage } from '@pado/core/charts/calendar';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -10,6 +10,8 @@ import { themedStyles } from '../../theme/themedStyles';
 import { EntriesLink } from '../insights/EntriesLink';
 import { Takeaway } from '../insights/Takeaway';
 
+const MIN_DAYS_FOR_MOSTLY = 5;
+
 /** A month or a year in a sentence, and how its days divide. */
 export function PageSummary({ page, title }: { page: CalendarPage; title: string }): ReactElement {
   const t = useT('calendar');
@@ -17,20 +19,21 @@ export function PageSummary({ page, title }: { page: CalendarPage; title: string
   const mood = useT('mood');
   const format = useFormat();
   const styles = useStyles();
-  const { range, days, count, pleasure, dayCounts, mainTone } = page;
+  const { range, days, count, dayCounts, mainTone } = page;
+  const pleasure = page.pleasure ?? 0;
   const tones = DAY_TONES.filter((tone) => dayCounts[tone] > 0);
 
   return (
     <Card>
       <Takeaway
         sentence={
-          mainTone && days.length === 1
-            ? insights(`level.${mainTone}`)
+          days.length < MIN_DAYS_FOR_MOSTLY
+            ? insights(`level.${toneOf({ pleasure })}`)
             : t(`mostly.${mainTone ?? 'mixed'}`)
         }
         basis={[
           t('daysLogged', { count: days.length }),
-          t('average', { value: format.signed(pleasure ?? 0) }),
+          t('average', { value: format.signed(pleasure) }),
         ]}
       />
       <View style={styles.bar}>

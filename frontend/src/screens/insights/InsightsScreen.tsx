@@ -19,6 +19,7 @@ import { TrendSegment } from '../trend/TrendSegment';
 import { TriggersSegment } from '../triggers/TriggersSegment';
 import type { SegmentProps } from './SegmentProps';
 import { TooFewEntries } from './TooFewEntries';
+import { useReveal } from './useReveal';
 
 const SEGMENTS: Record<InsightSegment, ComponentType<SegmentProps>> = {
   trend: TrendSegment,
@@ -35,6 +36,7 @@ export function InsightsScreen({
   const t = useT('insights');
   const title = useT('common')('tabs.Insights');
   const today = useToday();
+  const { scroller, reveal } = useReveal();
   const [recentDays, setRecentDays] = useState<number>();
   const current = route.params?.segment ?? 'trend';
   const Segment = SEGMENTS[current];
@@ -53,7 +55,7 @@ export function InsightsScreen({
   });
 
   return (
-    <Screen isTab header={<TabHeader title={title} />}>
+    <Screen isTab scroller={scroller} header={<TabHeader title={title} />}>
       <Segments
         label={title}
         options={options}
@@ -69,6 +71,7 @@ export function InsightsScreen({
               // A first week would be a speck at the edge of a month.
               recentDays={recentDays ?? (history.start < lastDays(7, today).start ? 30 : 7)}
               onRecentDays={setRecentDays}
+              onReveal={reveal}
               calendarDate={route.params?.date}
               onOpenCalendar={(date) => navigation.setParams({ segment: 'calendar', date })}
             />

@@ -8,6 +8,8 @@ export interface SegmentProps {
   /** How far back Trend and Space look. */
   recentDays: number;
   onRecentDays: (days: number) => void;
+  /** Scrolls just far enough to show the page down to that depth. */
+  onReveal: (depth: number) => void;
   /** The day that Calendar was asked to show. */
   calendarDate?: LocalDate;
   onOpenCalendar: (date: LocalDate) => void;

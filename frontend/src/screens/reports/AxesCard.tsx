@@ -36,7 +36,7 @@ function AxisFigures({ report, axis }: { report: Report; axis: Axis }): ReactEle
   const facts = [
     summary.sd === null ? t('noSpread') : t('spread', { sd: summary.sd.toFixed(2) }),
     change &&
-      t('difference', {
+      t(change.difference === 0 ? 'same' : 'difference', {
         difference: format.signed(change.difference),
         before: t(`before.${report.kind}`),
       }),
@@ -44,8 +44,8 @@ function AxisFigures({ report, axis }: { report: Report; axis: Axis }): ReactEle
   return (
     <Column accessible gap="xs" testID={`mean-${axis}`}>
       <Column>
-        <Row spread wrap>
-          <Row wrap>
+        <Row>
+          <Row grow wrap>
             {name}
             {(verdict === 'higher' || verdict === 'lower') && (
               <Badge tone="primary" icon={ARROWS[verdict]} label={t(`verdict.${verdict}`)} />
@@ -67,7 +67,12 @@ function AxisFigures({ report, axis }: { report: Report; axis: Axis }): ReactEle
 
 export function AxesCard({ report }: { report: Report }): ReactElement {
   const t = useT('reports');
-  const before = t(`before.${report.kind}`);
+  const change = report.changes.pleasure;
+  const key = [
+    t('key.gauge'),
+    change && t('key.ring', { before: t(`before.${report.kind}`) }),
+    change && t(change.verdict === 'untested' ? 'key.untested' : 'key.arrow'),
+  ];
   return (
     <Column gap="sm">
       <SectionLabel>{t('averages')}</SectionLabel>
@@ -77,8 +82,7 @@ export function AxesCard({ report }: { report: Report }): ReactElement {
             <AxisFigures key={axis} report={report} axis={axis} />
           ))}
           <Text variant="caption" tone="muted">
-            {t('gaugeKey')}
-            {report.changes.pleasure && ` ${t('changeKey', { before })}`}
+            {key.filter(Boolean).join(' ')}
           </Text>
         </Column>
       </Card>

@@ -1,8 +1,10 @@
 import type { Report } from '@pado/core/charts/report';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../components/Stack';
 import { WaveGlyph } from '../../components/wave/WaveGlyph';
 import { useT } from '../../i18n/useT';
+import { space } from '../../theme/sizes';
 import { useTheme } from '../../theme/Theme';
 import { EntriesLink } from '../insights/EntriesLink';
 import { Takeaway } from '../insights/Takeaway';
@@ -41,7 +43,7 @@ export function Overview({
   });
   return (
     <>
-      <Row gap="lg">
+      <Row gap="lg" style={styles.summary}>
         {!isTextLarge && <WaveGlyph mood={mood} size={WAVE_SIZE} />}
         <Column grow>
           <Takeaway sentence={sentence} basis={[basis]} />
@@ -51,3 +53,5 @@ export function Overview({
     </>
   );
 }
+
+const styles = StyleSheet.create({ summary: { paddingTop: space.sm, paddingBottom: space.xs } });

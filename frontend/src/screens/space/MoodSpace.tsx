@@ -60,7 +60,7 @@ export function MoodSpace({ range, entries, children }: MoodSpaceProps): ReactEl
         ) : (
           <EntriesLink
             label={insights('seeEntries', { count })}
-            detail={t('hint')}
+            detail={scatter.dots.length > 1 ? `${t('hint')} ${t('averageKey')}` : t('hint')}
             title={situation ? nameOf(situation) : dates}
             of={scatter.whole.entries.map(({ id }) => id)}
           />

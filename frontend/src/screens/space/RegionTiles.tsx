@@ -31,13 +31,11 @@ function RegionTile({ scatter, region }: { scatter: Scatter; region: Region }): 
       onPress={count > 0 ? () => openEntries(name, entries) : undefined}
       style={useStyles().tile}
     >
-      <Row>
-        <Column grow>
-          <Text weight="semibold">{name}</Text>
-          <Text variant="figure">{count > 0 && percent === 0 ? '<1' : percent}%</Text>
-        </Column>
+      <Row spread>
+        <Text variant="figure">{count > 0 && percent === 0 ? '<1' : percent}%</Text>
         <WaveGlyph mood={TYPICAL_MOODS[region]} size={space.section} />
       </Row>
+      <Text weight="semibold">{name}</Text>
       <Text variant="caption" tone="muted">
         {common('checkIns', { count })}
       </Text>

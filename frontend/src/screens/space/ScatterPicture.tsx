@@ -62,10 +62,12 @@ export const ScatterPicture = memo(function ScatterPicture({
           </Fragment>
         );
       })}
-      <Group style="stroke" strokeCap="round" transform={[{ translate: [average.x, average.y] }]}>
-        <Path path={CROSS} strokeWidth={6} color={colours.card} />
-        <Path path={CROSS} strokeWidth={2.5} color={colours.ink} />
-      </Group>
+      {scatter.dots.length > 1 && (
+        <Group style="stroke" strokeCap="round" transform={[{ translate: [average.x, average.y] }]}>
+          <Path path={CROSS} strokeWidth={6} color={colours.card} />
+          <Path path={CROSS} strokeWidth={2.5} color={colours.ink} />
+        </Group>
+      )}
     </Drawing>
   );
 });

@@ -15,19 +15,23 @@ import { MoodSpace } from './MoodSpace';
 export function SpaceSegment(segment: SegmentProps): ReactElement {
   const t = useT('space');
   const checkIn = { label: useT('common')('checkIn'), onPress: useOpenCheckIn() };
-  const range = lastDays(segment.recentDays, segment.today);
+  const { recentDays, today } = segment;
+  const range = lastDays(recentDays, today);
   const picker = <RecentDaysPicker {...segment} />;
   const query = useLocalQuery({
     key: ['space', range],
     topics: ['entry'],
-    read: ({ db }) => db.read(async (sql) => ({ range, entries: await readEntries(sql, range) })),
+    read: ({ db }) =>
+      db.read(async (sql) => ({ recentDays, range, entries: await readEntries(sql, range) })),
     keepsPrevious: true,
   });
 
   return (
     <Loaded query={query}>
       {(recent) => {
-        if (recent.entries.length === 0) return <NothingRecent {...segment} icon={ChartScatter} />;
+        if (recent.entries.length === 0) {
+          return <NothingRecent {...segment} recentDays={recent.recentDays} icon={ChartScatter} />;
+        }
         if (recent.entries.some(({ arousal }) => arousal !== null)) {
           return <MoodSpace {...recent}>{picker}</MoodSpace>;
         }

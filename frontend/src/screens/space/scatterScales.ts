@@ -3,7 +3,7 @@ import { scaleLinear, scaleLog } from 'd3-scale';
 
 const LARGEST_RADIUS = 13;
 /** Bands above and below the dots, so that none ever covers a quadrant's name. */
-const NAME_BAND = 32;
+const NAME_BAND = 38;
 
 export interface ScatterScales {
   side: number;
@@ -14,7 +14,7 @@ export interface ScatterScales {
 export function scatterScales({ whole }: Scatter, side: number): ScatterScales {
   const x = scaleLinear([-1, 1], [LARGEST_RADIUS, side - LARGEST_RADIUS]);
   const y = scaleLinear([-1, 1], [side - NAME_BAND, NAME_BAND]);
-  const single = scaleLog([5, 500], [8, 2.75]).clamp(true)(whole.entries.length);
+  const single = scaleLog([5, 500], [side / 34, side / 90]).clamp(true)(whole.entries.length);
   return {
     side,
     place: ({ pleasure, arousal, entries }) => ({

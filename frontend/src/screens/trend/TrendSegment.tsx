@@ -28,7 +28,7 @@ export function TrendSegment(segment: SegmentProps): ReactElement {
     <Loaded query={query}>
       {(trend) =>
         trend.statistics.count === 0 ? (
-          <NothingRecent {...segment} icon={ChartSpline} />
+          <NothingRecent {...segment} recentDays={trend.length} icon={ChartSpline} />
         ) : (
           <>
             <TrendCard trend={trend} axes={axes}>

@@ -7,6 +7,8 @@ export const PLOT_HEIGHT = 208;
 /** Room on the left for the labels of the levels. */
 export const LEVEL_WIDTH = 24;
 const INSET = 10;
+/** The same for every shape, so that marks in one place show round each other's edges. */
+const MARK_AREA = 44;
 const MOST_PLAIN_DAYS = 30;
 
 /** Dashes and marks tell the axes apart without their colours. */
@@ -41,7 +43,7 @@ export function trendScales({ length }: Trend, width: number): TrendScales {
 
 /** An axis's mark around the origin, as an SVG path. */
 export function markPath(axis: Axis): string {
-  return symbol(AXIS_LOOKS[axis].mark, axis === 'pleasure' ? 56 : 32)() ?? '';
+  return symbol(AXIS_LOOKS[axis].mark, MARK_AREA)() ?? '';
 }
 
 /** Three daily lines over more days than a month's are a tangle, so they are smoothed. */
