@@ -2,7 +2,7 @@ import { QUADRANTS, type Region, type Scatter } from '@pado/core/charts/scatter'
 import type { Mood } from '@pado/core/mood/feelings';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { WaveGlyph } from '../../components/wave/WaveGlyph';
 import { useT } from '../../i18n/useT';

@@ -1,4 +1,4 @@
-import { runsOf, type Trend } from '@pado/core/charts/trend';
+import { runsOf, type Trend, type TrendPoint } from '@pado/core/charts/trend';
 import type { Axis } from '@pado/core/mood/draft';
 import { DashPathEffect, Group, Line, LinearGradient, Path, vec } from '@shopify/react-native-skia';
 import { greatest, least } from 'd3-array';
@@ -71,18 +71,17 @@ function useTrendInWords(trend: Trend, axes: Axis[]): string {
   const t = useT('trend');
   const mood = useT('mood');
   const format = useFormat();
+  const say = (point?: TrendPoint) =>
+    point ? `${format.signed(point.value)} (${format.date(point.date, 'day')})` : '';
   const lines = axes.flatMap((axis) => {
     const points = runsOf(trend, axis).flat();
-    const [lowest, highest, latest] = [
-      least(points, ({ value }) => value),
-      greatest(points, ({ value }) => value),
-      points.at(-1),
-    ].map((point) =>
-      point ? `${format.signed(point.value)} (${format.date(point.date, 'day')})` : '',
-    );
-    return latest
-      ? t('lineInWords', { axis: mood(`axis.${axis}.name`), lowest, highest, latest })
-      : [];
+    if (points.length === 0) return [];
+    return t('lineInWords', {
+      axis: mood(`axis.${axis}.name`),
+      lowest: say(least(points, ({ value }) => value)),
+      highest: say(greatest(points, ({ value }) => value)),
+      latest: say(points.at(-1)),
+    });
   });
   const logged = trend.statistics.days.length;
   return [t('inWords', { logged, days: trend.length }), ...lines].join(' ');
