@@ -11,8 +11,8 @@ import { findAgain, LATEST_ENTRIES, meanMoodOf, namePlace, readMoodMap } from '.
 import { standingOf } from './standing';
 
 const WORLD = { left: -1, top: -1, right: 2, bottom: 2 };
-const HOME = { lat: 37.5563, lng: 126.9046, situations: ['home'] };
-const WORK = { lat: 37.5703, lng: 126.9828, situations: ['work'] };
+const HOME = { lat: 37.5563, lng: 126.9046, situations: ['home'], placeName: 'home' };
+const WORK = { lat: 37.5703, lng: 126.9828, situations: ['work'], placeName: 'work' };
 const CAFE = { lat: 37.5772, lng: 126.9722, situations: ['cafe'] };
 const MIDDLE = { x: 0, y: 0 };
 
