@@ -10,7 +10,7 @@ export const lock = defineMessages({
     changePrompt: 'Change the app lock',
     unlockPrompt: 'Unlock Pado',
     lockedTitle: 'Pado is locked',
-    lockedBody: 'Use your face, fingerprint or passcode to go on.',
+    lockedBody: 'Use your face, fingerprint or passcode.',
     unlock: 'Unlock',
   },
   ko: {

@@ -2,6 +2,7 @@ import type { HealthDay, HealthReading } from '@pado/core/model/health';
 import type { DateRange } from '@pado/core/time/localTime';
 import type { Archive, ArchivedEntry } from '@pado/core/transfer/archive';
 import { checkImportSize, readImport, type ImportFile } from '@pado/core/transfer/readImport';
+import { range, sort } from 'd3-array';
 import { addArchivedEntries, sortByStanding } from '../../database/archive';
 import type { Sql } from '../../database/Database';
 import { readStoredHealthDays } from '../../database/healthDays';
@@ -11,6 +12,7 @@ import type { Session } from '../session/Session';
 import { adoptSituations } from './adoptSituations';
 
 const ENTRIES_PER_STEP = 1000;
+const ENTRIES_PER_RUN = 5000;
 
 /** What importing a file would do. */
 export interface ImportPreview {
@@ -65,8 +67,9 @@ export function saveImport(
       situations: [...new Set(entry.situations.map((key) => keys.get(key) ?? key))],
     });
 
-    for (let done = 0; done < standing.new.length; done += ENTRIES_PER_STEP) {
-      const step = standing.new.slice(done, done + ENTRIES_PER_STEP);
+    const queue = inWritingOrder(standing.new);
+    for (let done = 0; done < queue.length; done += ENTRIES_PER_STEP) {
+      const step = queue.slice(done, done + ENTRIES_PER_STEP);
       await addArchivedEntries(writer, step.map(rekey));
       onProgress?.((done + step.length) / arriving.length);
     }
@@ -75,6 +78,16 @@ export function saveImport(
     await putRows(writer, 'place', (await sortByStanding(writer.sql, 'place', archive.places)).new);
     return arriving.length;
   });
+}
+
+/**
+ * By id, so that each statement touches few pages of the id indexes however large they grow. But
+ * only within runs of the file, so that entries of one time still lie close together on disk.
+ */
+function inWritingOrder(entries: ArchivedEntry[]): ArchivedEntry[] {
+  return range(0, entries.length, ENTRIES_PER_RUN).flatMap((start) =>
+    sort(entries.slice(start, start + ENTRIES_PER_RUN), ({ id }) => id),
+  );
 }
 
 /** Imported days are filed as the readings of one more phone, and only fill gaps. */

@@ -1,4 +1,5 @@
-import { addDays, datesIn, weekdayOf, WEEKDAYS, type LocalDate } from '@pado/core/time/localTime';
+import { WEEKDAYS, type LocalDate } from '@pado/core/time/localTime';
+import { isInRange, monthOf, monthSlots } from '@pado/core/time/periods';
 import { range as steps } from 'd3-array';
 import type { Context, Section } from './Section';
 import { BODY, pleasureFill, PRINT } from './style';
@@ -16,13 +17,13 @@ interface Cell {
 
 export const drawCalendar: Section = (context, top) => {
   const { paper, report, t } = context;
-  const logged = [...new Set(report.statistics.days.map(({ date }) => `${date.slice(0, 7)}-01`))];
+  const logged = [...new Set(report.statistics.days.map(({ date }) => monthOf(date).start))];
   const months = logged.slice(-MOST_MONTHS);
   const rows = months.length > 5 ? 2 : 1;
   const columns = Math.ceil(months.length / rows);
   const pitch = (BODY.width + MONTH_GAP) / columns;
   const cell = { width: (pitch - MONTH_GAP) / 7, height: rows === 1 ? 19 : 10.5 };
-  const weeks = Math.max(...months.map((first) => Math.ceil(slotsOf(first).length / 7)));
+  const weeks = Math.max(...months.map((first) => Math.ceil(monthSlots(first).length / 7)));
   const rowHeight = MONTH_HEAD + weeks * cell.height + 6;
 
   const remark = logged.length > MOST_MONTHS ? t('latestMonths') : t('dayColour');
@@ -33,13 +34,6 @@ export const drawCalendar: Section = (context, top) => {
   });
   return drawLegend(context, y + rows * rowHeight);
 };
-
-/** A month's dates, after one null for each weekday before its first. */
-function slotsOf(first: LocalDate): (LocalDate | null)[] {
-  const dates = datesIn({ start: first, end: addDays(first, 30) });
-  const blanks = Array<null>(WEEKDAYS.indexOf(weekdayOf(first))).fill(null);
-  return [...blanks, ...dates.filter((date) => date.startsWith(first.slice(0, 7)))];
-}
 
 function drawMonth(
   context: Context,
@@ -57,11 +51,11 @@ function drawMonth(
     paper.text(initial, centre(slot), top + 15.5, 'micro', { align: 'centre' });
   });
 
-  slotsOf(first).forEach((date, slot) => {
+  monthSlots(first).forEach((date, slot) => {
     if (!date) return;
     const [x, y] = [centre(slot), top + MONTH_HEAD + (Math.floor(slot / 7) + 0.5) * cell.height];
     const day = report.statistics.days.find((logged) => logged.date === date);
-    if (date >= report.range.start && date <= report.range.end) {
+    if (isInRange(date, report.range)) {
       const look = day ? { fill: pleasureFill(day.pleasure) } : { stroke: PRINT.hairline };
       paper.box(x - width / 2, y - height / 2, width, height, look, height / 5);
     }
