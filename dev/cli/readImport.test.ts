@@ -21,7 +21,7 @@ test('prints entries in the export format, the moods to rate and the rows it ski
   expect(JSON.parse((await run(DAYLIO_CSV)).stdout)).toMatchObject({
     entries: [{ createdAt: '2024-04-14T21:15:00+09:00' }, { note: '느린 밤\n=1+1' }],
     unknownMoods: ['frazzled'],
-    skipped: [{ row: 4, reason: '“2024-04-31” cannot be read as a date.' }],
+    skipped: [{ row: 4, reason: '“2024-04-31” can’t be read as a date.' }],
   });
 });
 

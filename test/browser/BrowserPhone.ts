@@ -29,7 +29,7 @@ export class BrowserPhone {
     });
   }
 
-  /** The app's own wording in this phone's language: `t('home:today')`. */
+  /** The app's own wording in this phone's language: `t('home:emptyTitle')`. */
   t(key: string, values = {}): string {
     return translatorFor(this.locale, 'common')(key, values);
   }
@@ -68,7 +68,7 @@ export class BrowserPhone {
   /** From any tab. `page` is the route name of one of the rows. */
   async openSettings(page?: string) {
     await this.openTab('Home');
-    await this.tap(this.t('home:settings'));
+    await this.tap(this.t('settings:title'));
     if (page) await this.tap(new RegExp(`^${this.t(`settings:page.${page}`)}`));
   }
 

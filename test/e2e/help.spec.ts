@@ -67,7 +67,7 @@ test('a support message outlives a failed send, and About opens its pages', asyn
 
   await phone.tap('About Pado');
   await expect(phone.text('Version 1.0.0')).toBeVisible();
-  await phone.tap('Privacy');
+  await phone.tap('Privacy policy');
   await expect(phone.role('heading', 'Sent to the AI, only if you agree')).toBeVisible();
   await phone.back();
   await phone.tap('Licences');

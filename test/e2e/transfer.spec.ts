@@ -19,7 +19,7 @@ test('offline and for free, a Daylio diary comes in, and leaves as CSV, JSON and
   await test.step('the preview lists what it cannot read, and asks about a renamed mood', async () => {
     await chooseFile(phone, 'Choose a file', 'diary.csv', DAYLIO_CSV);
     await expect(phone.text('Nov 2, 2023 – Apr 14, 2024')).toBeVisible();
-    await expect(phone.text('“2024-04-31” cannot be read as a date.')).toBeVisible();
+    await expect(phone.text('“2024-04-31” can’t be read as a date.')).toBeVisible();
     await expect(phone.button('Rate 1 more mood')).toBeDisabled();
     await phone.role('radiogroup', 'frazzled').locator(phone.role('radio', 'Unpleasant')).click();
     await phone.expectAccessible();
@@ -49,7 +49,7 @@ test('offline and for free, a Daylio diary comes in, and leaves as CSV, JSON and
     expect(csv.name).toBe('pado-export-2027-01-07.csv');
 
     await phone.back();
-    await phone.tap('Import entries');
+    await phone.tap('Import check-ins');
     await chooseFile(phone, 'Choose a file', csv.name, csv.content);
     await expect(phone.text('There is nothing new in this file.')).toBeVisible();
   });

@@ -32,7 +32,7 @@ it('counts what an overlap shares with its reason', () => {
   const overlaps = [{ factor: situation('meeting'), role: 'explains', relation: 'with', count: 7 }];
   const cafe = aTrigger({ ...situation('cafe'), grade: 'overlaps', overlaps });
   expect(LOCALES.map((locale) => triggerWords(locale, []).sentence(cafe))).toEqual([
-    '기분이 가라앉긴 했지만, 9번 중 7번은 회의가 있을 때 남긴 기록이에요.',
+    '기분이 가라앉긴 했지만, 9개 중 7개는 회의가 있을 때 남긴 기록이에요.',
     'Low here too, but 7 of these 9 were logged around meetings.',
   ]);
   expect(triggerWords('en', []).sentence({ ...cafe, n: 7 })).toContain('all 7 of these');

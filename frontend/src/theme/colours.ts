@@ -13,7 +13,7 @@ export interface Colours {
   danger: string;
   dangerTint: string;
   shadow: string;
-  /** Pleasure from −1 to +1. Indigo to amber, so a low mood is not painted as an error. */
+  /** Pleasure from −1 to +1. Indigo to amber: red would make feeling low look like a fault. */
   pleasure: readonly [string, string, string, string, string];
 }
 

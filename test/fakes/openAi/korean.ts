@@ -20,7 +20,7 @@ const PLACES = {
   school: '학교에서',
   cafe: '자주 가는 카페에서',
   gym: '운동하는 곳에서',
-  outdoors: '자주 가는 야외에서',
+  outdoors: '자주 찾는 야외 장소에서',
   transit: '이동하는 길에',
   other: '어떤 장소에서',
 };
@@ -41,7 +41,7 @@ const OFFERS: Record<ActionKey, string> = {
   reachOut: '편한 사람에게 안부를 전해',
   tinyTask: '아주 작은 일 하나만 끝내',
   daylight: '창가에서 햇볕을 쬐어',
-  windDown: '불빛을 낮추고 하루를 닫아',
+  windDown: '조명을 낮추고 하루를 마무리해',
   focusSprint: '이 기운을 중요한 일에 써',
   threeGoodThings: '오늘 좋았던 일을 떠올려',
   thankSomeone: '고마운 사람에게 마음을 전해',
@@ -76,7 +76,7 @@ export const korean: Phrasebook = {
       case 'energyRhythm':
         return `요즘 에너지는 ${DAY_PARTS[seen.liveliest]}에 차오르고 ${DAY_PARTS[seen.stillest]}에 잦아드는 편이에요.`;
       case 'commonFeeling':
-        return `‘${feelingWord('ko', seen.feeling)}’, 이번 주에 가장 자주 찾아온 마음이에요. 기록 ${seen.checkIns}개 중 ${seen.times}개에 남아 있어요.`;
+        return `‘${feelingWord('ko', seen.feeling)}’, 최근에 가장 자주 느낀 감정이에요. 기록 ${seen.checkIns}개 중 ${seen.times}개에 남아 있어요.`;
       case 'brightestMoment':
         return `최근에는 ${dayName(seen.weekday)} ${DAY_PARTS[seen.dayPart]}${seen.situation ? `, ${SITUATIONS[seen.situation]}` : '에'} 기분이 가장 좋았어요. 무엇이 좋았는지 떠올려 볼까요?`;
       case 'recentMoment':
@@ -99,7 +99,7 @@ export const korean: Phrasebook = {
     const state =
       pleasure < 0
         ? byLevel(arousal, '많이 지친', '조금 가라앉은', '신경이 곤두선')
-        : byLevel(arousal, '차분하고 나른한', '마음이 고른', '기운이 넘치는');
+        : byLevel(arousal, '차분하고 나른한', '마음이 잔잔한', '기운이 넘치는');
     return `지금 ${state} 것 같아요.`;
   },
 
@@ -115,7 +115,7 @@ export const korean: Phrasebook = {
     ),
     patterns: paragraph(
       brightest && heaviest
-        ? `${when(brightest)}(기록 ${brightest.checkIns}개) 기분이 가장 좋았고, ${when(heaviest)}(기록 ${heaviest.checkIns}개) 가장 낮았어요.`
+        ? `${when(brightest)}(기록 ${brightest.checkIns}개) 기분이 가장 좋았고, ${when(heaviest)}(기록 ${heaviest.checkIns}개) 가장 안 좋았어요.`
         : '눈에 띄게 다른 상황은 없었어요.',
       ...period.healthLinks.map(healthLink),
     ),

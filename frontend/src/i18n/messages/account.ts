@@ -44,7 +44,7 @@ export const account = defineMessages({
         '{{count}} change isn’t backed up yet. It will sync only when you sign in on this phone again.',
       unsent_other:
         '{{count, number}} changes aren’t backed up yet. They will sync only when you sign in on this phone again.',
-      passkeyOnly: 'This account has no e-mail address, so you will need your passkey to return.',
+      passkeyOnly: 'This account has no e-mail address, so you’ll need your passkey to return.',
     },
     delete: {
       label: 'Delete account',
@@ -100,7 +100,7 @@ export const account = defineMessages({
     delete: {
       label: '계정 삭제',
       title: '계정을 삭제할까요?',
-      body: '모든 기록과 메모, 분석이 서버와 이 휴대폰에서 지워져요. 로그인한 다른 휴대폰에서는 다음에 접속할 때 지워져요. 삭제하면 되돌릴 수 없어요.',
+      body: '모든 기록과 메모, 인사이트가 서버와 이 휴대폰에서 지워져요. 로그인한 다른 휴대폰에서는 다음에 접속할 때 지워져요. 삭제하면 되돌릴 수 없어요.',
       subscription:
         '구독은 자동으로 해지되지 않아요. App Store나 Google Play에서 따로 해지해 주세요.',
       exportFirst: '기록 먼저 내보내기',

@@ -101,8 +101,8 @@ export const actionSteps = defineMessages({
     },
     threeGoodThings: {
       first: 'Recall one thing that went well today, however small.',
-      second: 'Find a second, which involved someone else.',
-      third: 'Find a third, which you made happen.',
+      second: 'Find a second that involved someone else.',
+      third: 'Find a third that you made happen.',
       last: 'Choose the one you would like more of tomorrow.',
     },
     thankSomeone: {
@@ -117,7 +117,7 @@ export const actionSteps = defineMessages({
       first: '허리를 펴고 어깨를 뒤로 천천히 돌려요.',
       second: '귀를 어깨 쪽으로 기울여 세 번 숨 쉬고, 반대쪽도 해요.',
       third: '두 팔을 위로 뻗고 좌우로 기울여요. 아프지 않을 만큼만 해요.',
-      last: '상체를 앞으로 툭 떨어뜨렸다가 천천히 말아 올려요.',
+      last: '상체를 앞으로 툭 떨어뜨렸다가 천천히 일으켜요.',
     },
     walk: {
       first: '밖으로 나가 편하고 안전한 길을 골라요.',
@@ -127,13 +127,13 @@ export const actionSteps = defineMessages({
     },
     meditation: {
       first: '편하게 앉아 눈을 감거나 시선을 낮춰요.',
-      second: '숨을 바꾸지 말고 그대로 따라가요. 딴생각이 나면 다시 돌아오면 돼요.',
+      second: '숨이 드나드는 것을 그대로 느껴요. 딴생각이 나면 다시 돌아오면 돼요.',
       third: '몸 전체와 주변 소리로 주의를 넓혀요.',
       last: '손가락을 움직여 보고, 준비되면 눈을 떠요.',
     },
     music: {
-      first: '지금 기분을 닮은 노래와, 되고 싶은 기분의 노래를 하나씩 골라요.',
-      second: '첫 곡을 틀어요. 다른 일은 멈추고 악기 하나만 따라가요.',
+      first: '지금 기분에 어울리는 노래와 느끼고 싶은 기분에 어울리는 노래를 하나씩 골라요.',
+      second: '첫 곡을 틀어요. 다른 일은 멈추고 악기 하나에만 귀 기울여요.',
       third: '두 번째 곡을 틀어요. 흥얼거리거나 몸을 움직여도 좋아요.',
       last: '노래가 끝난 뒤의 고요에 잠시 머물러요.',
     },
@@ -147,7 +147,7 @@ export const actionSteps = defineMessages({
       first: '두 발을 바닥에 두고 어깨의 힘을 빼요.',
       second: '지금 느낌에 한두 단어로 이름을 붙여요.',
       third: '천천히 다섯 번 숨 쉬어요.',
-      last: '물, 음식, 휴식, 대화 중 무엇이 필요한지 물어봐요.',
+      last: '물, 음식, 휴식, 대화 중 무엇이 필요한지 나에게 물어봐요.',
     },
     coolOff: {
       first: '가능하면 자리를 벗어나요. 답장은 잠시 미뤄 둬요.',
@@ -158,7 +158,7 @@ export const actionSteps = defineMessages({
     parkWorries: {
       first: '머릿속에 있는 것을 순서 없이 모두 적어요.',
       second: '그중 내가 해 볼 수 있는 일에 표시해요.',
-      third: '표시한 일마다 작은 다음 단계와 할 시간을 적어요.',
+      third: '표시한 일마다 가장 먼저 할 일과 언제 할지를 적어요.',
       last: '종이를 접어 안 보이는 곳에 둬요. 내일 봐도 늦지 않아요.',
     },
     grounding: {
@@ -204,7 +204,7 @@ export const actionSteps = defineMessages({
       last: '휴대폰을 손이 닿지 않는 곳에 내려놓아요.',
     },
     focusSprint: {
-      first: '중요한 일 하나와 바로 다음 단계를 정해요.',
+      first: '중요한 일 하나를 고르고, 무엇부터 할지 정해요.',
       second: '방해가 될 만한 알림을 꺼요.',
       third: '그 일에만 집중해요. 다른 생각이 나면 적어만 둬요.',
       last: '이어서 하기 쉽게 어디까지 했는지 적어요.',
@@ -213,12 +213,12 @@ export const actionSteps = defineMessages({
       first: '아무리 사소해도 오늘 좋았던 일 하나를 떠올려요.',
       second: '두 번째는 누군가와 함께한 일에서 찾아요.',
       third: '세 번째는 내가 해낸 일에서 찾아요.',
-      last: '그중 내일 또 만나고 싶은 것을 골라요.',
+      last: '그중 내일도 있었으면 하는 일을 골라요.',
     },
     thankSomeone: {
-      first: '최근 하루를 밝혀 준 사람을 떠올려요.',
-      second: '그 사람이 무엇을 해 줬는지 구체적으로 기억해요.',
-      third: '그 일과, 내게 어떤 의미였는지를 적어요.',
+      first: '요즘 고마웠던 사람을 떠올려요.',
+      second: '그 사람이 무엇을 해 줬는지 구체적으로 되짚어 봐요.',
+      third: '그 일이 내게 어떤 의미였는지 적어요.',
       last: '메시지로 보내거나 직접 말해요.',
     },
   },

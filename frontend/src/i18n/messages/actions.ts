@@ -87,7 +87,7 @@ export const actions = defineMessages({
     stretching: { title: '스트레칭', reason: '에너지가 낮아요. 가볍게 움직이며 몸을 깨워 볼까요?' },
     walk: {
       title: '바깥 산책',
-      reason: '바깥 공기를 쐬면 마음에 틈이 생길지도 몰라요. 잠깐 걸어 볼까요?',
+      reason: '바깥 공기를 쐬면 마음에 여유가 생길지도 몰라요. 잠깐 걸어 볼까요?',
     },
     meditation: {
       title: '명상',
@@ -104,15 +104,15 @@ export const actions = defineMessages({
     },
     coolOff: {
       title: '열 식히기',
-      reason: '마음에 열이 올랐네요. 반응하기 전에 잠시 거리를 둬 볼까요?',
+      reason: '감정이 달아올랐네요. 반응하기 전에 잠시 거리를 둬 볼까요?',
     },
     parkWorries: {
       title: '걱정 내려놓기',
-      reason: '늦은 시간엔 생각이 커지기 쉬워요. 내일까지 종이에 맡겨 볼까요?',
+      reason: '늦은 시간엔 생각이 많아지기 쉬워요. 내일까지 종이에 맡겨 볼까요?',
     },
     grounding: {
       title: '오감 깨우기',
-      reason: '생각이 앞서 달릴 때예요. 감각을 따라 지금 여기로 돌아와 볼까요?',
+      reason: '생각이 자꾸 앞서가나요? 감각을 따라 지금 여기로 돌아와 볼까요?',
     },
     muscleRelease: {
       title: '근육 이완',
@@ -132,16 +132,16 @@ export const actions = defineMessages({
     },
     daylight: {
       title: '햇볕 쬐기',
-      reason: '기운이 처질 때예요. 물 한 잔 들고 햇볕을 쬐어 볼까요?',
+      reason: '기운이 조금 처졌네요. 물 한 잔 들고 햇볕을 쬐어 볼까요?',
     },
     windDown: {
       title: '하루 마무리',
-      reason: '밤이 깊었어요. 불빛과 속도를 낮추고 하루를 닫아 볼까요?',
+      reason: '밤이 깊었어요. 조명을 낮추고 천천히 하루를 마무리해 볼까요?',
     },
-    focusSprint: { title: '짧은 몰입', reason: '에너지가 좋아요. 마음에 두었던 일에 써 볼까요?' },
+    focusSprint: { title: '짧은 몰입', reason: '기운이 넉넉하네요. 마음에 두었던 일에 써 볼까요?' },
     threeGoodThings: {
       title: '좋았던 일 세 가지',
-      reason: '좋은 기억은 금방 흐려져요. 오늘 것을 몇 개 붙잡아 볼까요?',
+      reason: '좋은 기억은 금방 흐려져요. 오늘 좋았던 일을 떠올려 볼까요?',
     },
     thankSomeone: {
       title: '고마움 전하기',

@@ -27,7 +27,7 @@ export const care = defineMessages({
     danger: 'In danger right now?',
     dangerBody: 'If your life or someone else’s is at risk, call your local emergency number.',
     lowMood: {
-      title: 'It seems heavy lately',
+      title: 'Things seem heavy lately',
       body: 'Your last few check-ins were very low. If talking to someone might help, people are ready to listen.',
       open: 'See help lines',
       dismiss: 'Not now',
@@ -57,11 +57,11 @@ export const care = defineMessages({
     },
     channel: { call: '{{address}} 전화', text: '{{address}} 문자', web: '{{address}} 열기' },
     danger: '지금 위험한 상황인가요?',
-    dangerBody: '나 또는 다른 사람의 생명이 위험하다면 바로 긴급 전화로 연락해 주세요.',
+    dangerBody: '자신이나 다른 사람의 생명이 위험하다면 바로 긴급 전화로 연락해 주세요.',
     lowMood: {
       title: '요즘 마음이 무거워 보여요',
       body: '최근 몇 번의 기록에서 기분이 많이 안 좋았어요. 이야기하고 싶다면 들어 줄 사람이 있어요.',
-      open: '상담 전화 보기',
+      open: '마음 상담 전화 보기',
       dismiss: '나중에',
     },
   },

@@ -34,7 +34,7 @@ export const checkIn = defineMessages({
       notYet: 'That hasn’t happened yet. Choose an earlier time.',
     },
     saveFailed:
-      'This couldn’t be saved, but it is all still here. Free some storage and try again.',
+      'This couldn’t be saved, but it is all still here. Free up some storage and try again.',
     leave: {
       title: 'Leave without saving?',
       body: 'What you changed here will be lost.',
@@ -78,7 +78,7 @@ export const checkIn = defineMessages({
       notYet: '아직 오지 않은 시간이에요. 더 이른 시간을 골라 주세요.',
     },
     saveFailed:
-      '저장하지 못했지만 입력한 내용은 그대로 있어요. 저장 공간을 비우고 다시 시도해 주세요.',
+      '저장하지 못했지만 입력한 내용은 그대로 있어요. 저장 공간을 확인하고 다시 시도해 주세요.',
     leave: {
       title: '저장하지 않고 나갈까요?',
       body: '방금 입력한 내용은 사라져요.',

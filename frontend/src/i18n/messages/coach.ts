@@ -14,7 +14,7 @@ export const coach = defineMessages({
     insight: {
       title: 'Today’s insight',
       looking: 'Looking over your recent days…',
-      empty: 'Check in, and something Pado notices about your days will appear here.',
+      empty: 'Once you check in, what Pado notices about your days will appear here.',
     },
     reword_one: 'Let AI word {{count}} new pattern',
     reword_other: 'Let AI word {{count}} new patterns',
@@ -42,7 +42,8 @@ export const coach = defineMessages({
       lower: 'Your next check-in has tended to be lower after this, so Pado puts others first.',
       done: 'Done, {{times}} times',
       skipped: 'Not done, {{times}} times',
-      caveat: 'Mean Pleasure at the next check-in. A tendency, not proof: you choose when to act.',
+      caveat:
+        'Average Pleasure at the next check-in. A tendency, not proof: you choose when to act.',
       empty:
         'Pado compares your next check-in when you do a suggested action with when you don’t. It takes {{times}} of each.',
       unclear: 'No action shows a clear difference yet. Pado keeps comparing.',
@@ -51,18 +52,18 @@ export const coach = defineMessages({
   },
   ko: {
     byAi: 'AI가 썼어요',
-    byApp: '이 휴대폰에서 쓴 문장이에요',
+    byApp: '파도의 기본 문장이에요',
     writing: 'AI가 쓰고 있어요…',
     offerAi: 'AI 문장으로 받기',
     failure: {
-      offline: '오프라인이라 휴대폰에서 쓴 문장을 보여 드려요.',
-      quota_exhausted: '오늘의 AI 사용 횟수를 다 써서 휴대폰에서 쓴 문장을 보여 드려요.',
-      other: 'AI가 응답하지 않아 휴대폰에서 쓴 문장을 보여 드려요.',
+      offline: '오프라인이라 기본 문장을 보여 드려요.',
+      quota_exhausted: '오늘의 AI 사용 횟수를 다 써서 기본 문장을 보여 드려요.',
+      other: 'AI가 응답하지 않아 기본 문장을 보여 드려요.',
     },
     insight: {
       title: '오늘의 인사이트',
       looking: '최근 기록을 살펴보고 있어요…',
-      empty: '기분을 기록하면 파도가 발견한 것을 여기에 알려 드려요.',
+      empty: '기분을 기록하면 파도가 발견한 점을 여기에서 알려 드려요.',
     },
     reword_other: '새 요인 {{count}}개 AI 문장으로 받기',
     report: {
@@ -71,7 +72,7 @@ export const coach = defineMessages({
       pitch: '프리미엄에서는 AI가 이 수치를 짧은 리포트로 풀어 줘요.',
       adds: {
         overview: '이 기간의 흐름과 달라진 점',
-        patterns: '좋았던 때와 가라앉았던 때의 공통점',
+        patterns: '기분이 좋았던 때와 가라앉았던 때의 특징',
         suggestion: '다음에 해 볼 작은 일 하나',
       },
       seePremium: '프리미엄 보기',
@@ -81,12 +82,12 @@ export const coach = defineMessages({
       outdated: '이 글을 쓴 뒤에 기록이 바뀌었어요.',
       mean: '{{checkIns}}의 평균 기분은 {{pleasure}} 정도예요.',
       before: '그 전 기간에는 {{pleasure}} 정도였어요.',
-      contrast: '‘{{best}}’ 상황에서 가장 높았고 ‘{{worst}}’ 상황에서 가장 낮았어요.',
+      contrast: '‘{{best}}’ 상황에서 가장 좋았고 ‘{{worst}}’ 상황에서 가장 안 좋았어요.',
     },
     helps: {
       title: '나에게 맞는 활동',
       higher: '이 활동을 하면 다음 기록의 기분이 더 좋은 편이에요.',
-      lower: '이 활동 뒤에는 기분이 더 낮은 편이어서 다른 활동을 먼저 권해요.',
+      lower: '이 활동 뒤에는 기분이 가라앉는 편이어서 다른 활동을 먼저 권해요.',
       done: '했을 때 {{times}}회',
       skipped: '안 했을 때 {{times}}회',
       caveat: '다음 기록의 평균 기분이에요. 경향일 뿐, 효과를 증명하지는 않아요.',

@@ -11,7 +11,7 @@ export const errors = defineMessages({
     local: 'This couldn’t be saved. Check that the phone has free storage, then try again.',
     offline: 'You’re offline. Connect and try again.',
     server: 'Pado’s server can’t be reached right now. Please try again in a moment.',
-    rateLimited: 'That was a lot of tries. Please wait a few minutes.',
+    rateLimited: 'Too many tries. Please wait a few minutes.',
     refused: 'The server didn’t accept this. Updating Pado may help.',
   },
   ko: {
@@ -23,7 +23,7 @@ export const errors = defineMessages({
     local: '저장하지 못했어요. 휴대폰 저장 공간을 확인하고 다시 시도해 주세요.',
     offline: '인터넷에 연결한 뒤 다시 시도해 주세요.',
     server: '지금은 서버에 연결할 수 없어요. 잠시 후 다시 시도해 주세요.',
-    rateLimited: '시도가 너무 많았어요. 몇 분 뒤에 다시 해 주세요.',
+    rateLimited: '시도가 너무 많았어요. 몇 분 후 다시 시도해 주세요.',
     refused: '요청을 처리하지 못했어요. 앱을 업데이트하면 해결될 수 있어요.',
   },
 });

@@ -52,7 +52,7 @@ export const factors = defineMessages({
       gym: { name: '헬스장', when: '헬스장에 있을 때' },
       outdoors: { name: '야외 장소', when: '자주 찾는 야외 장소에서' },
       transit: { name: '오가는 길목', when: '오가는 길목에서' },
-      other: { name: '자주 가는 곳', when: '자주 가는 한 장소에서' },
+      other: { name: '자주 가는 곳', when: '자주 가는 곳에서' },
     },
     daypart: {
       morning: { name: '아침', when: '아침에' },

@@ -10,7 +10,7 @@ export const insights = defineMessages({
       triggers: 'Triggers',
     },
     tooFewTitle: 'Log 5 check-ins to see patterns.',
-    tooFewBody: 'Your trend, your calendar and what moves your mood will appear here.',
+    tooFewBody: 'Your trend, calendar and triggers will appear here.',
     progress: '{{done}} of {{needed}} logged',
     period: 'Period',
     week: {
@@ -64,7 +64,7 @@ export const insights = defineMessages({
       triggers: '요인',
     },
     tooFewTitle: '5번 기록하면 패턴이 보여요.',
-    tooFewBody: '기분의 흐름과 달력, 기분을 움직이는 요인이 여기에 나타나요.',
+    tooFewBody: '기분 추이와 달력, 기분과 관련된 요인이 여기에 나타나요.',
     progress: '{{needed}}번 중 {{done}}번 기록했어요',
     period: '기간',
     week: { name: '주간', previous: '이전 주', next: '다음 주', empty: '이 주에는 기록이 없어요' },

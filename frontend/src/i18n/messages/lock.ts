@@ -15,14 +15,14 @@ export const lock = defineMessages({
   },
   ko: {
     name: '앱 잠금',
-    about: '얼굴, 지문이나 휴대폰 암호로 파도를 열어요',
-    when: '앱을 나간 뒤 잠그기까지',
+    about: '얼굴, 지문 또는 휴대폰 암호로 파도를 열어요',
+    when: '앱을 나간 뒤 잠기는 시간',
     atOnce: '바로',
     needsPasscode: '앱 잠금은 휴대폰 암호를 써요. 휴대폰 설정에서 암호를 먼저 만들어 주세요.',
     changePrompt: '앱 잠금 변경',
     unlockPrompt: '파도 잠금 해제',
     lockedTitle: '파도가 잠겨 있어요',
-    lockedBody: '얼굴, 지문이나 휴대폰 암호로 열어 주세요.',
+    lockedBody: '얼굴, 지문 또는 휴대폰 암호로 열어 주세요.',
     unlock: '잠금 해제',
   },
 });

@@ -26,7 +26,6 @@ export const map = defineMessages({
     },
     locked_one: 'The location of {{count}} check-in is locked on this phone.',
     locked_other: 'The locations of {{count, number}} check-ins are locked on this phone.',
-    unlock: 'Enter recovery code',
     reach: { label: 'Check-ins on the map', latest: 'Latest {{limit, number}}', all: 'All time' },
     described_one: 'Map of {{checkIns}} at {{count}} place. The list below has the same places.',
     described_other:
@@ -47,7 +46,7 @@ export const map = defineMessages({
       rough: 'Approximate area',
       roughNote:
         'Your phone gave only a rough position for these check-ins. Precise location lets Pado tell places apart.',
-      mean: 'Mean Pleasure {{value}}',
+      mean: 'Average Pleasure {{value}}',
       brighter: 'Brighter than your other places.',
       heavier: 'Heavier than your other places.',
       alike: 'Much like your other places.',
@@ -70,7 +69,7 @@ export const map = defineMessages({
         body: '다음 기록부터 그때의 기분 색으로 지도에 표시돼요.',
       },
       off: {
-        title: '어디에서 기분이 좋아질까요?',
+        title: '어디에 있을 때 기분이 좋을까요?',
         body: '위치를 켜면 기록한 곳이 기분 색으로 지도에 표시돼요. 위치는 기록할 때만 확인하고, 나만 볼 수 있어요.',
         notice: '위치가 꺼져 있어 새 기록은 지도에 표시되지 않아요.',
         action: '위치 켜기',
@@ -82,7 +81,6 @@ export const map = defineMessages({
       },
     },
     locked_other: '기록 {{count, number}}개의 위치가 이 휴대폰에서 잠겨 있어요.',
-    unlock: '복구 코드 입력',
     reach: { label: '지도에 표시할 기록', latest: '최근 {{limit, number}}개', all: '전체 기간' },
     described_other:
       '장소 {{count, number}}곳의 {{checkIns}}를 표시한 지도예요. 아래 목록에서도 같은 장소를 볼 수 있어요.',
@@ -100,7 +98,7 @@ export const map = defineMessages({
         '휴대폰이 대략적인 위치만 알려 준 기록이에요. 정확한 위치를 켜면 장소를 구분할 수 있어요.',
       mean: '평균 기분 {{value}}',
       brighter: '다른 곳보다 기분이 좋은 편이에요.',
-      heavier: '다른 곳보다 마음이 무거운 편이에요.',
+      heavier: '다른 곳보다 기분이 가라앉는 편이에요.',
       alike: '다른 곳과 비슷한 편이에요.',
       tooFew: '몇 번 더 기록하면 더 잘 알 수 있어요.',
       category: '장소 종류',

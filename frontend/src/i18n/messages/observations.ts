@@ -82,10 +82,10 @@ export const observations = defineMessages({
         '{{when}} 기분이 가라앉는 걸까요? 기록 {{checkIns}}개 중 {{times}}개가 그랬지만 우연일 수도 있어요.',
     },
     helpfulAction:
-      '{{title, 이/가}} 잘 맞는 것 같아요. {{times}}회 해 보니 건너뛴 때보다 다음 기분이 좋은 편이었어요.',
+      '{{title, 이/가}} 잘 맞는 것 같아요. {{times}}회 해 보니 건너뛴 때보다 다음 기록의 기분이 좋은 편이었어요.',
     healthLink: {
       higher: '{{days}}일을 살펴보니 {{more}} 날 기분이 더 좋은 편이었어요.',
-      lower: '{{days}}일을 살펴보니 {{more}} 날 기분이 더 낮은 편이었어요.',
+      lower: '{{days}}일을 살펴보니 {{more}} 날 기분이 가라앉는 편이었어요.',
     },
     weekShift: {
       higher: '최근 7일({{now}})은 그 전 7일({{before}})보다 기분이 좋았어요.',
@@ -101,6 +101,7 @@ export const observations = defineMessages({
     brightestMoment: '최근 일주일 중 {{on}} 기분이 가장 좋았어요.',
     brightestMomentIn: '최근 일주일 중 {{on}} 기분이 가장 좋았어요. ‘{{name}}’ 상황이었어요.',
     recentMoment: '{{on}} ‘{{feeling}}’ 기록을 남겼어요. 기록이 쌓이면 어떤 때 그런지 보일 거예요.',
-    progress: '최근 한 달 중 {{days}}일에 남긴 기록 {{checkIns}}개가 조금씩 흐름을 그리고 있어요.',
+    progress:
+      '최근 한 달 동안 {{days}}일에 걸쳐 기록 {{checkIns}}개를 남겼어요. 조금씩 흐름이 보일 거예요.',
   },
 });

@@ -34,7 +34,7 @@ export const onboarding = defineMessages({
       title: '기분은 물결로 그려져요',
       pleasure: '색은 기분이 얼마나 좋은지 보여 줘요.',
       arousal: '출렁임은 에너지가 얼마나 높은지 보여 줘요.',
-      dominance: '물 높이는 주도권이 얼마나 있는지 보여 줘요.',
+      dominance: '물 높이는 주도권을 얼마나 느끼는지 보여 줘요.',
     },
     prompts: {
       title: '언제 물어볼까요?',

@@ -14,7 +14,7 @@ export const premium = defineMessages({
     benefit: {
       checkIns: 'Unlimited check-ins',
       reports: 'Weekly and monthly AI reports',
-      actions: '12 more things to try',
+      actions: '12 more actions to try',
       ads: 'No ads',
       support: 'Priority support',
     },
@@ -77,7 +77,7 @@ export const premium = defineMessages({
     pitch: '모든 물결을 담아 보세요',
     limit: {
       title: '오늘 세 번 기록했어요',
-      body: '무료 기록은 자정에 다시 채워져요. 오늘 마음이 힘들다면 아래 도움은 언제나 무료예요.',
+      body: '무료 기록은 자정에 다시 채워져요. 마음이 힘들 땐 아래 도움을 언제든 무료로 받을 수 있어요.',
       breathe: '호흡 가이드',
       helpLines: '상담 전화',
     },
@@ -87,7 +87,7 @@ export const premium = defineMessages({
       reports: '주간·월간 AI 리포트',
       actions: '추천 활동 12가지 추가',
       ads: '광고 없음',
-      support: '우선 문의',
+      support: '문의 우선 처리',
     },
     benefitDetail: {
       checkIns: '기분이 바뀔 때마다 남겨요',
@@ -99,7 +99,7 @@ export const premium = defineMessages({
     plans: '요금제',
     plan: { yearly: '연간', monthly: '월간' },
     billed: { yearly: '매년 결제', monthly: '매월 결제' },
-    saves: '{{percent}}% 절약',
+    saves: '{{percent}}% 할인',
     store: { ios: 'App Store', android: 'Google Play' },
     subscribe: '구독 시작',
     renewalTerms: {
@@ -118,7 +118,7 @@ export const premium = defineMessages({
       cancelled: '구매를 취소했어요. 결제된 금액은 없어요.',
       pending: '결제 승인을 기다리고 있어요. 승인되면 프리미엄이 자동으로 시작돼요.',
       unconfirmed:
-        '구매는 끝났지만 아직 확인하지 못했어요. 앱을 열 때마다 다시 확인하고, 두 번 결제되지 않아요.',
+        '구매 내역을 아직 확인하지 못했어요. 앱을 열 때마다 다시 확인할게요. 두 번 결제되지는 않아요.',
       taken: '다른 파도 계정에 연결된 구독이에요. 그 계정으로 로그인해 주세요.',
       refused: '확인할 수 없는 구매예요. 결제가 됐다면 설정에서 문의해 주세요.',
       nothing: '이 {{store}} 계정에는 이용 중인 구독이 없어요.',
@@ -138,6 +138,6 @@ export const premium = defineMessages({
     manageHere: '{{store}}에서 결제 수단 변경·해지',
     manageElsewhere: '구독한 휴대폰의 스토어에서 할 수 있어요',
     restorePurchases: '구매 복원',
-    ad: { name: '광고', badge: '광고', placeholder: '광고 자리', remove: '광고 없애기' },
+    ad: { name: '광고', badge: '광고', placeholder: '광고 영역', remove: '광고 제거' },
   },
 });

@@ -10,7 +10,7 @@ export const prompts = defineMessages({
     perDay: 'Prompts a day',
     aDay: 'a day',
     example: 'An example day. The moments change daily.',
-    allOff: 'No window is on, so Pado will not ask.',
+    allOff: 'No window is on, so Pado won’t ask.',
     dial_one: 'A clock of the day, with {{count}} prompt inside your windows',
     dial_other: 'A clock of the day, with {{count}} prompts inside your windows',
     hour: { midnight: 'Midnight', morning: '6 AM', noon: 'Noon', evening: '6 PM' },
@@ -33,12 +33,12 @@ export const prompts = defineMessages({
       left_one: '{{count}} more prompt to come today.',
       left_other: '{{count}} more prompts to come today.',
       none: 'No more prompts today. They carry on tomorrow.',
-      paused: 'You have made today’s free check-ins, so prompts rest until tomorrow.',
+      paused: 'You’ve used today’s free check-ins, so prompts pause until tomorrow.',
     },
     denied: 'Notifications are off for Pado. Turn them on in your phone’s settings to get prompts.',
     unasked: 'Allow notifications to get your prompts on this phone.',
     allow: 'Allow notifications',
-    failed: 'Your prompts could not be scheduled. Your windows and entries are safe.',
+    failed: 'Your prompts couldn’t be scheduled. Your windows and check-ins are safe.',
   },
   ko: {
     notification: {
@@ -48,12 +48,12 @@ export const prompts = defineMessages({
     },
     perDay: '하루 알림 횟수',
     aDay: '회',
-    example: '하루의 예시예요. 알림 시각은 매일 달라져요.',
+    example: '예시예요. 실제 알림 시각은 매일 달라져요.',
     allOff: '켜 둔 시간대가 없어서 알림을 보내지 않아요.',
     dial_other: '정해 둔 시간대에 알림 {{count}}회가 표시된 하루 시계',
     hour: { midnight: '자정', morning: '오전 6시', noon: '정오', evening: '오후 6시' },
     fewerFit_other:
-      '알림 사이를 {{gap}}분 이상 띄우다 보니 {{asked}}회 중 {{count}}회만 보낼 수 있어요. 시간대를 넓혀 볼까요?',
+      '알림 간격이 {{gap}}분 이상이라 {{asked}}회 중 {{count}}회만 보낼 수 있어요. 시간대를 넓혀 볼까요?',
     windows: '시간대',
     window: {
       name: '시간대 {{number}}',

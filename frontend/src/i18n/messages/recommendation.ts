@@ -32,8 +32,8 @@ export const recommendation = defineMessages({
   ko: {
     saved: '저장됨 · {{feeling}}',
     heading: {
-      shown: '작은 것 하나 해 볼까요?',
-      done: '잘했어요',
+      shown: '가볍게 하나 해 볼까요?',
+      done: '수고했어요',
       dismissed: '알아차린 걸로 충분해요',
     },
     dismissedBody: '지금 꼭 무언가를 하지 않아도 괜찮아요.',
@@ -52,8 +52,8 @@ export const recommendation = defineMessages({
       step: '{{steps}}단계 중 {{step}}단계',
       upNext: '다음: {{next}}',
       timeLeft: '{{time}} 남음',
-      paused: '잠시 멈춤',
-      progress: '지난 시간',
+      paused: '일시 정지됨',
+      progress: '경과 시간',
       pause: '일시 정지',
       resume: '계속',
       next: '다음 단계',

@@ -12,7 +12,6 @@ export const signIn = defineMessages({
     withEmail: 'Continue with e-mail',
     withPasskey: 'Continue with a passkey',
     agreement: 'By continuing you agree to our',
-    legal: { terms: 'Terms of use', privacy: 'Privacy policy' },
     offline: 'Connect to sign in',
     ended: {
       signedOut: 'You’re signed out. Your check-ins will be here when you return.',
@@ -27,7 +26,7 @@ export const signIn = defineMessages({
       send: 'Send code',
     },
     code: {
-      title: 'Check your mail',
+      title: 'Check your e-mail',
       body: 'Enter the {{digits}}-digit code we sent to',
       label: 'Code',
       hint: 'It works for {{minutes}} minutes. If it hasn’t come, look in your spam folder.',
@@ -50,7 +49,7 @@ export const signIn = defineMessages({
       noneSaved: 'This phone has no passkey for Pado. Create an account, or use your e-mail.',
       alreadySaved: 'This phone already has a passkey for your account.',
       noProvider:
-        'Passkeys need a screen lock and a password manager. Turn them on in the phone’s settings.',
+        'Passkeys need a screen lock and a password manager. Turn them on in your phone’s settings.',
       failed: 'The passkey didn’t work. Try again, or use your e-mail.',
     },
   },
@@ -65,7 +64,6 @@ export const signIn = defineMessages({
     withEmail: '이메일로 시작',
     withPasskey: '패스키로 시작',
     agreement: '시작하면 아래 내용에 동의하게 돼요.',
-    legal: { terms: '이용약관', privacy: '개인정보 처리방침' },
     offline: '로그인하려면 인터넷에 연결해 주세요',
     ended: {
       signedOut: '로그아웃했어요. 다시 로그인하면 기록을 그대로 볼 수 있어요.',

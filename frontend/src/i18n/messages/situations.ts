@@ -16,8 +16,7 @@ export const situations = defineMessages({
     nameTooLong: 'Use {{limit}} characters or fewer.',
     nameTaken: 'Another situation has this name.',
     emptyTitle: 'Name what matters to you',
-    emptyBody:
-      'A person, a class, a habit: add it beside the eight, and Pado looks for its patterns too.',
+    emptyBody: 'A person, a class, a habit: add it, and Pado looks for its patterns too.',
     footnote:
       'Names are encrypted like notes, and never sent to the AI. Hiding one keeps it on past check-ins.',
   },

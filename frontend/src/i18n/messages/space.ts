@@ -33,7 +33,7 @@ export const space = defineMessages({
       exuberant: '주로 기분 좋고 활기찼어요',
       relaxed: '주로 기분 좋고 차분했어요',
       anxious: '주로 불편하고 긴장된 상태였어요',
-      bored: '주로 기분과 에너지가 낮았어요',
+      bored: '주로 가라앉고 기운이 없었어요',
       centre: '주로 보통에 가까웠어요',
       pleasant: '기분 좋은 쪽에 많이 모여 있어요',
       unpleasant: '안 좋은 쪽에 많이 모여 있어요',

@@ -7,8 +7,8 @@ export const terms = defineMessages({
       body: 'Pado is a tool for noticing your own moods. It does not diagnose or treat anything, and nobody watches your check-ins. In a crisis, call a help line or your local emergency number.',
     },
     account: {
-      title: 'Your account and your entries',
-      body: 'By using Pado you accept these terms. You must be at least 14, or older where local law asks for it.\nWhat you record is yours. You allow us to store and process it only to run Pado for you, as the privacy page describes. Keep your recovery code safe: without it or a signed-in phone, nobody can restore your notes and places.',
+      title: 'Your account and your check-ins',
+      body: 'By using Pado you accept these terms. You must be at least 14, or older where local law asks for it.\nWhat you record is yours. You allow us to store and process it only to run Pado for you, as the privacy policy describes. Keep your recovery code safe: without it or a signed-in phone, nobody can restore your notes and places.',
     },
     insights: {
       title: 'Patterns and suggestions',
@@ -16,11 +16,11 @@ export const terms = defineMessages({
     },
     premium: {
       title: 'Premium',
-      body: 'The free plan has 3 check-ins and 1 AI insight a day, and shows a banner. Premium has unlimited check-ins, up to 20 AI requests a day, AI reports, 12 more actions, no banner and priority support.\nYour store account is charged the price shown when you confirm, and again each month or year unless you cancel at least 24 hours before the period ends. One subscription serves one Pado account, on all its phones.',
+      body: 'The free plan has 3 check-ins and 1 AI insight a day, and shows ads. Premium has unlimited check-ins, up to 20 AI requests a day, AI reports, 12 more actions, no ads and priority support.\nYour store account is charged the price shown when you confirm, and again each month or year unless you cancel at least 24 hours before the period ends. One subscription serves one Pado account, on all its phones.',
     },
     cancelling: {
       title: 'Cancelling and refunds',
-      body: 'Cancel in your store’s subscription settings. Premium then runs to the end of the period you paid for. Deleting the app or your account does not cancel it.\nRefunds are handled by the store under its rules and your local law, and end Premium. When Premium ends, none of your entries is removed.',
+      body: 'Cancel in your store’s subscription settings. Premium then runs to the end of the period you paid for. Deleting the app or your account does not cancel it.\nRefunds are handled by the store under its rules and your local law, and end Premium. When Premium ends, all your check-ins stay.',
     },
     service: {
       title: 'The service',
@@ -42,7 +42,7 @@ export const terms = defineMessages({
     },
     premium: {
       title: '프리미엄',
-      body: '무료 요금제는 하루에 기분 기록 3회와 AI 인사이트 1회를 제공하고 배너를 표시해요. 프리미엄은 무제한 기록, 하루 최대 20회의 AI 요청, AI 리포트, 추가 활동 12가지, 배너 제거, 우선 문의를 제공해요.\n구매를 확정하면 표시된 금액이 스토어 계정으로 결제되고, 기간이 끝나기 24시간 전까지 해지하지 않으면 매월 또는 매년 자동 결제돼요. 구독 하나는 파도 계정 하나에 적용되고, 그 계정의 모든 휴대폰에서 쓸 수 있어요.',
+      body: '무료 요금제는 하루에 기분 기록 3회와 AI 인사이트 1회를 제공하고 광고를 표시해요. 프리미엄은 무제한 기록, 하루 최대 20회의 AI 요청, AI 리포트, 추가 활동 12가지, 광고 제거, 문의 우선 처리를 제공해요.\n구매를 확정하면 표시된 금액이 스토어 계정으로 결제되고, 기간이 끝나기 24시간 전까지 해지하지 않으면 매월 또는 매년 자동 결제돼요. 구독 하나는 파도 계정 하나에 적용되고, 그 계정의 모든 휴대폰에서 쓸 수 있어요.',
     },
     cancelling: {
       title: '해지와 환불',

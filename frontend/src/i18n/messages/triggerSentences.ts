@@ -42,7 +42,7 @@ export const triggerSentences = defineMessages({
     lifts: {
       strong: {
         a: '{{when}}는 다른 때보다 기분이 좋은 편이에요.',
-        b: '{{when}} 남긴 기록은 여러 날에 걸쳐 더 밝았어요.',
+        b: '{{when}} 기분이 더 좋았던 날이 꾸준히 있었어요.',
         c: '{{when}} 기분이 나아지는 날이 많아요.',
       },
       early: {
@@ -52,9 +52,9 @@ export const triggerSentences = defineMessages({
       },
       inseparable:
         '{{when}} 기분이 더 좋은 걸까요? 대부분 {{other}} 남긴 기록이기도 해서 어느 쪽인지 가리기 어려워요.',
-      with: '기분이 좋긴 했지만, {{n}}번 중 {{shared}}번은 {{other}} 남긴 기록이에요.',
-      always: '기분이 좋긴 했지만, {{n}}번 모두 {{other}} 남긴 기록이에요.',
-      without: '좋아 보이지만, {{other}} 기분이 가라앉아서 생긴 차이일 수 있어요.',
+      with: '기분이 좋긴 했지만, {{n}}개 중 {{shared}}개는 {{other}} 남긴 기록이에요.',
+      always: '기분이 좋긴 했지만, {{n}}개 모두 {{other}} 남긴 기록이에요.',
+      without: '기분이 좋긴 했지만, {{other}} 느낀 기분과 대비되어 그렇게 보일 수 있어요.',
     },
     weighs: {
       strong: {
@@ -69,9 +69,9 @@ export const triggerSentences = defineMessages({
       },
       inseparable:
         '{{when}} 기분이 가라앉는 걸까요? 대부분 {{other}} 남긴 기록이기도 해서 어느 쪽인지 가리기 어려워요.',
-      with: '기분이 가라앉긴 했지만, {{n}}번 중 {{shared}}번은 {{other}} 남긴 기록이에요.',
-      always: '기분이 가라앉긴 했지만, {{n}}번 모두 {{other}} 남긴 기록이에요.',
-      without: '낮아 보이지만, {{other}} 기분이 좋아서 생긴 차이일 수 있어요.',
+      with: '기분이 가라앉긴 했지만, {{n}}개 중 {{shared}}개는 {{other}} 남긴 기록이에요.',
+      always: '기분이 가라앉긴 했지만, {{n}}개 모두 {{other}} 남긴 기록이에요.',
+      without: '기분이 가라앉긴 했지만, {{other}} 느낀 기분과 대비되어 그렇게 보일 수 있어요.',
     },
   },
 });

@@ -51,9 +51,9 @@ export const triggers = defineMessages({
       without: 'All the others',
       average: 'Average {{value}}',
       spread: '{{low}} unpleasant, {{middle}} so-so, {{high}} pleasant',
-      gap: 'The plain gap is {{gap}}. Pado’s estimate, {{effect}}, allows for luck.',
+      gap: 'The averages differ by {{gap}}. Pado’s estimate, {{effect}}, allows for chance.',
       adjustedGap:
-        'The plain gap is {{gap}}. Pado’s estimate, {{effect}}, allows for luck and for what else was going on.',
+        'The averages differ by {{gap}}. Pado’s estimate, {{effect}}, allows for chance and for what else was going on.',
       certainty: 'How sure is this?',
       overlaps: 'What it overlaps with',
       noOverlaps: 'Nothing else regularly comes with it.',
@@ -61,7 +61,7 @@ export const triggers = defineMessages({
         with: 'In {{shared}} of these {{n}} check-ins',
         without: 'Absent from {{shared}} of these {{n}} check-ins',
       },
-      role: { explains: 'Likely reason', inseparable: 'Hard to separate' },
+      role: { explains: 'Stronger pattern', inseparable: 'Hard to separate' },
       entries: 'The check-ins behind it',
       allEntries: 'See all {{n, number}}',
       goneTitle: 'This no longer stands out',
@@ -92,13 +92,13 @@ export const triggers = defineMessages({
     caution: '패턴은 함께 나타나는 경향일 뿐, 원인을 뜻하지는 않아요.',
     method: {
       title: '요인을 찾는 방법',
-      body: '상황, 장소, 시간대, 요일마다 그때의 기분과 나머지 때의 기분을 이 휴대폰에서 비교해요. 점은 추정값이고, 막대는 예상 범위예요.',
+      body: '상황, 장소, 시간대, 요일마다 그때의 기분과 다른 때의 기분을 이 휴대폰에서 비교해요. 점은 추정값이고, 막대는 예상 범위예요.',
     },
     noneStrong: '아직 뚜렷한 패턴은 없어요. 아래 내용은 가볍게 참고만 해 주세요.',
     nothing: {
       stale: {
         title: '요즘 기분을 기록해 볼까요?',
-        body: '지금의 생활을 담기 위해 최근 {{days}}일의 기록에서 요인을 찾아요.',
+        body: '요즘 생활을 반영하려고 최근 {{days}}일의 기록에서 요인을 찾아요.',
       },
       young: {
         title: '아직 눈에 띄는 요인이 없어요',
@@ -116,7 +116,7 @@ export const triggers = defineMessages({
       with: '이때의 기록',
       without: '나머지 기록',
       average: '평균 {{value}}',
-      spread: '안 좋음 {{low}}번, 보통 {{middle}}번, 좋음 {{high}}번',
+      spread: '안 좋음 {{low}}개, 보통 {{middle}}개, 좋음 {{high}}개',
       gap: '단순 평균의 차이는 {{gap}}, 우연을 감안한 추정값은 {{effect}} 정도예요.',
       adjustedGap:
         '단순 평균의 차이는 {{gap}}, 우연과 다른 요인을 감안한 추정값은 {{effect}} 정도예요.',
@@ -127,7 +127,7 @@ export const triggers = defineMessages({
         with: '기록 {{n}}개 중 {{shared}}개에서 겹쳐요',
         without: '기록 {{n}}개 중 {{shared}}개에는 없어요',
       },
-      role: { explains: '유력한 이유', inseparable: '구분하기 어려움' },
+      role: { explains: '더 뚜렷한 패턴', inseparable: '구분하기 어려움' },
       entries: '바탕이 된 기록',
       allEntries: '{{n, number}}개 모두 보기',
       goneTitle: '이제는 눈에 띄지 않아요',

@@ -14,18 +14,14 @@ import { Greeting } from './Greeting';
 import { TodayCard } from './TodayCard';
 
 export function HomeScreen(): ReactElement {
-  const t = useT('home');
+  const t = useT('settings');
   const router = useRouter();
   const header = (
     <Row>
       <Row grow wrap>
         <HealthPills />
       </Row>
-      <IconButton
-        icon={Settings}
-        label={t('settings')}
-        onPress={() => router.navigate('Settings')}
-      />
+      <IconButton icon={Settings} label={t('title')} onPress={() => router.navigate('Settings')} />
     </Row>
   );
 

@@ -17,7 +17,7 @@ function TodaysEntries({ entries }: { entries: ListedEntry[] }): ReactElement {
     <Column gap="xs">
       <Row spread wrap>
         <Text role="heading" variant="subheading">
-          {t('today')}
+          {common('today')}
         </Text>
         <Text variant="caption" tone="muted">
           {entries.length > 0 ? common('checkIns', { count: entries.length }) : t('emptyTitle')}

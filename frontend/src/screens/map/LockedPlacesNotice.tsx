@@ -7,9 +7,10 @@ import { useRouter } from '../routes';
 
 export function LockedPlacesNotice(): ReactElement | null {
   const t = useT('map');
+  const sync = useT('sync');
   const router = useRouter();
   const count = useLockedCounts()?.places;
   if (!count) return null;
-  const unlock = { label: t('unlock'), onPress: () => router.navigate('Unlock') };
+  const unlock = { label: sync('enterCode'), onPress: () => router.navigate('Unlock') };
   return <Notice icon={Lock} text={t('locked', { count })} action={unlock} />;
 }

@@ -11,6 +11,7 @@ const PAGES = ['terms', 'privacy'] as const;
 
 export function LegalLinks(): ReactElement {
   const t = useT('signIn');
+  const about = useT('about');
   const router = useRouter();
   return (
     <Column style={styles.block}>
@@ -26,7 +27,7 @@ export function LegalLinks(): ReactElement {
             style={styles.link}
           >
             <Text variant="caption" weight="semibold" tone="primary">
-              {t(`legal.${page}`)}
+              {about(`page.${page}`)}
             </Text>
           </Press>
         ))}

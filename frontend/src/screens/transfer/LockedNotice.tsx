@@ -8,6 +8,7 @@ import { useRouter } from '../routes';
 /** Says what a file made on this phone would lack, for want of the recovery code. */
 export function LockedNotice(): ReactElement | null {
   const t = useT('exporting');
+  const sync = useT('sync');
   const router = useRouter();
   const locked = useLockedCounts();
   const sentences = [
@@ -16,6 +17,6 @@ export function LockedNotice(): ReactElement | null {
   ].filter(Boolean);
   if (sentences.length === 0) return null;
 
-  const unlock = { label: t('unlock'), onPress: () => router.navigate('Unlock') };
+  const unlock = { label: sync('enterCode'), onPress: () => router.navigate('Unlock') };
   return <Notice icon={Lock} text={sentences.join(' ')} action={unlock} />;
 }
