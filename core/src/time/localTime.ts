@@ -13,7 +13,7 @@ export interface DateRange {
   end: LocalDate;
 }
 
-/** An instant with the UTC offset it happened in, so travel and daylight saving move nothing. */
+/** An instant with the UTC offset it happened in, whatever the phone's zone is later. */
 export interface LocalMoment {
   createdAt: number;
   /** Minutes east of UTC: 540 in Seoul. */
