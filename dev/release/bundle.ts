@@ -50,6 +50,7 @@ export async function checkBytecode(platform: string): Promise<string[] | 'skipp
   if (!compiler) return 'skipped';
   const hermesc = join(PACKAGES, 'hermes-compiler/hermesc', compiler, 'hermesc');
   const bundle = bundleFor(platform);
-  await run(hermesc, ['-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle]);
+  // The optimiser accepts and refuses the same code, and is most of the compiler's time.
+  await run(hermesc, ['-emit-binary', '-O0', '-w', '-out', `${bundle}.hbc`, bundle]);
   return [];
 }
