@@ -41,6 +41,14 @@ it.each([
   expect(faultsIn(`${WORKLET} ${caller}`)).toEqual([]);
 });
 
+it('finds a plain member of an object that passes through a generic call', () => {
+  const code = `interface Pad { drag: () => void }
+    declare function useMemo<Value>(make: () => Value): Value;
+    const usePad = (): Pad => useMemo(() => ({ drag: () => {} }));
+    function useDrag({ drag }: Pad) { usePanGesture({ onUpdate: () => drag() }); }`;
+  expect(faultsIn(code)).toEqual(['() => {} is called by a worklet but is none.']);
+});
+
 it('finds a call to a library that knows nothing of worklets', () => {
   expect(faultsIn('useDerivedValue(() => scale(1));')).toEqual([
     'scale is called by a worklet but is none.',

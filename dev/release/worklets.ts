@@ -37,6 +37,7 @@ function startsWorklet(node: ts.Node): node is Callable {
   return ts.isCallExpression(parent) && MAKES_WORKLETS.test(parent.expression.getText());
 }
 
+const nameOf = (node: ts.Node): string | undefined => (node as ts.NamedDeclaration).name?.getText();
 const isInWorklet = (node: ts.Node): boolean => !!ts.findAncestor(node, startsWorklet);
 
 function problem(node: ts.Node, fault: string): string {
@@ -90,11 +91,18 @@ export function findWorkletFaults(program: ts.Program): string[] {
     requireWorklet(call.expression, types.getResolvedSignature(call)?.declaration);
   }
 
+  function fills(value: ts.Expression, slot: ts.Node): boolean {
+    const expected = signatureOf(types.getContextualType(value));
+    // In a generic call such as `useMemo`, a member sets its own type, and only its name is left.
+    return expected === value
+      ? nameOf(value.parent) === (nameOf(slot.parent) ?? '')
+      : expected === slot;
+  }
+
   // A set's loop also visits what is added meanwhile, which follows a function from slot to slot.
   for (const slot of slots) {
     const nearby = files.filter((file) => canSee(file, slot)).flatMap(descendants);
-    for (const value of nearby.filter(isHandedOn)) {
-      if (signatureOf(types.getContextualType(value)) !== slot) continue;
+    for (const value of nearby.filter(isHandedOn).filter((handed) => fills(handed, slot))) {
       requireWorklet(value, signatureOf(types.getTypeAtLocation(value)));
     }
   }
