@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config';
 import { openDatabase } from './database/connection';
 import type { Dependencies } from './dependencies';
-import { createKeys } from './keys';
+import { createKeys, type KeyMaterial } from './keys';
 import { DEFAULT_LIMITS } from './limits';
 import { createMailer } from './mailer';
 import { migrateDatabase } from './migrate';
@@ -10,9 +10,13 @@ import { createAiGateway } from './services/ai/gateway';
 import { connectStores } from './services/purchases/connectStores';
 import { checkKeys } from './startup/checkKeys';
 
+export function keyMaterialOf(config: Config): KeyMaterial {
+  return { encryption: config.ENCRYPTION_KEYS, hash: config.HASH_KEY };
+}
+
 /** Builds the real clients from the settings, on a database that is ready to serve. */
 export async function connect(config: Config, logger: Logger): Promise<Dependencies> {
-  const keyMaterial = { encryption: config.ENCRYPTION_KEYS, hash: config.HASH_KEY };
+  const keyMaterial = keyMaterialOf(config);
   const db = openDatabase(config.DATABASE_URL, logger, config.DATABASE_POOL_SIZE);
   await migrateDatabase(db);
   await checkKeys(db, keyMaterial);

@@ -3,12 +3,10 @@ import { pino } from 'pino';
 import { createApp } from './app';
 import { readConfig } from './config';
 import { connect } from './connect';
-import { isOutage } from './database/isOutage';
-import { describeError } from './describeError';
 import { listen } from './http/listen';
 import { jobs } from './jobs';
 import { scheduleJobs } from './scheduler';
-import { StartupError } from './startup/StartupError';
+import { explainFailure } from './startup/explainFailure';
 
 const SHUTDOWN_DEADLINE_MS = 25_000;
 
@@ -28,14 +26,4 @@ async function serve(): Promise<void> {
   await dependencies.db.$client.end();
 }
 
-function problemsOf(error: unknown): string[] {
-  if (error instanceof StartupError) return error.problems;
-  const { message, code, type } = describeError(error);
-  const reason = message || code || type;
-  return [isOutage(error) ? `DATABASE_URL: cannot be reached (${reason}).` : reason];
-}
-
-await serve().catch((error: unknown) => {
-  process.stderr.write(`${['Pado cannot start.', ...problemsOf(error)].join('\n  ')}\n`);
-  process.exit(1);
-});
+await serve().catch(explainFailure('Pado cannot start.'));

@@ -1,8 +1,9 @@
+import { SEALED } from '../../database/sealedColumns';
 import type { Keys } from '../../keys';
 
 // Who keeps a mood diary is itself private, so an address is stored sealed and found by its hash.
 
-const contextOf = (userId: string): string => `email:${userId}`;
+const { contextOf } = SEALED.email;
 
 export const hashEmail = (keys: Keys, email: string): Buffer => keys.hash('email', email);
 

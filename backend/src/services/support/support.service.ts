@@ -3,6 +3,7 @@ import type { ResponseOf } from '@pado/core/api/contract';
 import type { sendTicket, Ticket } from '@pado/core/api/support';
 import { MINUTE_MS } from '@pado/core/time/localTime';
 import { eq, lte } from 'drizzle-orm';
+import { SEALED } from '../../database/sealedColumns';
 import { supportTickets } from '../../database/tables/support';
 import type { Dependencies } from '../../dependencies';
 import { describeError } from '../../describeError';
@@ -17,7 +18,7 @@ const MAILS_PER_ROUND = 200;
 
 type TicketRow = typeof supportTickets.$inferSelect;
 
-const contextOf = (userId: string, id: string): string => `ticket:${userId}:${id}`;
+const { contextOf } = SEALED.ticket;
 
 /** Returns whether the SMTP server took the ticket. */
 async function mailTicket(dependencies: Dependencies, row: TicketRow): Promise<boolean> {
