@@ -1,3 +1,7 @@
+CREATE TABLE "deleted_accounts" (
+	"id_hash" "bytea" PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"email_hash" "bytea",
@@ -85,6 +89,7 @@ CREATE TABLE "sync_pushes" (
 	"user_id" uuid NOT NULL,
 	"position" bigint NOT NULL,
 	"token" uuid NOT NULL,
+	"account_bytes" bigint NOT NULL,
 	CONSTRAINT "sync_pushes_key" PRIMARY KEY("user_id","position")
 );
 --> statement-breakpoint

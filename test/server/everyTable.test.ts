@@ -14,6 +14,7 @@ const { db } = server.dependencies;
 const query = async (text, values?) => (await db.$client.query(text, values)).rows;
 
 const OWNERLESS = [
+  'deleted_accounts',
   'deleted_tokens',
   'email_codes',
   'key_fingerprints',
@@ -75,6 +76,7 @@ test('after deletion the database is as if the user had never been', async () =>
   expect(await dumpTables(db)).toEqual({
     ...before,
     rate_limits: counters.map((counter) => ({ ...counter, count: expect.any(Number) })),
+    deleted_accounts: [{ id_hash: expect.any(String) }],
     deleted_tokens: before.sessions.map(() => ({ token_hash: expect.any(String) })),
   });
 });

@@ -49,6 +49,7 @@ const receipt: Arrange = ({ store }, { profile }) => {
 const INPUTS = new Map<Contract, Arrange>([
   [auth.requestEmailCode, (_, { email }) => ({ email, locale: 'ko' })],
   [auth.verifyEmailCode, mailedCode],
+  [auth.checkDeletion, (_, { profile }) => ({ id: profile.id })],
   [account.setEmail, mailedCode],
   [account.removePhone, () => ({ id: randomUUID() })],
   [passkeys.registerPasskey, async (server) => (await attestation(server)).input],

@@ -7,8 +7,8 @@ import { describeError } from '../describeError';
 import { ApiError } from './ApiError';
 import { REQUEST_ID_HEADER } from './logRequests';
 
-/** A missing owner and a deadlock: what a write meets while its account is being deleted. */
-const LOST_RACE_CODES = ['23503', '40P01'];
+/** A missing owner, a taken id, a deadlock: met while an account is being deleted or made. */
+const LOST_RACE_CODES = ['23503', '23505', '40P01'];
 
 function toApiError(cause: unknown): ApiError {
   if (cause instanceof ApiError) return cause;

@@ -88,7 +88,6 @@ export const wordInsight = {
   access: 'user',
   request: asker.extend({ observation: observationSchema, triggers, notes }),
   response: z.object({ text: z.string(), triggers: z.array(z.string()) }),
-  maxBodyBytes: 32_768,
 } satisfies Contract;
 
 export const chooseActions = {
@@ -124,5 +123,4 @@ export const writeReport = {
     patterns: z.string(),
     suggestion: z.string(),
   }),
-  maxBodyBytes: 32_768,
 } satisfies Contract;

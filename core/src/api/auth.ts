@@ -40,6 +40,10 @@ export const verifyEmailCode = {
     email: emailSchema,
     code: emailCodeSchema,
     phoneName: phoneNameSchema,
+    formerId: z
+      .uuid()
+      .optional()
+      .describe("This address's account id on this phone, to be used again if a restore lost it"),
   }),
   response: signInSchema,
 } satisfies Contract;
@@ -50,5 +54,14 @@ export const signOut = {
   summary: 'Revoke the calling token',
   access: 'user',
   request: z.strictObject({}),
+  response: z.object({}),
+} satisfies Contract;
+
+export const checkDeletion = {
+  method: 'post',
+  path: '/auth/deletion-check',
+  summary: 'Answer 410 if the account that a signed-out phone holds a copy of was deleted',
+  access: 'public',
+  request: z.strictObject({ id: z.uuid() }),
   response: z.object({}),
 } satisfies Contract;

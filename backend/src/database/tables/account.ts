@@ -9,3 +9,8 @@ export const users = pgTable('users', {
   premiumUntil: instant(),
   createdAt: instant().notNull(),
 });
+
+/** Tells a deleted account from one lost in a restore. An id is random, so its hash names nobody. */
+export const deletedAccounts = pgTable('deleted_accounts', {
+  idHash: bytes().primaryKey(),
+});

@@ -32,6 +32,8 @@ export const syncPushes = pgTable(
     userId: owner(),
     position: bigint({ mode: 'number' }).notNull(),
     token: uuid().notNull(),
+    /** The size of all the user's rows after this push, so that the quota needs no sum. */
+    accountBytes: bigint({ mode: 'number' }).notNull(),
   },
   (table) => [primaryKey({ name: 'sync_pushes_key', columns: [table.userId, table.position] })],
 );

@@ -9,6 +9,10 @@ import { ApiError } from '../../http/ApiError';
 import type { InputOf } from '../../http/route';
 import { redeemCode } from '../auth/emailCodes.service';
 import { forgetLimits } from '../limits/limits.service';
+import { readSettings } from '../sync/readSettings';
+import { ADDRESS_CHANGE_MAIL } from './addressChangeMail';
+import { recordDeletion } from './formerAccounts';
+import { readProfile } from './profile.service';
 import { emailColumns, hashEmail, openEmail } from './storedEmail';
 
 const UNIQUE_VIOLATION = '23505';
@@ -21,12 +25,30 @@ export async function changeEmail(
 ): Promise<void> {
   const { db, keys } = dependencies;
   await redeemCode(dependencies, proof);
+  const { email: oldEmail } = await readProfile(dependencies, userId);
   try {
     const address = emailColumns(keys, userId, proof.email);
     await db.update(users).set(address).where(eq(users.id, userId));
   } catch (error) {
     if (describeError(error).code !== UNIQUE_VIOLATION) throw error;
     throw new ApiError('email_taken', 'Another account uses this address.');
+  }
+  if (oldEmail && oldEmail !== proof.email) await tellOldAddress(dependencies, userId, oldEmail);
+}
+
+/** Never rejects: a mailbox that has closed is a common reason for the change. */
+async function tellOldAddress(
+  dependencies: Dependencies,
+  userId: string,
+  to: string,
+): Promise<void> {
+  const { mailer, site, logger } = dependencies;
+  try {
+    const { locale } = await readSettings(dependencies, userId);
+    const notice = ADDRESS_CHANGE_MAIL[locale ?? 'en'](userId);
+    await mailer.send({ to, replyTo: site.supportEmail, ...notice });
+  } catch (error) {
+    logger.warn({ error: describeError(error) }, 'old address not told');
   }
 }
 
@@ -43,6 +65,7 @@ export function eraseAccount(dependencies: Dependencies, userId: string): Promis
       .from(sessions)
       .where(eq(sessions.userId, userId));
     await tx.insert(deletedTokens).select(tokens);
+    await recordDeletion(tx, userId);
     await tx.delete(users).where(eq(users.id, userId));
     await tx.delete(passkeyChallenges).where(eq(passkeyChallenges.userId, userId));
     await forgetLimits(dependencies, tx, userId);

@@ -1,5 +1,7 @@
-import { requestEmailCode, signOut, verifyEmailCode } from '@pado/core/api/auth';
+import { checkDeletion, requestEmailCode, signOut, verifyEmailCode } from '@pado/core/api/auth';
+import { ApiError } from '../../http/ApiError';
 import { route } from '../../http/route';
+import { wasDeleted } from '../account/formerAccounts';
 import { spendIpLimit } from '../limits/limits.service';
 import { sendCode, signInWithCode } from './emailCodes.service';
 import { endSession } from './sessions.service';
@@ -16,6 +18,11 @@ export const authRoutes = [
   }),
   route(signOut, async (dependencies, { user }) => {
     await endSession(dependencies, user.id, user.sessionId);
+    return {};
+  }),
+  route(checkDeletion, async ({ db }, { input: { id } }) => {
+    if (await wasDeleted(db, id))
+      throw new ApiError('account_deleted', 'This account was deleted.');
     return {};
   }),
 ];

@@ -3,8 +3,11 @@ import { requestEmailCode, signOut, verifyEmailCode } from '@pado/core/api/auth'
 import { MINUTE_MS } from '@pado/core/time/localTime';
 import { afterAll, describe, expect, test } from 'vitest';
 import { startTestServer } from '../../../../test/support/server';
+import { DEFAULT_LIMITS } from '../../limits';
 
-const server = await startTestServer();
+const server = await startTestServer({
+  limits: { codesPerAddress: DEFAULT_LIMITS.codesPerAddress },
+});
 afterAll(server.close);
 
 const REFUSED = { status: 400, code: 'code_refused' };
@@ -64,11 +67,19 @@ describe('signing in by e-mail', () => {
     await expect(verify('theirs@example.com', code)).rejects.toMatchObject(REFUSED);
   });
 
-  test('says so when mail is down, and works once it is back', async () => {
+  test('says so when mail is down, which costs neither the last code nor the next', async () => {
+    const email = 'down@example.com';
+    const code = await mailCode(email);
     await server.mailbox.stop();
-    await expect(mailCode('down@example.com')).rejects.toMatchObject({ code: 'mail_unavailable' });
+    const refusals = [];
+    for (let tries = 0; tries < DEFAULT_LIMITS.codesPerAddress.max; tries++) {
+      refusals.push(await mailCode(email).catch((refusal) => refusal.code));
+    }
     await server.mailbox.restart();
-    expect(await server.signUp({ email: 'down@example.com' })).toMatchObject({ isNew: true });
+
+    expect(new Set(refusals)).toEqual(new Set(['mail_unavailable']));
+    expect(await verify(email, code)).toMatchObject({ isNew: true });
+    expect(await server.signUp({ email })).toMatchObject({ isNew: false });
   });
 });
 

@@ -1,4 +1,4 @@
-import { randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
+import { randomInt, timingSafeEqual } from 'node:crypto';
 import {
   EMAIL_CODE_DIGITS,
   EMAIL_CODE_MINUTES,
@@ -14,12 +14,14 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import type { InputOf } from '../../http/route';
 import type { Keys } from '../../keys';
+import { idForNewAccount } from '../account/formerAccounts';
 import { emailColumns, hashEmail } from '../account/storedEmail';
-import { spendLimit } from '../limits/limits.service';
+import { refundLimit, spendLimit } from '../limits/limits.service';
 import { CODE_MAIL } from './codeMail';
 import { startSession } from './sessions.service';
 
 const TRIES_PER_CODE = 5;
+const ADDRESS_LIMITS = ['codesPerAddress', 'dailyCodesPerAddress'] as const;
 
 const hashCode = (keys: Keys, email: string, code: string): Buffer =>
   keys.hash('email-code', `${email}:${code}`);
@@ -33,10 +35,15 @@ export async function sendCode(
   { email, locale }: InputOf<typeof requestEmailCode>,
 ): Promise<void> {
   const { db, keys, mailer, now } = dependencies;
-  await spendLimit(dependencies, 'codesPerAddress', email);
-  await spendLimit(dependencies, 'dailyCodesPerAddress', email);
+  for (const limit of ADDRESS_LIMITS) await spendLimit(dependencies, limit, email);
 
   const code = String(randomInt(10 ** EMAIL_CODE_DIGITS)).padStart(EMAIL_CODE_DIGITS, '0');
+  await mailer.send({ to: email, ...CODE_MAIL[locale](code) }).catch(async (cause: unknown) => {
+    for (const limit of ADDRESS_LIMITS) await refundLimit(dependencies, limit, email);
+    throw new ApiError('mail_unavailable', 'The code could not be mailed.', { cause });
+  });
+
+  // Only now: a code that was not counted must neither be open to guesses nor cancel the last.
   const fresh = {
     codeHash: hashCode(keys, email, code),
     triesLeft: TRIES_PER_CODE,
@@ -46,10 +53,6 @@ export async function sendCode(
     .insert(emailCodes)
     .values({ emailHash: hashEmail(keys, email), ...fresh })
     .onConflictDoUpdate({ target: emailCodes.emailHash, set: fresh });
-
-  await mailer.send({ to: email, ...CODE_MAIL[locale](code) }).catch((cause: unknown) => {
-    throw new ApiError('mail_unavailable', 'The code could not be mailed.', { cause });
-  });
 }
 
 /** Proves that the caller reads that mailbox, and uses the code up. */
@@ -76,12 +79,12 @@ export async function redeemCode(
 
 export async function signInWithCode(
   dependencies: Dependencies,
-  { email, code, phoneName }: InputOf<typeof verifyEmailCode>,
+  { email, code, phoneName, formerId }: InputOf<typeof verifyEmailCode>,
 ): Promise<SignIn> {
   const { db, keys, now } = dependencies;
   await redeemCode(dependencies, { email, code });
 
-  const newId = randomUUID();
+  const newId = await idForNewAccount(db, formerId);
   // The update changes nothing: it makes one statement return the account, new or not.
   const [account] = await db
     .insert(users)

@@ -1,4 +1,4 @@
-import { inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../../database/connection';
 import { rateLimits } from '../../database/tables/server';
 import type { Dependencies } from '../../dependencies';
@@ -8,7 +8,7 @@ import { networkOf } from './networkOf';
 
 /** Counts one use by `subject` (an address, a user's id), and refuses it when over the limit. */
 export async function spendLimit(
-  { db, keys, limits, now }: Dependencies,
+  { db, keys, limits, now }: Omit<Dependencies, 'db'> & { db: Queryable },
   name: keyof Limits,
   subject: string,
 ): Promise<void> {
@@ -30,6 +30,18 @@ export async function spendLimit(
     const retryAfterMs = window.expiresAt - time;
     throw new ApiError('rate_limited', 'Too many requests. Try again later.', { retryAfterMs });
   }
+}
+
+/** Takes back a use that failed through no fault of the caller's. */
+export async function refundLimit(
+  { db, keys }: Dependencies,
+  name: keyof Limits,
+  subject: string,
+): Promise<void> {
+  await db
+    .update(rateLimits)
+    .set({ count: sql`greatest(${rateLimits.count} - 1, 0)` })
+    .where(eq(rateLimits.key, keys.hash(name, subject)));
 }
 
 export function spendIpLimit(

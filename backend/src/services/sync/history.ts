@@ -3,10 +3,10 @@ import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 type Given<Value> = Value | Placeholder | null;
 
-/** The position and token of the user's newest push; no row if there has been none. */
+/** The user's newest push; no row if there has been none. */
 export function newestPush(userId: Given<string>): SQL {
   return sql`
-    select position, token from sync_pushes where user_id = ${userId}
+    select position, token, account_bytes from sync_pushes where user_id = ${userId}
     order by position desc limit 1`;
 }
 

@@ -5,6 +5,8 @@ import { sql } from 'drizzle-orm';
 import { prepared } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { JsonText } from '../../http/JsonText';
+import { spendLimit } from '../limits/limits.service';
+import { BATCH_BYTES } from './allowance';
 import { isInHistory, newestPush } from './history';
 import { openBody } from './storedRow';
 
@@ -50,14 +52,18 @@ const findPage = prepared((db) =>
 );
 
 export async function pull(
-  { db, keys }: Dependencies,
+  dependencies: Dependencies,
   userId: string,
   since: string | undefined,
 ): Promise<PulledPage | JsonText> {
+  const { db, keys } = dependencies;
   const cursor = since ? parseCursor(since) : { position: 0, token: null };
   const [page] = await findPage(db).execute({ userId, ...cursor });
   const restarted = (page?.start ?? 0) !== cursor.position;
   if (!page) return { rows: [], cursor: null, remaining: 0, restarted };
+
+  const hexDigits = page.bodies?.length ?? 0;
+  if (hexDigits > 2 * BATCH_BYTES) await spendLimit(dependencies, 'syncBatchesPerUser', userId);
 
   const bodies = page.bodies?.split(',') ?? [];
   const rows = bodies.map((body) => openBody(keys, userId, Buffer.from(body, 'hex')));

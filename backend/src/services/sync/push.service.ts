@@ -2,12 +2,7 @@ import type { ResponseOf } from '@pado/core/api/contract';
 import type { pushRows } from '@pado/core/api/sync';
 import { checkRow } from '@pado/core/sync/checkRow';
 import { parseCursor } from '@pado/core/sync/cursor';
-import {
-  type Judgement,
-  judgePush,
-  type PushContext,
-  type StoredVersion,
-} from '@pado/core/sync/judgePush';
+import { judgePush, type PushContext, type StoredVersion } from '@pado/core/sync/judgePush';
 import { PURGE_AFTER_MS } from '@pado/core/sync/limits';
 import { rowKey, type SyncRow } from '@pado/core/sync/syncRow';
 import { type Param, sql } from 'drizzle-orm';
@@ -15,8 +10,23 @@ import { type Queryable, transaction } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import type { InputOf } from '../../http/route';
+import { spendLimit } from '../limits/limits.service';
+import { ACCOUNT_BYTES, BATCH_BYTES, BATCH_ROWS, refuseGrowth } from './allowance';
 import { isInHistory, newestPush } from './history';
 import { sealBody } from './storedRow';
+
+type HeldRow = StoredVersion & Pick<SyncRow, 'kind' | 'id'> & { bytes: number };
+
+interface Held extends Omit<PushContext, 'now'> {
+  stored: ReadonlyMap<string, HeldRow>;
+  accountBytes: number;
+}
+
+interface SealedWrite {
+  row: SyncRow;
+  position: number;
+  body: Buffer;
+}
 
 export function push(
   dependencies: Dependencies,
@@ -25,14 +35,30 @@ export function push(
 ): Promise<ResponseOf<typeof pushRows>> {
   const offers = rows.map(checkRow);
   const validRows = offers.flatMap((offer) => ('row' in offer ? offer.row : []));
+  const seal = (row: SyncRow): Buffer => sealBody(dependencies.keys, userId, row);
 
   return transaction(dependencies.db, async (tx) => {
     await lockUser(tx, userId);
     const held = await readHeld(tx, userId, since, validRows);
-    const { answers, writes } = judgePush(offers, { ...held, now: dependencies.now() });
-    if (writes.length > 0) await store(tx, dependencies, userId, writes);
+    const isFull = held.accountBytes >= ACCOUNT_BYTES;
+    const allowed = isFull ? refuseGrowth(offers, held.stored, (row) => seal(row).length) : offers;
+    const { answers, writes } = judgePush(allowed, { ...held, now: dependencies.now() });
+
+    const sealed = writes.map((write) => ({ ...write, body: seal(write.row) }));
+    const added = total(sealed, ({ body }) => body.length);
+    const replaced = total(sealed, ({ row }) => held.stored.get(rowKey(row))?.bytes ?? 0);
+    if (added > BATCH_BYTES || (held.head % BATCH_ROWS) + rows.length >= BATCH_ROWS) {
+      await spendLimit({ ...dependencies, db: tx }, 'syncBatchesPerUser', userId);
+    }
+    if (sealed.length > 0) {
+      await store(tx, dependencies, userId, sealed, held.accountBytes + added - replaced);
+    }
     return { answers };
   });
+}
+
+function total<Item>(items: Item[], valueOf: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + valueOf(item), 0);
 }
 
 /** One user's pushes commit in the order of their positions, so a pull never steps over a row. */
@@ -53,15 +79,15 @@ async function readHeld(
   userId: string,
   since: string | undefined,
   rows: SyncRow[],
-): Promise<Omit<PushContext, 'now'>> {
+): Promise<Held> {
   const cursor = since ? parseCursor(since) : null;
   const result = await tx.execute<{
-    head: string | null;
+    newest: { position: number; account_bytes: number } | null;
     known: boolean;
-    versions: (StoredVersion & Pick<SyncRow, 'kind' | 'id'>)[] | null;
+    versions: HeldRow[] | null;
   }>(sql`
     select
-      (select position from (${newestPush(userId)}) newest) as head,
+      (select to_json(newest) from (${newestPush(userId)}) newest) as newest,
       ${cursor ? isInHistory(userId, cursor) : sql`true`} as known,
       json_agg(held) as versions
     from unnest(
@@ -69,13 +95,16 @@ async function readHeld(
       ${column(rows, (row) => row.id)}::text[]
     ) offered (kind, id)
     cross join lateral (
-      select kind, id, position, updated_at as "updatedAt", install_id as "installId"
+      select
+        kind, id, position, updated_at as "updatedAt", install_id as "installId",
+        octet_length(sealed_body) as bytes
       from sync_rows
       where (user_id, kind, id) = (${userId}, offered.kind, offered.id) limit 1
     ) held`);
   const [found] = result.rows;
   return {
-    head: Number(found?.head ?? 0),
+    head: found?.newest?.position ?? 0,
+    accountBytes: found?.newest?.account_bytes ?? 0,
     pulledTo: found?.known ? (cursor?.position ?? 0) : null,
     stored: new Map(found?.versions?.map((version) => [rowKey(version), version])),
   };
@@ -83,9 +112,10 @@ async function readHeld(
 
 async function store(
   tx: Queryable,
-  { keys, now }: Dependencies,
+  { now }: Dependencies,
   userId: string,
-  writes: Judgement['writes'],
+  writes: SealedWrite[],
+  accountBytes: number,
 ): Promise<void> {
   await tx.execute(sql`
     with written as (
@@ -97,7 +127,7 @@ async function store(
         ${column(writes, ({ position }) => position)}::bigint[],
         ${column(writes, ({ row }) => row.updatedAt)}::bigint[],
         ${column(writes, ({ row }) => row.installId)}::text[],
-        ${column(writes, ({ row }) => sealBody(keys, userId, row))}::bytea[],
+        ${column(writes, ({ body }) => body)}::bytea[],
         ${column(writes, ({ row }) => (row.deleted ? now() + PURGE_AFTER_MS : null))}::bigint[])
       on conflict (user_id, kind, id) do update set
         (position, updated_at, install_id, sealed_body, purge_at) = (
@@ -105,6 +135,6 @@ async function store(
           excluded.sealed_body, excluded.purge_at)
       returning position
     )
-    insert into sync_pushes (user_id, position, token)
-    select ${userId}::uuid, max(position), gen_random_uuid() from written`);
+    insert into sync_pushes (user_id, position, token, account_bytes)
+    select ${userId}::uuid, max(position), gen_random_uuid(), ${accountBytes}::bigint from written`);
 }
