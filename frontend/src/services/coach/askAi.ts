@@ -18,6 +18,11 @@ export function askerOf({ preferences, device }: Session): Asker {
   };
 }
 
+/** Before a request with notes is made: another phone may have deleted them, or stopped sharing. */
+export async function catchUpOnNotes(session: Session): Promise<void> {
+  if (session.settings.getState().notesConsent) await syncNow(session);
+}
+
 /** The latest notes of these days, or none unless the user shares them. */
 export async function sharedNotes(
   { settings, db }: Session,

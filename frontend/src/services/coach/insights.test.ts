@@ -116,6 +116,22 @@ describe('shared notes', () => {
     expect((await readDailyInsight(session)).text).toBeNull();
   });
 
+  it.each([
+    ['stopped sharing them', (session) => setAiConsent(session, true)],
+    ['deleted them', (session) => edit(session, entry, { note: null })],
+  ])('do not leave a phone after another has %s', async (_, takeBack) => {
+    const { session, email } = await aPhone({ settings, rows: { entry: [entry] } });
+    await syncNow(session);
+    const other = await openTestPhone({ server, time, email });
+    await unlock(other.session, await readRecoveryCode(session));
+    await takeBack(other.session);
+    await syncNow(other.session);
+
+    const call = vi.spyOn(session.api, 'call');
+    expect((await openHome(session)).text).not.toBeNull();
+    expect(JSON.stringify(call.mock.calls)).not.toContain('가가');
+  });
+
   it('need a new consent after AI has been off', async () => {
     const { session } = await aPhone({ settings, rows: { entry: [entry] } });
     await setAiConsent(session, false);

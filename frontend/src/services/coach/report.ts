@@ -9,7 +9,7 @@ import { deleteRows } from '../../database/rows';
 import { currentAnalysis } from '../analysis/currentTriggers';
 import { readReport } from '../charts/readCharts';
 import type { Session } from '../session/Session';
-import { askAi, askerOf, sharedNotes } from './askAi';
+import { askAi, askerOf, catchUpOnNotes, sharedNotes } from './askAi';
 import { describeTriggers } from './triggerWording';
 
 const LONGEST_PERIOD_DAYS = 31;
@@ -54,6 +54,7 @@ export async function reportRequest(
 export async function writeAiReport(session: Session, period: Period): Promise<void> {
   const { kind, range } = period;
   if ((await readAiReport(session, period))?.isOutdated === false) return;
+  await catchUpOnNotes(session);
   const checksum = await session.db.read((sql) => readEntriesChecksum(sql, range));
   const prepared = await reportRequest(session, period);
   if (!prepared) return;

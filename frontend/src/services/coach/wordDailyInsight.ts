@@ -9,7 +9,7 @@ import { perSession } from '../session/perSession';
 import type { Session } from '../session/Session';
 import { whenAwake } from '../session/whenAwake';
 import { today } from '../time';
-import { askAi, askerOf, sharedNotes } from './askAi';
+import { askAi, askerOf, catchUpOnNotes, sharedNotes } from './askAi';
 import { dailyChoices, readDailyInsight } from './dailyInsight';
 import { keepTriggerWording } from './triggerWording';
 
@@ -34,6 +34,7 @@ async function wordIfDue(session: Session): Promise<void> {
   if (!insight?.choice.finding || insight.text !== null) return;
 
   wordingStatusOf(session).setState({ isWriting: true });
+  await catchUpOnNotes(session);
   const { request, noteEntryIds } = await insightRequest(session, insight.choice.finding);
   const { text, triggers } = await askAi(session, wordInsight, request);
   const { date } = insight.choice;
