@@ -63,9 +63,8 @@ export function listEntriesById(sql: Sql, ids: readonly string[]): Promise<Liste
 }
 
 /** What the free limit counts: entries awaiting Undo too, but none that were imported. */
-export async function countCheckInsOn(sql: Sql, date: LocalDate): Promise<number> {
-  const isCheckIn = and(eq(entries.localDate, date), ne(entries.source, 'import'));
-  return (await sql.select({ id: entries.id }).from(entries).where(isCheckIn)).length;
+export function countCheckInsOn(sql: Sql, date: LocalDate): Promise<number> {
+  return sql.$count(entries, and(eq(entries.localDate, date), ne(entries.source, 'import')));
 }
 
 /** How many entries there are, counting no further than `limit`. */

@@ -3,6 +3,7 @@ import { v4 as uuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../device/Clock';
 import type { SqlConnection, SqlValue } from '../device/Sql';
+import { createQueue } from './createQueue';
 import type { Database, Sql, Topic, Writer } from './Database';
 import { defineLocalValue } from './localValue';
 import { migrate } from './migrate';
@@ -29,21 +30,12 @@ function builderOn(connection: SqlConnection): Sql {
   });
 }
 
-/** One connection cannot keep two transactions apart, so every call waits its turn. */
-function createQueue(): <Result>(work: () => Promise<Result>) => Promise<Result> {
-  let last: Promise<unknown> = Promise.resolve();
-  return (work) => {
-    const result = last.then(work);
-    last = result.catch(() => undefined);
-    return result;
-  };
-}
-
 export async function openDatabase(connection: SqlConnection, clock: Clock): Promise<Database> {
   await migrate(connection, migrations);
   const sql = builderOn(connection);
   const knownInstallId = await savedInstallId.read(sql);
   const installId = knownInstallId ?? uuid();
+  // One connection cannot keep two transactions apart, so every call waits its turn.
   const enqueue = createQueue();
   const listeners = new Set<Listener>();
   const mirrors: Mirror[] = [];

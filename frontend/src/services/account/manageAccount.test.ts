@@ -34,8 +34,8 @@ test('a deletion whose reply was lost is finished by trying again', async () => 
   const { session, sqlite, token } = await openTestPhone({ server });
   await server.call(deleteAccount, {}, token);
 
-  await expect(eraseAccount(session)).rejects.toMatchObject({ code: 'account_deleted' });
-  await expect.poll(() => sqlite.files.size).toBe(0);
+  await eraseAccount(session);
+  expect(sqlite.files.size).toBe(0);
 });
 
 test('the saved profile follows a passkey that is added and removed', async () => {

@@ -1,6 +1,7 @@
 import { requestEmailCode, verifyEmailCode } from '@pado/core/api/auth';
 import { getRequestOptions, registerPasskey, verifyPasskey } from '@pado/core/api/passkeys';
 import type { RunningApp } from '../session/launchApp';
+import { formerIdOf } from '../session/leftAccounts';
 import { createPasskey, orThrow } from './passkeys';
 
 export interface EmailProof {
@@ -16,7 +17,8 @@ export async function signInWithCode(
   { api, device, signIn }: RunningApp,
   proof: EmailProof,
 ): Promise<void> {
-  await signIn(await api.call(verifyEmailCode, { ...proof, phoneName: device.info.model }));
+  const phone = { phoneName: device.info.model, formerId: await formerIdOf(device, proof.email) };
+  await signIn(await api.call(verifyEmailCode, { ...proof, ...phone }));
 }
 
 export async function signUpWithPasskey({ api, device, signIn }: RunningApp): Promise<void> {

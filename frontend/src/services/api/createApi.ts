@@ -9,20 +9,21 @@ import axios, { AxiosError } from 'axios';
 import type { Device } from '../../device/Device';
 import { ApiError, type FailureCode } from './ApiError';
 
-const TIMEOUT_MS = 15_000;
+export const TIMEOUT_MS = 15_000;
 
 export interface Api {
   /** Rejects with an `ApiError`. */
   call: <Route extends Contract>(
     route: Route,
     input: RequestOf<Route>,
+    timeoutMs?: number,
   ) => Promise<ResponseOf<Route>>;
 }
 
 interface Caller {
   token: string;
-  signal: AbortSignal;
-  onRefused: (code: FailureCode) => void;
+  signal?: AbortSignal;
+  onRefused?: (code: FailureCode) => void;
 }
 
 function silenceOf(error: unknown): never {
@@ -33,7 +34,6 @@ function silenceOf(error: unknown): never {
 export function createApi(device: Device, caller?: Caller): Api {
   const http = axios.create({
     baseURL: device.apiUrl + API_PREFIX,
-    timeout: TIMEOUT_MS,
     headers: caller && { Authorization: `Bearer ${caller.token}` },
     signal: caller?.signal,
     validateStatus: null,
@@ -41,12 +41,17 @@ export function createApi(device: Device, caller?: Caller): Api {
   });
 
   return {
-    call: async <Route extends Contract>(route: Route, input: RequestOf<Route>) => {
+    call: async <Route extends Contract>(
+      route: Route,
+      input: RequestOf<Route>,
+      timeout = TIMEOUT_MS,
+    ) => {
       if (!device.online.getState()) throw new ApiError('offline');
       const { data: reply } = await http
         .request<Reply<ResponseOf<Route>> | null>({
           method: route.method,
           url: route.path,
+          timeout,
           [route.method === 'post' ? 'data' : 'params']: input,
         })
         .catch(silenceOf);
@@ -54,7 +59,7 @@ export function createApi(device: Device, caller?: Caller): Api {
 
       // Only Pado's own envelope is believed: a captive portal's 401 must sign nobody out.
       const code = reply?.success === false ? reply.error.code : 'unreachable';
-      caller?.onRefused(code);
+      caller?.onRefused?.(code);
       throw new ApiError(code);
     },
   };

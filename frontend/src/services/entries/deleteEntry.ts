@@ -30,10 +30,17 @@ export async function deleteEntry(session: Session, entryId: string): Promise<vo
   deletions.setState((all) => [...all, { entryId, timer }], true);
 }
 
-export function undoDeletions(session: Session): Promise<void> {
-  const deletions = undoableDeletions(session).getState();
-  undoableDeletions(session).setState([], true);
-  for (const { timer } of deletions) clearTimeout(timer);
-  const ids = deletions.map(({ entryId }) => entryId);
-  return session.db.write((writer) => setHidden(writer, ids, false));
+/** An Undo that fails stays on offer, with no time limit. */
+export async function undoDeletions(session: Session): Promise<void> {
+  const deletions = undoableDeletions(session);
+  const undone = deletions.getState();
+  deletions.setState([], true);
+  for (const { timer } of undone) clearTimeout(timer);
+  const ids = undone.map(({ entryId }) => entryId);
+  try {
+    await session.db.write((writer) => setHidden(writer, ids, false));
+  } catch (error) {
+    deletions.setState((since) => [...undone, ...since], true);
+    throw error;
+  }
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { draftOf } from '@pado/core/mood/draft';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { createFakeSyncServer } from '../../../../test/fakes/syncServer';
 import { anEntry } from '../../../../test/support/entries';
 import { openTestPhone } from '../../../../test/support/phone';
+import { startSyncPhone } from '../../../../test/sync/syncPhone';
 import { readRows } from '../../database/content';
 import { findEntries } from '../../database/findEntries';
 import { patchRow } from '../../database/rows';
@@ -57,6 +59,44 @@ describe('deleting', () => {
     finishDeletions(phone.session);
     expect(await stored(phone.session, 'entry')).toEqual([entry[1]]);
   });
+
+  test('an Undo that the disk refuses can be tried again', async () => {
+    const entry = anEntry();
+    const { session, device } = await openTestPhone({ rows: { entry: [entry] } });
+    await deleteEntry(session, entry.id);
+    device.sql.condition.setState('full');
+    await expect(undoDeletions(session)).rejects.toThrow(/full/);
+    device.sql.condition.setState('working');
+    await vi.advanceTimersByTimeAsync(10_000);
+    await undoDeletions(session);
+    expect(await shown(session)).toMatchObject([entry]);
+  });
+
+  test.each(['before', 'after'])(
+    'a deletion left unfinished loses to a later edit, pulled %s it is finished',
+    async (when) => {
+      let time = Date.UTC(2027, 0, 7);
+      const now = () => (time += 1000);
+      const server = createFakeSyncServer(now);
+      const [a, b] = [
+        await startSyncPhone('a', server, now),
+        await startSyncPhone('b', server, now),
+      ];
+      const entry = anEntry();
+      await a.put('entry', entry);
+      for (const phone of [a, b]) await phone.sync();
+
+      await deleteEntry(a.session, entry.id);
+      await b.edit(entry.id, { pleasure: -1 });
+      await b.sync();
+      if (when === 'before') await a.sync();
+      finishDeletions(a.session);
+      for (const phone of [a, b]) {
+        await phone.sync();
+        expect(await shown(phone.session)).toMatchObject([{ pleasure: -1 }]);
+      }
+    },
+  );
 });
 
 describe('editing', () => {

@@ -3,6 +3,7 @@ import { v4 as uuid } from 'uuid';
 import type { Database } from '../../database/Database';
 import { openDatabase } from '../../database/openDatabase';
 import type { Device } from '../../device/Device';
+import { forgetSecret } from '../sync/keys';
 
 const KEY_BYTES = 32;
 
@@ -40,4 +41,5 @@ export async function eraseAccountStore(
 ): Promise<void> {
   await db.erase();
   await device.keystore.remove(secretName(userId));
+  await forgetSecret(device, userId);
 }

@@ -6,8 +6,10 @@ import { createApi, type Api } from '../api/createApi';
 import { startBackgroundWork } from '../background';
 import { loadPreferences, type PreferenceStore } from '../preferences';
 import { listenForCheckInRequests, type CheckInRequest } from '../prompts/checkInRequests';
+import { settleLeftAccounts } from './leftAccounts';
 import { beginSession, resumeSession, type SessionHost } from './openSession';
 import type { Session, SessionEnding } from './Session';
+import { whenAwake } from './whenAwake';
 
 export interface SignInState {
   session: Session | null;
@@ -46,6 +48,7 @@ export async function launchApp(device: Device): Promise<RunningApp> {
   }
 
   enter(await resumeSession(host));
+  whenAwake({ device, onEnd: () => undefined }, () => settleLeftAccounts(device));
 
   return {
     device,

@@ -9,6 +9,7 @@ import { createApi } from '../api/createApi';
 import type { PreferenceStore } from '../preferences';
 import { eraseAccountStore, openAccountStore } from './accountStore';
 import { forgetCredentials, readCredentials, saveCredentials } from './credentials';
+import { forgetLeft, rememberLeft } from './leftAccounts';
 import { awaitsFirstPull } from './restoring';
 import type { Session, SessionEnding } from './Session';
 
@@ -24,16 +25,29 @@ async function assemble(
   token: string,
   profile: Profile,
 ): Promise<Session> {
+  const latestProfile = await db.mirror(
+    savedProfile.topic,
+    async (sql) => (await savedProfile.read(sql)) ?? profile,
+  );
   const lifetime = new AbortController();
   const cleanUps: ((ending: SessionEnding) => unknown)[] = [];
   let cleanedUp: Promise<void> | undefined;
 
   async function cleanUp(ending: SessionEnding): Promise<void> {
     lifetime.abort();
-    await Promise.allSettled(cleanUps.map((step) => Promise.resolve(ending).then(step)));
-    await (ending === 'deleted' ? eraseAccountStore(device, profile.id, db) : db.close());
-    // Last, so that a deletion which is cut short is noticed and finished at the next launch.
-    await forgetCredentials(device);
+    const { id: userId, email } = latestProfile.getState();
+    const tokens = ending === 'signedOut' ? [token] : [];
+    await Promise.allSettled([
+      // A deleted account too, so that an erasure which is cut short is finished later.
+      rememberLeft(device, { userId, email, tokens }),
+      ...cleanUps.map((step) => Promise.resolve(ending).then(step)),
+    ]);
+    try {
+      await (ending === 'deleted' ? eraseAccountStore(device, userId, db) : db.close());
+      if (ending === 'deleted') await forgetLeft(device, userId);
+    } finally {
+      await forgetCredentials(device);
+    }
   }
 
   function end(ending: SessionEnding): Promise<void> {
@@ -50,14 +64,11 @@ async function assemble(
       token,
       signal: lifetime.signal,
       onRefused: (code) => {
-        if (code === 'unauthenticated') void end('expired');
-        if (code === 'account_deleted') void end('deleted');
+        if (code === 'unauthenticated') end('expired').catch(() => undefined);
+        if (code === 'account_deleted') end('deleted').catch(() => undefined);
       },
     }),
-    profile: await db.mirror(
-      savedProfile.topic,
-      async (sql) => (await savedProfile.read(sql)) ?? profile,
-    ),
+    profile: latestProfile,
     settings: await db.mirror('setting', readSettings),
     situations: await db.mirror('situation', (sql) => readRows(sql, 'situation')),
     isRestoring: await db.mirror(awaitsFirstPull.topic, awaitsFirstPull.read),
@@ -89,5 +100,6 @@ export async function resumeSession(host: SessionHost): Promise<Session | null> 
   const profile = await db.read(savedProfile.read);
   if (profile) return assemble(host, db, credentials.token, profile);
   await db.close();
+  await forgetCredentials(host.device);
   return null;
 }

@@ -7,6 +7,7 @@ import { startSyncPhone, USER_ID } from '../../../../test/sync/syncPhone';
 import { aWireEntry } from '../../../../test/sync/wireRows';
 import { countLocked } from '../../database/lockedRows';
 import { countUnsent } from '../../database/unsentRows';
+import { ApiError } from '../api/ApiError';
 import { readRival, settleConflict } from './conflicts';
 import { codeState, secretName } from './keys';
 import { applyCode, readRecoveryCode, unlock } from './recovery';
@@ -62,6 +63,26 @@ describe('exchanging rows', () => {
     await a.edit(entry.id, { pleasure: -1 });
     await syncing;
     expect((await server.pull({})).rows).toMatchObject([{ fields: { pleasure: -1 } }]);
+  });
+
+  test('a row that is edited during every push is not taken for stuck', async () => {
+    const { push } = server;
+    let edits = 0;
+    server.push = async (input) => {
+      if (edits < 9) await a.edit(entry.id, { pleasure: ++edits / 10 });
+      return push(input);
+    };
+    await shareEntry({ unlocked: false });
+    expect(await b.rows('entry')).toMatchObject([{ pleasure: 0.9 }]);
+  });
+
+  test('a page that a slow connection cannot carry in time gets longer at the next try', async () => {
+    const { call } = a.session.api;
+    a.session.api.call = (route, input, timeoutMs = 15_000) =>
+      timeoutMs < 40_000 ? Promise.reject(new ApiError('timeout')) : call(route, input);
+    await a.put('entry', entry);
+    for (let tries = 0; tries < 3; tries++) await a.sync().catch(() => undefined);
+    expect(await a.read(countUnsent)).toBe(0);
   });
 
   test('a row that the server refuses stays on the phone and blocks no other', async () => {

@@ -22,8 +22,9 @@ export async function exchangeRows(session: Session): Promise<void> {
   }
 
   async function offer(unsent: KnownRow[]): Promise<void> {
-    for (const { row, isRefused } of await pushPage(session, unsent)) {
-      const times = (timesOffered.get(rowKey(row)) ?? 0) + 1;
+    for (const { row, status } of await pushPage(session, unsent)) {
+      const isRefused = status === 'invalid' || status === 'outdated';
+      const times = status === 'stored' ? 0 : (timesOffered.get(rowKey(row)) ?? 0) + 1;
       timesOffered.set(rowKey(row), times);
       if (isRefused || times === MAX_OFFERS) setAside.push(rowKey(row));
     }

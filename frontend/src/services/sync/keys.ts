@@ -3,6 +3,7 @@ import { createSecret, formatRecoveryCode, parseRecoveryCode } from '@pado/core/
 import { readRows } from '../../database/content';
 import type { Sql } from '../../database/Database';
 import { defineLocalValue } from '../../database/localValue';
+import type { Device } from '../../device/Device';
 import { perSession } from '../session/perSession';
 import type { Session } from '../session/Session';
 
@@ -54,6 +55,6 @@ export async function ringOpenedBy(
   return buildKeyRing({ cipher: device.cipher, userId }, secret, await readRows(sql, 'key'));
 }
 
-export function forgetSecret({ device, userId }: Session): Promise<void> {
+export function forgetSecret(device: Device, userId: string): Promise<void> {
   return device.keystore.remove(secretName(userId));
 }

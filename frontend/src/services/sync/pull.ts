@@ -4,11 +4,13 @@ import { openRow, withoutPrivateFields } from '@pado/core/sync/sealing';
 import { contentError, isKnownRow, type KnownRow, rowKey } from '@pado/core/sync/syncRow';
 import { readCopies, storeCopies, storeVersions } from '../../database/copies';
 import type { Writer } from '../../database/Database';
+import { revealEditedLater } from '../../database/hiddenEntries';
 import { defineLocalValue } from '../../database/localValue';
 import { deleteOrphanedInsights } from '../../database/rows';
 import { markAllUnsent } from '../../database/unsentRows';
 import type { Session } from '../session/Session';
 import { readKeyRing } from './keys';
+import { patientApiOf } from './patientApi';
 import { countRestored } from './restoreProgress';
 
 interface Bookmark {
@@ -19,12 +21,12 @@ interface Bookmark {
 export const bookmark = defineLocalValue<Bookmark>('syncBookmark', {});
 
 export async function pullToEnd(session: Session): Promise<void> {
-  const { api, db } = session;
+  const { db } = session;
   let hasNews = false;
   let page: PulledPage;
   do {
     const from = await db.read(bookmark.read);
-    page = await api.call(pullRows, { since: from.since });
+    page = await patientApiOf(session).call(pullRows, { since: from.since });
     if (page.rows.length > 0 || page.restarted) await applyPage(session, page, from);
     hasNews ||= page.rows.some((row) => row.installId !== db.installId);
   } while (page.remaining > 0);
@@ -69,4 +71,5 @@ async function mergeRows(writer: Writer, pulled: KnownRow[]): Promise<void> {
   const kept = merged.filter((copy, index) => copy.row !== pulled[index]);
   await storeCopies(writer, replaced);
   await storeVersions(writer, kept);
+  await revealEditedLater(writer, replaced);
 }

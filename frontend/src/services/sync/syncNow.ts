@@ -7,7 +7,6 @@ import { perSession } from '../session/perSession';
 import type { Session } from '../session/Session';
 import { whenAwake } from '../session/whenAwake';
 import { exchangeRows } from './exchangeRows';
-import { forgetSecret } from './keys';
 import { retryDelay } from './retryDelay';
 
 export interface SyncStatus {
@@ -45,11 +44,8 @@ const runnerOf = perSession((session) => {
     retry = setTimeout(() => void request(), delay);
   }
 
-  session.onEnd(async (ending) => {
-    // This last run only waits for the one under way, and cancels its retry.
-    await Promise.allSettled([request()]);
-    if (ending === 'deleted') await forgetSecret(session);
-  });
+  // This last run only waits for the one under way, and cancels its retry.
+  session.onEnd(request);
   return { status, request };
 });
 
