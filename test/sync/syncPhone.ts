@@ -34,7 +34,7 @@ export async function startSyncPhone(name, remote, now = Date.now) {
   const keystore = createFakeKeyValueStore(memory, 'keystore');
   const device = {
     info: { appVersion: '1.0.0' },
-    clock: { now },
+    clock: { now, utcOffsetAt: () => 0 },
     cipher: createFakeCipher(),
     online: memory('online', true),
     visibility: memory('visibility', 'active'),

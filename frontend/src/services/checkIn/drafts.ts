@@ -1,6 +1,7 @@
 import { emptyDraft, type Draft } from '@pado/core/mood/draft';
 import { MINUTE_MS, type LocalMoment } from '@pado/core/time/localTime';
 import { v4 as uuid } from 'uuid';
+import { readEntryCopy } from '../../database/copies';
 import { defineLocalValue } from '../../database/localValue';
 import type { Unsubscribe, Watched } from '../../device/Watched';
 import type { Session } from '../session/Session';
@@ -17,7 +18,9 @@ export const savedDraft = defineLocalValue<{ draft: Draft; touched: LocalMoment 
 /** The unfinished check-in, if there is one. Left for long, it keeps the time it was felt. */
 export async function openDraft({ db, device }: Session): Promise<Draft> {
   const saved = await db.read(savedDraft.read);
-  if (!saved) return emptyDraft(uuid());
+  // A keyboard can finish a syllable just after Save, and saving that id again would do nothing.
+  const isSpent = saved && (await db.read((sql) => readEntryCopy(sql, saved.draft.id)));
+  if (!saved || isSpent) return emptyDraft(uuid());
   const { draft, touched } = saved;
   const isStale = device.clock.now() - touched.createdAt > STILL_NOW_MS;
   return isStale ? { ...draft, moment: draft.moment ?? touched } : draft;
