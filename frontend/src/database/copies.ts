@@ -69,6 +69,11 @@ export async function findCopies(
   return records.map((record) => toCopy(record, contents.get(rowKey(record))));
 }
 
+export async function hasCopy(sql: Sql, where: SQL | undefined): Promise<boolean> {
+  const found = await sql.select({ id: rowVersions.id }).from(rowVersions).where(where).limit(1);
+  return found.length > 0;
+}
+
 /** This phone's copies of the given rows, by `rowKey`. */
 export async function readCopies(
   sql: Sql,

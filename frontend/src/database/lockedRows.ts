@@ -1,8 +1,8 @@
 import { PAGE_ROWS } from '@pado/core/sync/limits';
 import type { LocalCopy } from '@pado/core/sync/mergePulled';
 import type { KnownRow } from '@pado/core/sync/syncRow';
-import { and, count, sql as fragment, like, or, type SQL } from 'drizzle-orm';
-import { findCopies } from './copies';
+import { and, count, sql as fragment, like, or } from 'drizzle-orm';
+import { findCopies, hasCopy } from './copies';
 import type { Sql } from './Database';
 import { isLocked, rowVersions } from './tables/rowVersions';
 
@@ -25,19 +25,14 @@ export async function countLocked(sql: Sql): Promise<LockedCounts> {
   return counts;
 }
 
-async function exists(sql: Sql, where: SQL | undefined): Promise<boolean> {
-  const found = await sql.select({ id }).from(rowVersions).where(where).limit(1);
-  return found.length > 0;
-}
-
 export function hasLocked(sql: Sql): Promise<boolean> {
-  return exists(sql, isLocked);
+  return hasCopy(sql, isLocked);
 }
 
 /** Whether a locked envelope, in a row or in one of its rivals, names any of these keys. */
 export function awaitsAnyKey(sql: Sql, keyIds: string[]): Promise<boolean> {
   const patterns = keyIds.map((keyId) => `%.${keyId}.%`);
-  return exists(sql, or(...patterns.flatMap((key) => [like(locked, key), like(rivals, key)])));
+  return hasCopy(sql, or(...patterns.flatMap((key) => [like(locked, key), like(rivals, key)])));
 }
 
 /** A page of the rows that have a locked part. */

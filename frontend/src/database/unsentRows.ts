@@ -3,7 +3,7 @@ import { PAGE_ROWS } from '@pado/core/sync/limits';
 import type { LocalCopy } from '@pado/core/sync/mergePulled';
 import type { KnownRow } from '@pado/core/sync/syncRow';
 import { and, eq, sql as fragment } from 'drizzle-orm';
-import { findCopies } from './copies';
+import { findCopies, hasCopy } from './copies';
 import type { Sql, Writer } from './Database';
 import { isUnsent, rowVersions } from './tables/rowVersions';
 
@@ -12,6 +12,10 @@ const { kind, id, updatedAt } = rowVersions;
 /** Changes that the server is not yet known to hold, of one kind or of every kind. */
 export async function countUnsent(sql: Sql, only?: RowKind): Promise<number> {
   return sql.$count(rowVersions, and(isUnsent, only && eq(kind, only)));
+}
+
+export function hasUnsent(sql: Sql): Promise<boolean> {
+  return hasCopy(sql, isUnsent);
 }
 
 /** The next page of them, without those whose `rowKey` is in `except`. */

@@ -18,9 +18,12 @@ export function useSyncFact<Fact>(
   }).data;
 }
 
-export function useSyncStatus(): SyncStatus & { unsent: number } {
-  const status = useWatched(syncStatusOf(useSession()));
-  return { ...status, unsent: useSyncFact('unsent', countUnsent) ?? 0 };
+export function useSyncStatus(): SyncStatus {
+  return useWatched(syncStatusOf(useSession()));
+}
+
+export function useUnsentCount(): number {
+  return useSyncFact('unsent', countUnsent) ?? 0;
 }
 
 export function useHasLocked(): boolean | undefined {

@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { useT } from '../../i18n/useT';
 import { leaveAccount } from '../../services/account/manageAccount';
 import { useProfile } from '../../store/useSession';
-import { useSyncStatus } from '../../store/useSync';
+import { useUnsentCount } from '../../store/useSync';
 import { useAction } from '../shared/useAction';
 
 export function SignOutRow(): ReactElement {
@@ -16,7 +16,7 @@ export function SignOutRow(): ReactElement {
   const { email } = useProfile();
   const [isAsking, setIsAsking] = useState(false);
   const signOut = useAction(leaveAccount);
-  const count = useSyncStatus().unsent;
+  const count = useUnsentCount();
   return (
     <>
       <ListRow icon={LogOut} label={t('signOut.label')} onPress={() => setIsAsking(true)} />

@@ -16,7 +16,7 @@ import { lastSyncedAt, syncNow } from '../../services/sync/syncNow';
 import { useDevice } from '../../store/useApp';
 import { useToday } from '../../store/useClock';
 import { useLocalValue } from '../../store/useLocalQuery';
-import { useHasLocked, useSyncStatus } from '../../store/useSync';
+import { useHasLocked, useSyncStatus, useUnsentCount } from '../../store/useSync';
 import { size } from '../../theme/sizes';
 import { useTheme } from '../../theme/Theme';
 import { useRouter } from '../routes';
@@ -67,7 +67,8 @@ function BackupNowRow(): ReactElement {
   const t = useT('sync');
   const locale = useLocale();
   const { colours } = useTheme();
-  const { isSyncing, failure, unsent } = useSyncStatus();
+  const { isSyncing, failure } = useSyncStatus();
+  const unsent = useUnsentCount();
   const lastSync = useLastSyncText();
   const backUp = useAction((session) => syncNow(session).then(() => showToast(t('backup.done'))));
   const waiting = unsent > 0 ? `${t('backup.waiting', { count: unsent })} ` : '';

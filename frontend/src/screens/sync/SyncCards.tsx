@@ -5,6 +5,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { readConflictIds } from '../../database/copies';
+import { hasUnsent } from '../../database/unsentRows';
 import { useT } from '../../i18n/useT';
 import { bookmark } from '../../services/sync/pull';
 import { useLocalValue } from '../../store/useLocalQuery';
@@ -15,11 +16,12 @@ import { KeyCards } from './KeyCards';
 /** What sync has to say on Home. While all is well, that is nothing. */
 export function SyncCards(): ReactElement {
   const t = useT('sync');
-  const { failure, unsent } = useSyncStatus();
+  const { failure } = useSyncStatus();
+  const isWaiting = useSyncFact('hasUnsent', hasUnsent);
   const needsUpdate = useLocalValue(bookmark).data?.skippedBy !== undefined;
   return (
     <>
-      {failure && unsent > 0 && <Notice icon={CloudOff} text={t('willSyncLater')} />}
+      {failure && isWaiting && <Notice icon={CloudOff} text={t('willSyncLater')} />}
       {needsUpdate && <Notice text={t('needsUpdate')} />}
       <ConflictsRow />
       <KeyCards />

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { defineLocalValue } from '../../database/localValue';
 import type { Watched } from '../../device/Watched';
-import { failureCodeOf } from '../api/ApiError';
+import { ApiError, failureCodeOf } from '../api/ApiError';
 import { oneAtATime } from '../oneAtATime';
 import { perSession } from '../session/perSession';
 import type { Session } from '../session/Session';
@@ -27,6 +27,8 @@ const runnerOf = perSession((session) => {
     if (session.signal.aborted) throw new Error('The session has ended.');
     status.setState({ isSyncing: true });
     try {
+      // Reading and sealing a page that cannot be sent would only keep the screens waiting.
+      if (!session.device.online.getState()) throw new ApiError('offline');
       await exchangeRows(session);
       await session.db.write((writer) => lastSyncedAt.write(writer, writer.now));
       failures = 0;
