@@ -1,7 +1,7 @@
 import type { Entry } from '@pado/core/model/entry';
 import type { HealthReading } from '@pado/core/model/health';
 import type { Locale } from '@pado/core/model/settings';
-import { EVERYDAY_WORDS, suggestLabel, type Feeling } from '@pado/core/mood/feelings';
+import { EVERYDAY_WORDS, suggestLabel, toAxisValue, type Feeling } from '@pado/core/mood/feelings';
 import {
   datesIn,
   instantAt,
@@ -28,8 +28,6 @@ const USUAL_PLEASURE = 0.18;
 const USUAL_SLEEP_HOURS = 7;
 const POSITION_NOISE_DEGREES = 0.0002;
 
-const onAxis = (value: number): number => Number(Math.max(-1, Math.min(1, value)).toFixed(2));
-
 /** A made-up office worker's days: meetings weigh, exercise lifts, and sleep matters a little. */
 export function liveInSeoul(
   { days, perDay, endsYesterday }: HistorySize,
@@ -45,9 +43,9 @@ export function liveInSeoul(
     const activity = pick(activitiesAt(hour, ['sat', 'sun'].includes(weekdayOf(localDate))));
     const [pleasure, arousal, dominance] = activity.effect;
     const mood = {
-      pleasure: onAxis(dayLevel + pleasure + 0.2 * normal()),
-      arousal: onAxis(arousal + 0.25 * normal()),
-      dominance: onAxis(dominance + 0.25 * normal()),
+      pleasure: toAxisValue(dayLevel + pleasure + 0.2 * normal()),
+      arousal: toAxisValue(arousal + 0.25 * normal()),
+      dominance: toAxisValue(dominance + 0.25 * normal()),
     };
     const octant = suggestLabel(mood);
     const { lat, lng } = PLACES[activity.place];

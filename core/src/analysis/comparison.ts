@@ -1,6 +1,7 @@
-import { Tally } from '../statistics/Tally';
+import { tallyOf } from '../statistics/Tally';
+import { countDays } from '../time/localTime';
 import type { Estimate } from './effect';
-import { countDays, type Group, type History } from './groups';
+import type { Group, History } from './groups';
 
 const CANDIDATE_DISTANCE = 0.25;
 /** Keeps a difference of exactly 0.25 from being lost to binary fractions. */
@@ -24,11 +25,7 @@ export function isCandidate(group: Group, overallMean: number): boolean {
   return Math.abs(meanPleasure(group.entries) - overallMean) >= CANDIDATE_DISTANCE - ROUNDING;
 }
 
-function tally(entries: History): Tally {
-  const pleasure = new Tally();
-  for (const entry of entries) pleasure.add(entry.pleasure);
-  return pleasure;
-}
+const tally = (entries: History) => tallyOf(entries.map((entry) => entry.pleasure));
 
 export function compareWithRest(group: Group, history: History): Comparison {
   const rest = history.filter((_, row) => group.indicator[row] === 0);

@@ -1,7 +1,7 @@
 import type { Entry } from '../model/entry';
 import type { NamedPlace } from '../model/place';
 import { clusterPlaces, type PlaceEntry } from '../places/clusterPlaces';
-import { dayPartAt, weekdayOf } from '../time/localTime';
+import { countDays, dayPartAt, weekdayOf } from '../time/localTime';
 import type { Factor } from './trigger';
 
 const MIN_ENTRIES = 4;
@@ -20,10 +20,6 @@ export interface Group {
   days: number;
   /** 1 in each of its rows and 0 in the others. */
   indicator: Float64Array;
-}
-
-export function countDays(entries: History): number {
-  return new Set(entries.map((entry) => entry.localDate)).size;
 }
 
 function entriesBy<Key>(history: History, keysOf: (entry: AnalysedEntry) => readonly Key[]) {

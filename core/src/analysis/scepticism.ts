@@ -1,4 +1,5 @@
-import { countDays, type Group, type History } from './groups';
+import { countDays } from '../time/localTime';
+import type { Group, History } from './groups';
 
 /** A history is settled once it reaches either of these. */
 export const SETTLED = { days: 28, entries: 75 };

@@ -1,13 +1,10 @@
 import { rollup, sum } from 'd3-array';
-import { NEUTRAL_REACH } from '../mood/feelings';
+import { toneOf, TONES, type PleasureTone } from '../mood/feelings';
 import type { DailyMood } from '../statistics/dailyMeans';
 import type { DateRange, LocalDate } from '../time/localTime';
 import { isInRange, monthsAround } from '../time/periods';
 
 export type LoggedDay = Pick<DailyMood, 'date' | 'count' | 'pleasure'>;
-
-export const DAY_TONES = ['low', 'neutral', 'high'] as const;
-export type DayTone = (typeof DAY_TONES)[number];
 
 /** A month or a year of the calendar. */
 export interface CalendarPage {
@@ -17,14 +14,9 @@ export interface CalendarPage {
   /** Of check-ins, as is the mean. */
   count: number;
   pleasure: number | null;
-  dayCounts: Record<DayTone, number>;
+  dayCounts: Record<PleasureTone, number>;
   /** The tone of more than half of the logged days. */
-  mainTone: DayTone | null;
-}
-
-export function toneOf({ pleasure }: { pleasure: number }): DayTone {
-  if (Math.abs(pleasure) <= NEUTRAL_REACH) return 'neutral';
-  return pleasure > 0 ? 'high' : 'low';
+  mainTone: PleasureTone | null;
 }
 
 export function calendarPage(range: DateRange, days: LoggedDay[]): CalendarPage {
@@ -37,7 +29,7 @@ export function calendarPage(range: DateRange, days: LoggedDay[]): CalendarPage 
     count,
     pleasure: count > 0 ? sum(days, (day) => day.count * day.pleasure) / count : null,
     dayCounts,
-    mainTone: DAY_TONES.find((tone) => 2 * dayCounts[tone] > days.length) ?? null,
+    mainTone: TONES.find((tone) => 2 * dayCounts[tone] > days.length) ?? null,
   };
 }
 

@@ -3,7 +3,7 @@ import { toFigure } from '../coach/facts';
 import type { Axis } from '../mood/draft';
 import type { DailyMood } from '../statistics/dailyMeans';
 import type { PeriodStatistics } from '../statistics/periodStatistics';
-import { Tally, type Summary } from '../statistics/Tally';
+import { tallyOf, type Summary } from '../statistics/Tally';
 import { welchInterval } from '../statistics/welchInterval';
 
 const MIN_DAYS = 3;
@@ -23,8 +23,7 @@ export interface Change {
  */
 function evidenceIn(days: DailyMood[], axis: Axis): Summary | null {
   const values = days.flatMap((day) => day[axis] ?? []);
-  const tally = new Tally();
-  for (const value of values) tally.add(value);
+  const tally = tallyOf(values);
   const summary = tally.summarise();
   if (!summary || summary.count < MIN_DAYS) return null;
 

@@ -6,7 +6,7 @@ import {
   type CountedEntry,
   type PeriodStatistics,
 } from '../statistics/periodStatistics';
-import { dayNumber, type DateRange, type LocalDate } from '../time/localTime';
+import { lengthOf, positionIn, type DateRange, type LocalDate } from '../time/localTime';
 import { changeOf, type Change } from './change';
 
 /** Days on each side that a smoothed day draws on. */
@@ -34,14 +34,10 @@ interface TrendSource {
   healthDays: HealthDay[];
 }
 
-export function positionIn(range: DateRange, date: LocalDate): number {
-  return dayNumber(date) - dayNumber(range.start);
-}
-
 export function trendOf(range: DateRange, source: TrendSource): Trend {
   const statistics = periodStatistics(source.entries, source.healthDays);
   const change = changeOf('pleasure', statistics, periodStatistics(source.earlierEntries));
-  return { range, length: positionIn(range, range.end) + 1, statistics, change };
+  return { range, length: lengthOf(range), statistics, change };
 }
 
 /** An axis's daily means, in runs of consecutive days. A day without a value ends the run. */

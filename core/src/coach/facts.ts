@@ -9,6 +9,7 @@ import {
   type SituationKey,
 } from '../model/situation';
 import { FEELINGS } from '../mood/feelings';
+import { clamp, toHundredths } from '../numbers';
 import { DAY_PARTS, WEEKDAYS } from '../time/localTime';
 
 // All that the AI is told is built from these: fixed words, counts and small rounded figures.
@@ -35,7 +36,7 @@ export type Subject = z.infer<typeof subject>;
 export type Direction = z.infer<typeof direction>;
 
 export function toFigure(value: number): number {
-  return Math.round(Math.max(-2, Math.min(2, value)) * 100) / 100 || 0;
+  return toHundredths(clamp(value, -2, 2));
 }
 
 export function toDirection(difference: number): Direction {

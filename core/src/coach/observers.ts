@@ -5,7 +5,8 @@ import { changeOf } from '../charts/change';
 import type { HealthDay } from '../model/health';
 import { isBuiltInSituation, type SituationKey } from '../model/situation';
 import { periodStatistics, type CountedEntry } from '../statistics/periodStatistics';
-import { addDays, dayPartAt, weekdayOf, type LocalDate } from '../time/localTime';
+import { addDays, countDays, dayPartAt, weekdayOf, type LocalDate } from '../time/localTime';
+import { isInRange } from '../time/periods';
 import { toDirection, toFigure, toSituation, toSubject } from './facts';
 import { healthLinks } from './healthLinks';
 import type { Finding, Observation } from './observation';
@@ -28,8 +29,8 @@ const found = (observation: Observation): Finding[] => [{ topic: observation.kin
 const ownId = (key?: SituationKey) => (key && !isBuiltInSituation(key) ? key : undefined);
 
 function daysAgo({ today, entries }: RecentLife, from: number, to = 0) {
-  const [start, end] = [addDays(today, -from), addDays(today, -to)];
-  return entries.filter(({ localDate }) => localDate >= start && localDate <= end);
+  const range = { start: addDays(today, -from), end: addDays(today, -to) };
+  return entries.filter(({ localDate }) => isInRange(localDate, range));
 }
 
 function timeOf({ localDate, createdAt, utcOffset }: CountedEntry) {
@@ -133,6 +134,6 @@ export const recentMoment: Observer = (life) => {
 
 export const progress: Observer = (life) => {
   const month = daysAgo(life, 29);
-  const days = new Set(month.map(({ localDate }) => localDate)).size;
+  const days = countDays(month);
   return days < 2 ? [] : found({ kind: 'progress', checkIns: month.length, days });
 };

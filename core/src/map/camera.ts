@@ -1,4 +1,5 @@
 import { extent } from 'd3-array';
+import { clamp } from '../numbers';
 import type { Box, Point } from './projection';
 
 /** The point of the world at the middle of the view. Each step of zoom doubles the scale. */
@@ -21,11 +22,6 @@ export const PLACE_ZOOM = 14;
 export function worldSize(zoom: number): number {
   'worklet';
   return 512 * 2 ** zoom;
-}
-
-function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.max(min, Math.min(max, value));
 }
 
 /** Where a point of the world is on screen, measured from the middle of the view. */

@@ -1,4 +1,5 @@
 import type { Coordinates } from '../model/place';
+import { clamp } from '../numbers';
 import { EARTH_RADIUS_METRES, RADIANS_PER_DEGREE } from '../places/distance';
 
 export interface Point {
@@ -20,7 +21,7 @@ export function contains({ left, top, right, bottom }: Box, { x, y }: Point): bo
 /** Web Mercator, with the world as a unit square whose origin is its north-west corner. */
 export function project({ lat, lng }: Coordinates): Point {
   const y = 0.5 - Math.atanh(Math.sin(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
-  return { x: lng / 360 + 0.5, y: Math.max(0, Math.min(1, y)) };
+  return { x: lng / 360 + 0.5, y: clamp(y, 0, 1) };
 }
 
 export function unproject({ x, y }: Point): Coordinates {

@@ -1,3 +1,5 @@
+import { clamp, toHundredths } from '../numbers';
+
 /** The eight corners of Pleasure-Arousal-Dominance space, from + + + to − − −. */
 export const OCTANTS = [
   'exuberant',
@@ -32,9 +34,23 @@ export interface Mood {
   dominance: number | null;
 }
 
-export const NEUTRAL_REACH = 0.15;
+const NEUTRAL_REACH = 0.15;
 
-export function octantOf(pleasure: number, arousal: number, dominance: number): Octant {
+export const TONES = ['low', 'neutral', 'high'] as const;
+export type PleasureTone = (typeof TONES)[number];
+
+export function toneOf({ pleasure }: Pick<Mood, 'pleasure'>): PleasureTone {
+  if (Math.abs(pleasure) <= NEUTRAL_REACH) return 'neutral';
+  return pleasure > 0 ? 'high' : 'low';
+}
+
+/** The nearest value that the editor can set. */
+export function toAxisValue(value: number): number {
+  'worklet';
+  return toHundredths(clamp(value, -1, 1));
+}
+
+function octantOf(pleasure: number, arousal: number, dominance: number): Octant {
   'worklet';
   const isPleasant = pleasure >= 0;
   // An untouched slider follows Pleasure, so the pad alone gives the four familiar quadrants.

@@ -1,5 +1,6 @@
 import KDBush from 'kdbush';
 import type { Coordinates } from '../model/place';
+import { clamp } from '../numbers';
 import { EARTH_RADIUS_METRES, RADIANS_PER_DEGREE } from './distance';
 
 /** Mercator cannot show the poles themselves. */
@@ -18,7 +19,7 @@ interface Point extends Position {
 }
 
 function project({ lat, lng }: Coordinates): Point {
-  const sine = Math.max(-MAX_SINE, Math.min(MAX_SINE, Math.sin(lat * RADIANS_PER_DEGREE)));
+  const sine = clamp(Math.sin(lat * RADIANS_PER_DEGREE), -MAX_SINE, MAX_SINE);
   return {
     x: EARTH_RADIUS_METRES * lng * RADIANS_PER_DEGREE,
     y: EARTH_RADIUS_METRES * Math.atanh(sine),

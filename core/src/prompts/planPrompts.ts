@@ -1,10 +1,17 @@
-import { addDays, datesIn, type LocalDate, localDateAt, MINUTE_MS } from '../time/localTime';
+import {
+  addDays,
+  datesIn,
+  DAY_MINUTES,
+  localDateAt,
+  MINUTE_MS,
+  type LocalDate,
+} from '../time/localTime';
 import { drawSchedule, PROMPT_GAP_MINUTES, type Random } from './drawSchedule';
-import { DAY_MINUTES, openMinutes, type PromptRule } from './promptDay';
+import { openMinutes, type PromptRule } from './promptDay';
 import { realMinutes, zonedDay } from './zonedDay';
 
 /** Android keeps 50 pending notifications and iOS 64. */
-export const MAX_PENDING_PROMPTS = 48;
+const MAX_PENDING_PROMPTS = 48;
 
 export interface PlannedDay {
   /** Everything the draw depended on. While it stays the same, so do the times. */

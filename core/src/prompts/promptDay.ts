@@ -1,9 +1,7 @@
 import { range, sort } from 'd3-array';
 import type { PromptWindow } from '../model/promptWindow';
-import { minutesOf } from '../time/localTime';
+import { DAY_MINUTES, minutesOf } from '../time/localTime';
 import { PROMPT_GAP_MINUTES } from './drawSchedule';
-
-export const DAY_MINUTES = 1440;
 
 /** What the user chose. */
 export interface PromptRule {

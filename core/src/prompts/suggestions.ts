@@ -1,8 +1,9 @@
 import { least, mean } from 'd3-array';
 import { randomLcg } from 'd3-random';
 import { WINDOW_SLOTS, type PromptWindow } from '../model/promptWindow';
+import { DAY_MINUTES } from '../time/localTime';
 import { drawSchedule } from './drawSchedule';
-import { DAY_MINUTES, inSlotOrder, openMinutes, type PromptRule } from './promptDay';
+import { inSlotOrder, openMinutes, type PromptRule } from './promptDay';
 
 const EXAMPLE_SEED = 0.3;
 

@@ -1,5 +1,4 @@
-import { dayNumber, type LocalDate, MINUTE_MS } from '../time/localTime';
-import { DAY_MINUTES } from './promptDay';
+import { DAY_MINUTES, dayNumber, MINUTE_MS, type LocalDate } from '../time/localTime';
 
 const WIDEST_OFFSET_MINUTES = 14 * 60;
 

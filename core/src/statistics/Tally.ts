@@ -23,3 +23,9 @@ export class Tally {
     return { count, mean, sd: count > 1 ? Math.sqrt(squaredDeviations / (count - 1)) : null };
   }
 }
+
+export function tallyOf(values: readonly number[]): Tally {
+  const tally = new Tally();
+  for (const value of values) tally.add(value);
+  return tally;
+}

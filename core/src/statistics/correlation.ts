@@ -1,5 +1,6 @@
 import { mean, sum } from 'd3-array';
 import type { HealthDay } from '../model/health';
+import { clamp } from '../numbers';
 import type { DailyMood } from './dailyMeans';
 
 export const MIN_PAIRED_DAYS = 7;
@@ -32,7 +33,7 @@ function pearson(pairs: Pair[]): number | null {
   const squaresY = sum(pairs, ({ y }) => (y - meanY) ** 2);
   if (Math.min(squaresX, squaresY) < NO_VARIATION) return null;
   const r = sum(pairs, ({ x, y }) => (x - meanX) * (y - meanY)) / Math.sqrt(squaresX * squaresY);
-  return Math.max(-1, Math.min(1, r));
+  return clamp(r, -1, 1);
 }
 
 /** How daily mean Pleasure moves with a health measure, over the days that have both. */

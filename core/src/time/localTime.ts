@@ -3,6 +3,7 @@ import { z } from 'zod';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MINUTES = 24 * 60;
 
 /** A calendar date as the person lived it, `YYYY-MM-DD`. Sorts as text. */
 export type LocalDate = string;
@@ -39,7 +40,7 @@ export function localDateAt(instant: number, utcOffset: number): LocalDate {
 }
 
 export function minuteOfDayAt(instant: number, utcOffset: number): number {
-  return (Math.floor(instant / MINUTE_MS) + utcOffset + 1440) % 1440;
+  return (Math.floor(instant / MINUTE_MS) + utcOffset + DAY_MINUTES) % DAY_MINUTES;
 }
 
 export function dayPartAt(instant: number, utcOffset: number): DayPart {
@@ -87,7 +88,19 @@ export function lastDays(days: number, end: LocalDate): DateRange {
   return { start: addDays(end, 1 - days), end };
 }
 
-export function datesIn({ start, end }: DateRange): LocalDate[] {
-  const length = dayNumber(end) - dayNumber(start) + 1;
-  return Array.from({ length }, (_, index) => addDays(start, index));
+/** Days since the range began. */
+export function positionIn({ start }: DateRange, date: LocalDate): number {
+  return dayNumber(date) - dayNumber(start);
+}
+
+export function lengthOf(range: DateRange): number {
+  return positionIn(range, range.end) + 1;
+}
+
+export function datesIn(range: DateRange): LocalDate[] {
+  return Array.from({ length: lengthOf(range) }, (_, index) => addDays(range.start, index));
+}
+
+export function countDays(entries: readonly { localDate: LocalDate }[]): number {
+  return new Set(entries.map((entry) => entry.localDate)).size;
 }

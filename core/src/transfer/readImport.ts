@@ -8,7 +8,7 @@ import { foldName } from './stableIds';
 import type { Zone } from './table/moments';
 import { openTable } from './table/table';
 
-export const IMPORT_LIMIT_MB = 100;
+const IMPORT_LIMIT_MB = 100;
 
 export interface ImportFile extends Reading<ArchivedEntry | UnratedEntry> {
   origin: 'pado' | 'daylio';

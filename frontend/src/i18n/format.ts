@@ -1,4 +1,5 @@
 import type { Locale } from '@pado/core/model/settings';
+import { toHundredths } from '@pado/core/numbers';
 import {
   addDays,
   clockTimeOf,
@@ -71,7 +72,7 @@ function createFormat(locale: Locale): Format {
     time: ({ createdAt, utcOffset }) => clockTime(clockTimeOf(minuteOfDayAt(createdAt, utcOffset))),
     number: (value) => numbers.format(value),
     signed: (value) => {
-      const digits = Math.abs(value).toFixed(2);
+      const digits = Math.abs(toHundredths(value)).toFixed(2);
       return digits === '0.00' ? digits : `${value > 0 ? '+' : '−'}${digits}`;
     },
     duration: (exactMinutes) => {

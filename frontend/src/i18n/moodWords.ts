@@ -4,7 +4,7 @@ import {
   type OwnSituation,
   type SituationKey,
 } from '@pado/core/model/situation';
-import { NEUTRAL_REACH, type Feeling } from '@pado/core/mood/feelings';
+import { toneOf, type Feeling } from '@pado/core/mood/feelings';
 import { translatorFor } from './translate';
 
 const STRONG_PLEASURE = 0.6;
@@ -12,9 +12,8 @@ const STRONG_PLEASURE = 0.6;
 /** Pleasure in words, from "Very unpleasant" through "So-so" to "Very pleasant". */
 export function pleasureName(locale: Locale, pleasure: number): string {
   const t = translatorFor(locale, 'mood');
-  if (Math.abs(pleasure) <= NEUTRAL_REACH) return t('pleasure.neutral');
-  if (pleasure > 0) return t(pleasure > STRONG_PLEASURE ? 'pleasure.highest' : 'pleasure.high');
-  return t(pleasure < -STRONG_PLEASURE ? 'pleasure.lowest' : 'pleasure.low');
+  if (Math.abs(pleasure) <= STRONG_PLEASURE) return t(`pleasure.${toneOf({ pleasure })}`);
+  return t(pleasure > 0 ? 'pleasure.highest' : 'pleasure.lowest');
 }
 
 /** What an entry is called: its label, or else its Pleasure in words. */

@@ -1,12 +1,19 @@
 import { localDateAt, type LocalDate, type LocalMoment } from '@pado/core/time/localTime';
 import type { Clock } from '../device/Clock';
 
+/** An instant in the zone that the phone is in now. */
+export function momentAt(clock: Clock, instant: number): LocalMoment {
+  return { createdAt: instant, utcOffset: clock.utcOffsetAt(instant) };
+}
+
+export function dateAt(clock: Clock, instant: number): LocalDate {
+  return localDateAt(instant, clock.utcOffsetAt(instant));
+}
+
 export function currentMoment(clock: Clock): LocalMoment {
-  const createdAt = clock.now();
-  return { createdAt, utcOffset: clock.utcOffsetAt(createdAt) };
+  return momentAt(clock, clock.now());
 }
 
 export function today(clock: Clock): LocalDate {
-  const { createdAt, utcOffset } = currentMoment(clock);
-  return localDateAt(createdAt, utcOffset);
+  return dateAt(clock, clock.now());
 }

@@ -17,6 +17,9 @@ export interface Colours {
   pleasure: readonly [string, string, string, string, string];
 }
 
+/** Where each colour of the ramp lies. */
+export const PLEASURE_STOPS = [-1, -0.5, 0, 0.5, 1];
+
 export const COLOURS: Record<Scheme, Colours> = {
   light: {
     background: '#FBF9F6',

@@ -1,9 +1,9 @@
 import { convertToRGBA, interpolateColor } from 'react-native-reanimated';
-import type { Colours } from './colours';
+import { PLEASURE_STOPS, type Colours } from './colours';
 
 export function pleasureColour(pleasure: number, ramp: Colours['pleasure']): string {
   'worklet';
-  return interpolateColor(pleasure, [-1, -0.5, 0, 0.5, 1], ramp, 'RGB', { gamma: 1 });
+  return interpolateColor(pleasure, PLEASURE_STOPS, ramp, 'RGB', { gamma: 1 });
 }
 
 /** The luminance at which black and white contrast equally, both above 4.5:1. */

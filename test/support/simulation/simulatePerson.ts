@@ -1,6 +1,6 @@
 import type { Entry } from '@pado/core/model/entry';
 import type { BuiltInSituation } from '@pado/core/model/situation';
-import { suggestLabel } from '@pado/core/mood/feelings';
+import { suggestLabel, toAxisValue } from '@pado/core/mood/feelings';
 import {
   datesIn,
   dayPartAt,
@@ -34,8 +34,6 @@ export interface Life {
   /** A low fortnight in a hotel, for no reason that is logged. */
   hasSlump?: boolean;
 }
-
-const onAxis = (value: number) => Math.round(100 * Math.max(-1, Math.min(1, value))) / 100 + 0;
 
 function fixAt(dice: Dice, spot: Spot | null) {
   const { lat, lng } = SPOTS[spot ?? 'office'];
@@ -71,9 +69,9 @@ export function simulatePerson(life: Life = {}): Entry[] {
         sum(causes, (cause) => cause && effects[cause]) +
         (isInSlump ? SLUMP.depth : 0);
       const mood = {
-        pleasure: onAxis(pleasure),
-        arousal: onAxis(0.35 * dice.normal()),
-        dominance: onAxis(0.4 * pleasure + 0.3 * dice.normal()),
+        pleasure: toAxisValue(pleasure),
+        arousal: toAxisValue(0.35 * dice.normal()),
+        dominance: toAxisValue(0.4 * pleasure + 0.3 * dice.normal()),
       };
       entries.push({
         id: dice.uuid(),

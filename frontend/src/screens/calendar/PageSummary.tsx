@@ -1,4 +1,5 @@
-import { DAY_TONES, toneOf, type CalendarPage } from '@pado/core/charts/calendar';
+import type { CalendarPage } from '@pado/core/charts/calendar';
+import { toneOf, TONES } from '@pado/core/mood/feelings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -21,7 +22,7 @@ export function PageSummary({ page, title }: { page: CalendarPage; title: string
   const styles = useStyles();
   const { range, days, count, dayCounts, mainTone } = page;
   const pleasure = page.pleasure ?? 0;
-  const tones = DAY_TONES.filter((tone) => dayCounts[tone] > 0);
+  const tones = TONES.filter((tone) => dayCounts[tone] > 0);
 
   return (
     <Card>

@@ -1,8 +1,9 @@
+import { toAxisValue } from '@pado/core/mood/feelings';
+
 /** The value at a point along a track that keeps `inset` free at each end, to two decimals. */
 export function valueAt(position: number, length: number, inset: number): number {
   'worklet';
-  const value = (2 * (position - inset)) / (length - 2 * inset) - 1;
-  return Math.round(100 * Math.max(-1, Math.min(1, value))) / 100 + 0; // Adding 0 turns −0 into 0.
+  return toAxisValue((2 * (position - inset)) / (length - 2 * inset) - 1);
 }
 
 /** How far from the track's middle a value lies. */

@@ -1,4 +1,5 @@
 import type { Axis } from '@pado/core/mood/draft';
+import { toAxisValue } from '@pado/core/mood/feelings';
 import { useStore } from 'zustand';
 import { useT } from '../../i18n/useT';
 import type { Editor } from './useEditor';
@@ -20,7 +21,7 @@ export function useAxis({ draft, setMood }: Editor, axis: Axis): AxisControl {
       const current = draft.getState();
       const stepped = (Math.round((current[axis] ?? 0) * STEPS_PER_UNIT) + steps) / STEPS_PER_UNIT;
       const pleasure = current.pleasure ?? (axis === 'arousal' ? 0 : null);
-      setMood({ pleasure, [axis]: Math.max(-1, Math.min(1, stepped)) });
+      setMood({ pleasure, [axis]: toAxisValue(stepped) });
     },
   };
 }

@@ -1,5 +1,5 @@
-import { toneOf } from '@pado/core/charts/calendar';
 import type { Change } from '@pado/core/charts/change';
+import { toneOf } from '@pado/core/mood/feelings';
 import { useT } from '../../i18n/useT';
 
 /** How Pleasure compares with `before`. With too little to compare, where its mean lies. */

@@ -1,11 +1,11 @@
 import type { Subscription } from '@pado/core/model/subscription';
-import { localDateAt } from '@pado/core/time/localTime';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { WaveGlyph } from '../../components/wave/WaveGlyph';
 import { useFormat, useT } from '../../i18n/useT';
+import { dateAt } from '../../services/time';
 import { useDevice } from '../../store/useApp';
 import { useProfile, useTier } from '../../store/useSession';
 import { size } from '../../theme/sizes';
@@ -19,8 +19,7 @@ export function StatusCard({ subscription }: { subscription: Subscription | null
 
   function standing(): string {
     if (premiumUntil === null) return t('status.neverPaid');
-    const day = localDateAt(premiumUntil, clock.utcOffsetAt(premiumUntil));
-    const date = format.date(day, 'dayWithYear');
+    const date = format.date(dateAt(clock, premiumUntil), 'dayWithYear');
     const renewal = subscription?.renewal;
     if (isPremium)
       return t(renewal === 'automatic' ? 'status.renews' : 'status.runsUntil', { date });

@@ -1,6 +1,6 @@
 import type { PromptWindow } from '@pado/core/model/promptWindow';
-import { DAY_MINUTES, windowLength } from '@pado/core/prompts/promptDay';
-import { minutesOf } from '@pado/core/time/localTime';
+import { windowLength } from '@pado/core/prompts/promptDay';
+import { DAY_MINUTES, minutesOf } from '@pado/core/time/localTime';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';

@@ -1,4 +1,3 @@
-import { localDateAt } from '@pado/core/time/localTime';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
@@ -13,6 +12,7 @@ import { useFormat, useLocale, useT } from '../../i18n/useT';
 import { failureText } from '../../services/api/failureText';
 import { codeState } from '../../services/sync/keys';
 import { lastSyncedAt, syncNow } from '../../services/sync/syncNow';
+import { dateAt, momentAt } from '../../services/time';
 import { useDevice } from '../../store/useApp';
 import { useToday } from '../../store/useClock';
 import { useLocalValue } from '../../store/useLocalQuery';
@@ -55,9 +55,8 @@ function useLastSyncText(): string | undefined {
   if (instant === undefined) return undefined;
   if (instant === null) return t('backup.never');
 
-  const utcOffset = clock.utcOffsetAt(instant);
-  const day = localDateAt(instant, utcOffset);
-  const time = format.time({ createdAt: instant, utcOffset });
+  const day = dateAt(clock, instant);
+  const time = format.time(momentAt(clock, instant));
   return day === today
     ? t('backup.today', { time })
     : t('backup.earlier', { date: format.date(day, 'dayWithYear'), time });

@@ -1,6 +1,7 @@
-import { positionIn, type Trend } from '@pado/core/charts/trend';
+import type { Trend } from '@pado/core/charts/trend';
 import type { Axis } from '@pado/core/mood/draft';
 import type { DailyMood } from '@pado/core/statistics/dailyMeans';
+import { positionIn } from '@pado/core/time/localTime';
 import { least } from 'd3-array';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';

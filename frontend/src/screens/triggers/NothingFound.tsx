@@ -1,7 +1,7 @@
-import { countDays } from '@pado/core/analysis/groups';
 import { SETTLED } from '@pado/core/analysis/scepticism';
 import { MIN_ENTRIES_FOR_PATTERNS, TRIGGER_WINDOW_DAYS } from '@pado/core/analysis/trigger';
 import type { Entry } from '@pado/core/model/entry';
+import { countDays } from '@pado/core/time/localTime';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { useT } from '../../i18n/useT';

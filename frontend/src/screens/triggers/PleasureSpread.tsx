@@ -1,4 +1,4 @@
-import { NEUTRAL_REACH } from '@pado/core/mood/feelings';
+import { toneOf, type PleasureTone } from '@pado/core/mood/feelings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Column, Row } from '../../components/Stack';
@@ -32,10 +32,11 @@ export function PleasureSpread({ label, values, mean }: PleasureSpreadProps): Re
     size: count((value) => Math.round(value * STEPS_EACH_WAY) === step),
   }));
   const tallest = Math.max(...bars.map((bar) => bar.size));
+  const countIn = (tone: PleasureTone) => count((pleasure) => toneOf({ pleasure }) === tone);
   const inWords = t('detail.spread', {
-    low: count((value) => value < -NEUTRAL_REACH),
-    middle: count((value) => Math.abs(value) <= NEUTRAL_REACH),
-    high: count((value) => value > NEUTRAL_REACH),
+    low: countIn('low'),
+    middle: countIn('neutral'),
+    high: countIn('high'),
   });
 
   return (

@@ -3,7 +3,7 @@ import type { Factor, Trigger } from '@pado/core/analysis/trigger';
 import type { Entry } from '@pado/core/model/entry';
 import type { NamedPlace, PlaceCategory } from '@pado/core/model/place';
 import type { OwnSituation } from '@pado/core/model/situation';
-import { NEUTRAL_REACH } from '@pado/core/mood/feelings';
+import { toneOf, type PleasureTone } from '@pado/core/mood/feelings';
 import { clusterPlaces } from '@pado/core/places/clusterPlaces';
 import { periodStatistics, type PeriodStatistics } from '@pado/core/statistics/periodStatistics';
 import { lastDays, type DateRange, type LocalDate } from '@pado/core/time/localTime';
@@ -55,13 +55,13 @@ export async function gatherReport(session: Session, options: ReportOptions): Pr
   const triggerRange = lastYear.start > range.start ? lastYear : range;
   const recent = entries.filter(({ localDate }) => localDate >= triggerRange.start);
   const triggers = findTriggers(recent, named);
-  const shareOn = (side: 1 | -1): number =>
-    entries.filter(({ pleasure }) => side * pleasure > NEUTRAL_REACH).length / entries.length;
+  const shareOf = (tone: PleasureTone): number =>
+    entries.filter((entry) => toneOf(entry) === tone).length / entries.length;
   return {
     range,
     madeOn: today(session.device.clock),
     statistics: periodStatistics(entries, health),
-    shares: { pleasant: shareOn(1), unpleasant: shareOn(-1) },
+    shares: { pleasant: shareOf('high'), unpleasant: shareOf('low') },
     situations: session.situations.getState(),
     triggers: withPlaces ? triggers : withoutPlaces(triggers),
     triggerRange,

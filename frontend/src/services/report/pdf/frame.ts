@@ -1,4 +1,4 @@
-import { dayNumber } from '@pado/core/time/localTime';
+import { lengthOf } from '@pado/core/time/localTime';
 import type { Context, Section } from './Section';
 import { BODY, PRINT } from './style';
 
@@ -17,7 +17,7 @@ export const drawTitle: Section = ({ paper, report, t, format }, top) => {
   const coverage = t('coverage', {
     count: statistics.count,
     logged: statistics.days.length,
-    days: dayNumber(range.end) - dayNumber(range.start) + 1,
+    days: lengthOf(range),
   });
   const made = t('made', { date: format.date(madeOn, 'dayWithYear') });
   paper.text(t('title'), left, top + 11, 'title');

@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { COLOURS } from '../../../theme/colours';
+import { COLOURS, PLEASURE_STOPS } from '../../../theme/colours';
 
 /** A4, in points. */
 export const PAGE = { width: 595.28, height: 841.89 };
@@ -19,4 +19,4 @@ export const TYPE = {
 } as const;
 
 /** The app's Pleasure ramp. Its own function needs the animation runtime, which a file does not. */
-export const pleasureFill = scaleLinear([-1, -0.5, 0, 0.5, 1], PRINT.pleasure).clamp(true);
+export const pleasureFill = scaleLinear(PLEASURE_STOPS, PRINT.pleasure).clamp(true);

@@ -1,5 +1,5 @@
 import { dailyMeans, type DailyMood } from '@pado/core/statistics/dailyMeans';
-import { addDays, dayNumber } from '@pado/core/time/localTime';
+import { addDays, lengthOf, positionIn } from '@pado/core/time/localTime';
 import { scaleLinear } from 'd3-scale';
 import { curveMonotoneX, line } from 'd3-shape';
 import type { Context, Section } from './Section';
@@ -25,8 +25,8 @@ interface Point extends DailyMood {
 export const drawTrend: Section = (context, top) => {
   const { paper, report, t, format } = context;
   const { start, end } = report.range;
-  const indexOf = (date: string): number => dayNumber(date) - dayNumber(start);
-  const length = indexOf(end) + 1;
+  const indexOf = (date: string): number => positionIn(report.range, date);
+  const length = lengthOf(report.range);
   const step = length <= MOST_DAILY_POINTS ? 1 : 7 * Math.ceil(length / 7 / MOST_DAILY_POINTS);
   const x = scaleLinear([0, length - 1], [PLOT.left + 5, PLOT.right - 5]);
 
