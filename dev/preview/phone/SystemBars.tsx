@@ -10,6 +10,7 @@ import { Icon } from '../../../frontend/src/components/Icon';
 import { useLocale } from '../../../frontend/src/i18n/useT';
 import { currentMoment } from '../../../frontend/src/services/time';
 import { onTick } from '../../../frontend/src/store/useClock';
+import { size } from '../../../frontend/src/theme/sizes';
 import { useTheme } from '../../../frontend/src/theme/Theme';
 
 function wallClock(): string {
@@ -38,7 +39,7 @@ export function SystemBars(): ReactElement {
       <div className="status-bar" style={{ height: insets.top }}>
         <time>{time}</time>
         {[...icons, BatteryFull].map((icon, index) => (
-          <Icon key={index} of={icon} size={16} />
+          <Icon key={index} of={icon} size={size.smallIcon} />
         ))}
       </div>
       {insets.bottom > 0 && <div className="home-bar" />}

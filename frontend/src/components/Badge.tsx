@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { radius, space } from '../theme/sizes';
+import { radius, size, space } from '../theme/sizes';
 import { themedStyles } from '../theme/themedStyles';
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -16,7 +16,7 @@ export function Badge({ label, tone = 'muted', icon }: BadgeProps): ReactElement
   const styles = useStyles();
   return (
     <Row gap="xs" style={[styles.badge, styles[tone]]}>
-      {icon && <Icon of={icon} tone={tone} size={14} />}
+      {icon && <Icon of={icon} tone={tone} size={size.tinyIcon} />}
       <Text variant="caption" weight="medium" tone={tone}>
         {label}
       </Text>

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Colours } from '../theme/colours';
 import { radius, size, space } from '../theme/sizes';
 import { useTheme } from '../theme/Theme';
 import { Icon } from './Icon';
 import { Press, type PressProps } from './Press';
+import { Spinner } from './Spinner';
 import { Text, type Tone } from './Text';
 
 const LOOKS = {
@@ -54,11 +55,7 @@ export function Button({
         style,
       ]}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={colours[tone]} />
-      ) : (
-        icon && <Icon of={icon} tone={tone} />
-      )}
+      {busy ? <Spinner tone={tone} /> : icon && <Icon of={icon} tone={tone} />}
       <Text variant={compact ? 'body' : 'subheading'} weight="semibold" tone={tone} centred>
         {label}
       </Text>

@@ -20,9 +20,9 @@ export function Card({ look = 'plain', onPress, style, ...rest }: CardProps): Re
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ colours, surfaces }) => ({
   card: { padding: space.lg, gap: space.md, borderRadius: radius.card },
-  plain: { borderWidth: 1, borderColor: colours.hairline, backgroundColor: colours.card },
+  plain: surfaces.outlined,
   tinted: { backgroundColor: colours.primaryTint },
   soft: { backgroundColor: colours.soft },
 }));

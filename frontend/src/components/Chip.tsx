@@ -44,7 +44,7 @@ export function Chip({
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ surfaces }) => ({
   chip: {
     minHeight: size.touch,
     maxWidth: '100%',
@@ -53,9 +53,7 @@ const useStyles = themedStyles(({ colours }) => ({
     gap: space.sm,
     paddingHorizontal: space.lg,
     borderRadius: radius.sheet,
-    borderWidth: 1,
-    borderColor: colours.hairline,
-    backgroundColor: colours.card,
+    ...surfaces.outlined,
   },
-  selected: { borderColor: colours.primary, backgroundColor: colours.primaryTint },
+  selected: surfaces.chosen,
 }));

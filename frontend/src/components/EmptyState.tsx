@@ -6,7 +6,7 @@ import { themedStyles } from '../theme/themedStyles';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
 import { Column } from './Stack';
-import { Text } from './Text';
+import { Heading, Text } from './Text';
 import { WaveGlyph } from './wave/WaveGlyph';
 
 const PICTURE_SIZE = 88;
@@ -33,9 +33,9 @@ export function EmptyState({ title, body, icon, action, children }: EmptyStatePr
         <WaveGlyph mood={null} size={PICTURE_SIZE} />
       )}
       <Column gap="sm" style={styles.wide}>
-        <Text role="heading" variant="heading" centred>
+        <Heading variant="heading" centred>
           {title}
-        </Text>
+        </Heading>
         <Text tone="muted" centred>
           {body}
         </Text>

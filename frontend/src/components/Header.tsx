@@ -6,7 +6,7 @@ import { useT } from '../i18n/useT';
 import { size } from '../theme/sizes';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
-import { Text } from './Text';
+import { Heading } from './Text';
 
 interface TabHeaderProps {
   title: string;
@@ -16,9 +16,7 @@ interface TabHeaderProps {
 export function TabHeader({ title, right }: TabHeaderProps): ReactElement {
   return (
     <Row spread style={styles.bar}>
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
+      <Heading variant="title">{title}</Heading>
       {right}
     </Row>
   );
@@ -46,9 +44,9 @@ export function Header({ title, left = <BackButton />, right }: HeaderProps): Re
     <Row spread style={styles.bar}>
       <View style={styles.side}>{left}</View>
       {title !== undefined && (
-        <Text role="heading" variant="subheading" maxScale={1.4} centred>
+        <Heading maxScale="oneLine" centred>
           {title}
-        </Text>
+        </Heading>
       )}
       <View style={styles.side}>{right}</View>
     </Row>

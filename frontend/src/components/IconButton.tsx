@@ -22,7 +22,7 @@ export function IconButton({ label, icon, bare, ...rest }: IconButtonProps): Rea
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ surfaces }) => ({
   target: {
     width: size.touch,
     height: size.touch,
@@ -30,5 +30,5 @@ const useStyles = themedStyles(({ colours }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  ring: { borderWidth: 1, borderColor: colours.hairline, backgroundColor: colours.card },
+  ring: surfaces.outlined,
 }));

@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { size, space } from '../theme/sizes';
@@ -7,7 +9,7 @@ import { themedStyles } from '../theme/themedStyles';
 import { Icon } from './Icon';
 import { Press, type PressProps } from './Press';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 
 export interface ListRowProps extends Partial<
   Pick<PressProps, 'onPress' | 'disabled' | 'role' | 'aria-checked' | 'haptic'>
@@ -19,6 +21,8 @@ export interface ListRowProps extends Partial<
   /** The current choice, at the row's end. */
   value?: string;
   isDestructive?: boolean;
+  /** For a row that unfolds in place instead of leading to another screen. */
+  isExpanded?: boolean;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   /** Sits under the row, outside its touch target. */
@@ -31,12 +35,15 @@ export function ListRow({
   detail,
   value,
   isDestructive,
+  isExpanded,
   trailing,
   children,
   onPress,
   ...press
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const fold = isExpanded ? ChevronUp : ChevronDown;
+  const chevron = isExpanded === undefined ? ChevronRight : fold;
   const content = (
     <>
       {icon && <Icon of={icon} tone={isDestructive ? 'danger' : 'primary'} />}
@@ -47,14 +54,10 @@ export function ListRow({
           </Text>
           {value !== undefined && <Text tone="muted">{value}</Text>}
         </Row>
-        {detail !== undefined && (
-          <Text variant="caption" tone="muted">
-            {detail}
-          </Text>
-        )}
+        {detail !== undefined && <Caption>{detail}</Caption>}
       </Column>
       {trailing === undefined && onPress ? (
-        <Icon of={ChevronRight} tone="muted" size={size.smallIcon} />
+        <Icon of={chevron} tone="muted" size={size.smallIcon} />
       ) : (
         trailing
       )}
@@ -63,7 +66,7 @@ export function ListRow({
   return (
     <View style={styles.divided}>
       {onPress ? (
-        <Press {...press} onPress={onPress} style={styles.row}>
+        <Press {...press} aria-expanded={isExpanded} onPress={onPress} style={styles.row}>
           {content}
         </Press>
       ) : (

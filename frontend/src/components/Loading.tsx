@@ -1,15 +1,14 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useT } from '../i18n/useT';
 import { space } from '../theme/sizes';
-import { useTheme } from '../theme/Theme';
+import { Spinner } from './Spinner';
 
 /** Most reads finish sooner, and a spinner that flashes looks like a fault. */
 const PATIENCE_MS = 300;
 
 export function Loading(): ReactElement {
   const t = useT('common');
-  const { colours } = useTheme();
   const [isSlow, setIsSlow] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsSlow(true), PATIENCE_MS);
@@ -17,7 +16,7 @@ export function Loading(): ReactElement {
   }, []);
   return (
     <View accessible role="progressbar" aria-label={t('loading')} aria-busy style={styles.room}>
-      {isSlow && <ActivityIndicator aria-hidden color={colours.primary} />}
+      {isSlow && <Spinner />}
     </View>
   );
 }

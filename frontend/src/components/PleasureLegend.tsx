@@ -5,7 +5,7 @@ import { useT } from '../i18n/useT';
 import { radius, space } from '../theme/sizes';
 import { useTheme } from '../theme/Theme';
 import { Row } from './Stack';
-import { Text } from './Text';
+import { Caption } from './Text';
 
 /** What the colours of Pleasure mean. A screen reader hears the figures instead. */
 export function PleasureLegend(): ReactElement {
@@ -13,9 +13,7 @@ export function PleasureLegend(): ReactElement {
   const ramp = useTheme().colours.pleasure;
   const id = useId();
   const end = (side: 'low' | 'high'): ReactElement => (
-    <Text variant="caption" tone="muted" maxScale={1.3}>
-      {t(`axis.pleasure.${side}`)}
-    </Text>
+    <Caption maxScale="picture">{t(`axis.pleasure.${side}`)}</Caption>
   );
   return (
     <Row aria-hidden>

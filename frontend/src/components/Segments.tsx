@@ -10,7 +10,7 @@ export interface Option<Value> {
   label: string;
 }
 
-interface SegmentsProps<Value> {
+export interface SegmentsProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly Option<Value>[];

@@ -15,7 +15,7 @@ import { themedStyles } from '../theme/themedStyles';
 import { IconButton } from './IconButton';
 import { useCoverScreens } from './SheetHost';
 import { Row } from './Stack';
-import { Text } from './Text';
+import { Heading } from './Text';
 import { useHardwareBack } from './useHardwareBack';
 
 export interface SheetProps {
@@ -94,9 +94,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
         >
           <View style={styles.handle} />
           <Row spread>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
+            <Heading variant="heading">{title}</Heading>
             <IconButton bare icon={X} label={t('close')} onPress={onClose} />
           </Row>
           {children}

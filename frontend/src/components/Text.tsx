@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as PlainText, type TextProps as PlainTextProps } from 'react-native';
 import { useTheme } from '../theme/Theme';
-import type { TextVariant, Weight } from '../theme/typography';
+import type { ScaleLimit, TextVariant, Weight } from '../theme/typography';
 
 export type Tone = 'ink' | 'muted' | 'primary' | 'onPrimary' | 'danger';
 
@@ -13,7 +13,7 @@ interface TextProps extends PlainTextProps {
   /** Keeps digits the same width, so changing figures hold still. */
   tabular?: boolean;
   /** Caps the system's text size, for labels inside a picture or a bar of fixed width. */
-  maxScale?: number;
+  maxScale?: ScaleLimit;
 }
 
 export function Text({
@@ -41,4 +41,13 @@ export function Text({
       ]}
     />
   );
+}
+
+/** A card's title, unless a variant makes it a screen's. */
+export function Heading(props: TextProps): ReactElement {
+  return <Text role="heading" variant="subheading" {...props} />;
+}
+
+export function Caption(props: Omit<TextProps, 'variant' | 'tone'>): ReactElement {
+  return <Text variant="caption" tone="muted" {...props} />;
 }

@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { radius, size, space } from '../theme/sizes';
 import { themedStyles } from '../theme/themedStyles';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useInputLook } from './useInputLook';
 
@@ -33,9 +33,9 @@ export function TextField({
   return (
     <Column gap="xs">
       <Row spread>
-        <Text aria-hidden variant="caption" weight="medium" tone="muted">
+        <Caption aria-hidden weight="medium">
           {label}
-        </Text>
+        </Caption>
         <Text variant="caption" tone={error ? 'danger' : 'muted'} tabular>
           {counter}
         </Text>
@@ -69,16 +69,14 @@ export function TextField({
   );
 }
 
-const useStyles = themedStyles(({ colours, font }) => ({
+const useStyles = themedStyles(({ colours, surfaces, font }) => ({
   input: {
     ...font('subheading', 'regular'),
     minHeight: size.button,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colours.hairline,
-    backgroundColor: colours.card,
+    ...surfaces.outlined,
     color: colours.ink,
   },
   multiline: { minHeight: 2.5 * size.button, textAlignVertical: 'top' },

@@ -35,7 +35,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         style={[styles.tab, isCurrent && styles.current]}
       >
         <Icon of={ICONS[name]} tone={tone} />
-        <Text variant="micro" weight={isCurrent ? 'semibold' : 'medium'} tone={tone} maxScale={1.2}>
+        <Text
+          variant="micro"
+          weight={isCurrent ? 'semibold' : 'medium'}
+          tone={tone}
+          maxScale="tight"
+        >
           {t(`tabs.${name}`)}
         </Text>
       </Press>
@@ -52,7 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         {tab('Map')}
       </View>
       <Press aria-label={t('newCheckIn')} haptic="tick" onPress={openCheckIn} style={styles.raised}>
-        <Icon of={Plus} tone="onPrimary" size={26} />
+        <Icon of={Plus} tone="onPrimary" size={size.largeIcon} />
       </Press>
     </View>
   );

@@ -4,31 +4,54 @@ import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useLocale } from '../i18n/useT';
 import { COLOURS, type Colours, type Scheme } from './colours';
 import { space } from './sizes';
-import { fontFor, type Font, type TextVariant, type Weight } from './typography';
+import {
+  fontFor,
+  SCALE_LIMITS,
+  type Font,
+  type ScaleLimit,
+  type TextVariant,
+  type Weight,
+} from './typography';
 
 const NARROW_WIDTH = 360;
 const LARGE_TEXT = 1.3;
-const LARGEST_TEXT = 2;
+
+interface Surface {
+  borderWidth: number;
+  borderColor: string;
+  backgroundColor: string;
+}
 
 export interface Theme {
   scheme: Scheme;
   colours: Colours;
+  /** The ground of a card or control, and of one that is selected. */
+  surfaces: Record<'outlined' | 'chosen', Surface>;
   gutter: number;
   textScale: number;
   /** Side-by-side text should stack. */
   isTextLarge: boolean;
-  font: (variant: TextVariant, weight?: Weight, maxScale?: number) => Font;
+  font: (variant: TextVariant, weight?: Weight, maxScale?: ScaleLimit) => Font;
 }
 
 function buildTheme(scheme: Scheme, locale: Locale, textScale: number, isNarrow: boolean): Theme {
+  const colours = COLOURS[scheme];
   return {
     scheme,
-    colours: COLOURS[scheme],
+    colours,
+    surfaces: {
+      outlined: { borderWidth: 1, borderColor: colours.hairline, backgroundColor: colours.card },
+      chosen: {
+        borderWidth: 1,
+        borderColor: colours.primary,
+        backgroundColor: colours.primaryTint,
+      },
+    },
     gutter: isNarrow ? space.lg : space.xl,
     textScale,
     isTextLarge: textScale > LARGE_TEXT,
-    font: (variant, weight, maxScale = textScale) =>
-      fontFor(locale, Math.min(textScale, maxScale), variant, weight),
+    font: (variant, weight, maxScale = 'full') =>
+      fontFor(locale, Math.min(textScale, SCALE_LIMITS[maxScale]), variant, weight),
   };
 }
 
@@ -46,7 +69,7 @@ export function ThemeProvider({ choice, textScale, children }: ThemeProviderProp
   const locale = useLocale();
   const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const theme = useMemo(
-    () => buildTheme(scheme, locale, Math.min(textScale, LARGEST_TEXT), isNarrow),
+    () => buildTheme(scheme, locale, Math.min(textScale, SCALE_LIMITS.full), isNarrow),
     [scheme, locale, textScale, isNarrow],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;

@@ -52,3 +52,6 @@ export const COLOURS: Record<Scheme, Colours> = {
     pleasure: ['#7C80F0', '#565C9E', '#4A4F52', '#B98D47', '#F7A54A'],
   },
 };
+
+/** The pad's thumb lies on the ramp, not on a surface, so it is the same in both schemes. */
+export const THUMB_COLOURS = { rim: '#FFFFFF', halo: '#FFFFFF47' };

@@ -30,6 +30,17 @@ const TYPE_SCALE = {
 } as const;
 export type TextVariant = keyof typeof TYPE_SCALE;
 
+/** How far the system's text size may enlarge words whose room does not grow with them. */
+export const SCALE_LIMITS = {
+  fixed: 1,
+  tight: 1.2,
+  picture: 1.3,
+  oneLine: 1.4,
+  roomy: 1.6,
+  full: 2,
+};
+export type ScaleLimit = keyof typeof SCALE_LIMITS;
+
 export interface Font {
   fontFamily: string;
   fontSize: number;

@@ -3,7 +3,7 @@ import { Card } from '../../components/Card';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
 import { privacy } from '../../i18n/messages/privacy';
 import { terms } from '../../i18n/messages/terms';
 import { useLocale, useT } from '../../i18n/useT';
@@ -22,9 +22,7 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {
       <Column gap="md" tabIndex={0}>
         {sections.map(({ title, body }, index) => (
           <Card key={title} look={index === 0 ? 'tinted' : 'plain'}>
-            <Text role="heading" variant="subheading">
-              {title}
-            </Text>
+            <Heading>{title}</Heading>
             {body.split('\n').map((paragraph) => (
               <Text key={paragraph} selectable>
                 {paragraph}

@@ -1,16 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
-import { size, space } from '../../theme/sizes';
+import { space } from '../../theme/sizes';
 import { useOpenLink } from '../shared/useOpenLink';
 import { type Credit, CREDITS } from './credits';
 
@@ -46,21 +43,12 @@ export function LicencesScreen(): ReactElement {
         contentContainerStyle={styles.list}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
-            <Text role="heading" variant="subheading" style={styles.group}>
-              {t(`group.${item}`)}
-            </Text>
+            <Heading style={styles.group}>{t(`group.${item}`)}</Heading>
           ) : (
             <ListRow
               label={item.name}
               detail={item.licence}
-              aria-expanded={item === opened}
-              trailing={
-                <Icon
-                  of={item === opened ? ChevronUp : ChevronDown}
-                  tone="muted"
-                  size={size.smallIcon}
-                />
-              }
+              isExpanded={item === opened}
               onPress={() => setOpened(item === opened ? undefined : item)}
             >
               {item === opened && <Licence {...item} />}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
 import { radius, space } from '../../theme/sizes';
 import { themedStyles } from '../../theme/themedStyles';
@@ -46,9 +46,9 @@ export function PageSummary({ page, title }: { page: CalendarPage; title: string
         {tones.map((tone) => (
           <Row key={tone} gap="xs">
             <View style={[styles.swatch, styles[tone]]} />
-            <Text variant="caption" tone="muted">
+            <Caption>
               {t('toneDays', { tone: mood(`pleasure.${tone}`), days: dayCounts[tone] })}
-            </Text>
+            </Caption>
           </Row>
         ))}
       </Row>

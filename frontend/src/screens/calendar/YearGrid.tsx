@@ -14,7 +14,7 @@ import type { Colours } from '../../theme/colours';
 import { pleasureColour } from '../../theme/pleasureColour';
 import { space } from '../../theme/sizes';
 import { useTheme } from '../../theme/Theme';
-import { AxisLabel, LABEL_SCALE } from '../insights/AxisLabel';
+import { AxisLabel } from '../insights/AxisLabel';
 import { useMoodLabel } from '../insights/useMoodLabel';
 
 const [COLUMNS, ROWS, MOST_WEEKS] = [3, 4, 6];
@@ -95,7 +95,7 @@ export function YearGrid({ page, bounds, onOpen }: YearGridProps): ReactElement 
             style={[styles.month, { left, top, width, height }]}
           >
             <Row spread style={styles.name}>
-              <Text variant="caption" weight="semibold" maxScale={LABEL_SCALE}>
+              <Text variant="caption" weight="semibold" maxScale="picture">
                 {format.date(first, 'month')}
               </Text>
               {month.pleasure !== null && <AxisLabel>{format.signed(month.pleasure)}</AxisLabel>}

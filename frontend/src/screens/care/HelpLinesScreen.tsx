@@ -2,9 +2,10 @@ import { HELP, type HelpLine, helpRegionOf } from '@pado/core/care/helpLines';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Header } from '../../components/Header';
+import { Introduction } from '../../components/Introduction';
 import { Screen } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { chooseHelpRegion, chosenHelpRegion } from '../../services/care/helpRegion';
 import { useDevice } from '../../store/useApp';
@@ -17,9 +18,7 @@ function LineCard({ line: { key, address, channels } }: { line: HelpLine }): Rea
   const t = useT('care');
   return (
     <Card>
-      <Text role="heading" variant="subheading">
-        {t(`line.${key}`)}
-      </Text>
+      <Heading>{t(`line.${key}`)}</Heading>
       <Row wrap>
         {channels.map((channel) => (
           <ContactButton key={channel} channel={channel} address={address} />
@@ -34,9 +33,7 @@ function EmergencyCard({ numbers }: { numbers: string[] }): ReactElement {
   return (
     <Card>
       <Column gap="xs">
-        <Text role="heading" variant="subheading">
-          {t('danger')}
-        </Text>
+        <Heading>{t('danger')}</Heading>
         <Text tone="muted">{t('dangerBody')}</Text>
       </Column>
       {numbers.length > 0 && (
@@ -60,12 +57,7 @@ export function HelpLinesScreen(): ReactElement {
   const region = choose.variables ?? saved ?? helpRegionOf(info.region);
   return (
     <Screen header={<Header title={settings('page.HelpLines')} />}>
-      <Column gap="xs">
-        <Text role="heading" variant="title">
-          {t('title')}
-        </Text>
-        <Text tone="muted">{t('body')}</Text>
-      </Column>
+      <Introduction title={t('title')} body={t('body')} />
       <RegionPicker value={region} onChange={choose.mutate} />
       {HELP[region].lines.map((line) => (
         <LineCard key={line.key} line={line} />

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { careDismissedAt, dismissCare, isInLowRun } from '../../services/care/lowMood';
 import { useLocalQuery } from '../../store/useLocalQuery';
@@ -31,9 +31,7 @@ export function LowMoodCard(): ReactElement | null {
         <Row gap="md" style={styles.heading}>
           <Icon of={HeartHandshake} tone="primary" />
           <Column grow>
-            <Text role="heading" variant="subheading">
-              {t('lowMood.title')}
-            </Text>
+            <Heading>{t('lowMood.title')}</Heading>
           </Column>
           <IconButton bare icon={X} label={t('lowMood.dismiss')} onPress={() => dismiss.mutate()} />
         </Row>

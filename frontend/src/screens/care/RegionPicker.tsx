@@ -1,8 +1,7 @@
 import { HELP_REGIONS, type HelpRegion } from '@pado/core/care/helpLines';
-import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
-import { Icon } from '../../components/Icon';
+import { ChoiceRows } from '../../components/ChoiceRows';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
@@ -16,6 +15,7 @@ interface RegionPickerProps {
 export function RegionPicker({ value, onChange }: RegionPickerProps): ReactElement {
   const t = useT('care');
   const [isOpen, setIsOpen] = useState(false);
+  const options = HELP_REGIONS.map((region) => ({ value: region, label: t(`regions.${region}`) }));
 
   function choose(region: HelpRegion): void {
     onChange(region);
@@ -34,16 +34,7 @@ export function RegionPicker({ value, onChange }: RegionPickerProps): ReactEleme
       </ListGroup>
       <Sheet isOpen={isOpen} title={t('region')} onClose={() => setIsOpen(false)}>
         <ListGroup>
-          {HELP_REGIONS.map((region) => (
-            <ListRow
-              key={region}
-              role="radio"
-              aria-checked={region === value}
-              label={t(`regions.${region}`)}
-              trailing={region === value && <Icon of={Check} tone="primary" />}
-              onPress={() => choose(region)}
-            />
-          ))}
+          <ChoiceRows label={t('region')} options={options} value={value} onChange={choose} />
         </ListGroup>
       </Sheet>
     </>

@@ -1,3 +1,5 @@
+import type { Action } from '../../components/Button';
+import { useT } from '../../i18n/useT';
 import { checkInsLeft } from '../../services/checkIn/limit';
 import { useRouter } from '../routes';
 import { useAction } from '../shared/useAction';
@@ -10,4 +12,9 @@ export function useOpenCheckIn(): () => void {
     else router.navigate('Paywall', { atLimit: 'manual' });
   });
   return () => open.mutate();
+}
+
+/** The button that empty states offer. */
+export function useCheckInAction(): Action {
+  return { label: useT('common')('checkIn'), onPress: useOpenCheckIn() };
 }

@@ -1,7 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
+import { Byline } from '../../components/Byline';
 import { useT } from '../../i18n/useT';
-import { Byline } from './Byline';
 
 /** Goes with every text that the AI wrote, and with no other. */
 export function AiMark(): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Heading } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { useTier } from '../../store/useSession';
 import { ReportPitch } from './ReportPitch';
@@ -16,9 +16,7 @@ export function AiReportCard({ report }: { report: Report }): ReactElement {
   return (
     <Card>
       <Row spread wrap>
-        <Text role="heading" variant="subheading">
-          {t(`report.title.${kind}`)}
-        </Text>
+        <Heading>{t(`report.title.${kind}`)}</Heading>
         {!isPremium && <Badge tone="primary" label={t('report.premium')} />}
       </Row>
       {isPremium ? <ReportWording key={kind + range.start} report={report} /> : <ReportPitch />}

@@ -8,7 +8,7 @@ import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { useLocale, useT } from '../../i18n/useT';
 import {
   nextRequest,
@@ -64,9 +64,7 @@ export function AiRequestPreviewScreen(): ReactElement {
       {isPremium && (
         <Segments label={t('whatIsSent')} options={options} value={kind} onChange={setKind} />
       )}
-      <Text variant="caption" tone="muted">
-        {t(`sentWhen.${kind}`)}
-      </Text>
+      <Caption>{t(`sentWhen.${kind}`)}</Caption>
       <Loaded query={query}>{(request) => <Request request={request} />}</Loaded>
     </Screen>
   );

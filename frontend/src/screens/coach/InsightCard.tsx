@@ -4,11 +4,12 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Byline } from '../../components/Byline';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { failureCodeOf, type FailureCode } from '../../services/api/ApiError';
 import { wordDailyInsight, wordingStatusOf } from '../../services/coach/wordDailyInsight';
@@ -16,7 +17,6 @@ import { useSession, useSettings } from '../../store/useSession';
 import { useWatched } from '../../store/useWatched';
 import { size, space } from '../../theme/sizes';
 import { AiMark } from './AiMark';
-import { Byline } from './Byline';
 import { CardLink } from './CardLink';
 import { LocalMark } from './LocalMark';
 import { OfferAiButton } from './OfferAiButton';
@@ -85,15 +85,9 @@ export function InsightCard(): ReactElement {
     <Card look="tinted" style={styles.card}>
       <Row gap="xs">
         <Icon of={Lightbulb} tone="primary" size={size.smallIcon} />
-        <Text
-          role="heading"
-          variant="caption"
-          weight="semibold"
-          tone="primary"
-          style={styles.title}
-        >
+        <Heading variant="caption" weight="semibold" tone="primary" style={styles.title}>
           {t('insight.title')}
-        </Text>
+        </Heading>
       </Row>
       <Insight />
     </Card>

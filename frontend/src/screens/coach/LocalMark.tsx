@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
+import { Byline } from '../../components/Byline';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useT } from '../../i18n/useT';
 import { failureCodeOf } from '../../services/api/ApiError';
-import { Byline } from './Byline';
 
 /** Marks the app's own wording, and says why if the AI's was asked for and did not come. */
 export function LocalMark({ error }: { error: unknown }): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
-import { SectionLabel } from '../../components/ListGroup';
+import { Section } from '../../components/Section';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
@@ -53,14 +53,13 @@ export function ReadableRequest({ request }: { request: AiRequest }): ReactEleme
       {fieldsOf(parts).map(([field, part]) => {
         const items = Array.isArray(part) ? part : [part];
         return (
-          <Column key={field} gap="sm">
-            <SectionLabel>{t(`field.${field}`)}</SectionLabel>
+          <Section key={field} label={t(`field.${field}`)}>
             {(items.length > 0 ? items : [null]).map((item, index) => (
               <Card key={index}>
                 <Facts field={field} value={item} />
               </Card>
             ))}
-          </Column>
+          </Section>
         );
       })}
       <Card look="soft">

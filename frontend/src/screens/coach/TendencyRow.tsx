@@ -2,7 +2,7 @@ import type { Tendency } from '@pado/core/actions/whatHelps';
 import type { ReactElement } from 'react';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { WaveGlyph } from '../../components/wave/WaveGlyph';
 import { useFormat, useT } from '../../i18n/useT';
 import { radius, space } from '../../theme/sizes';
@@ -16,9 +16,7 @@ function Outcome({ label, pleasure }: { label: string; pleasure: number }): Reac
         <WaveGlyph mood={{ pleasure, arousal: null, dominance: null }} size={space.xxl} />
         <Text variant="figure">{useFormat().signed(pleasure)}</Text>
       </Row>
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
+      <Caption>{label}</Caption>
     </Column>
   );
 }

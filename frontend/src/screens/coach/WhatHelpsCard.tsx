@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Text } from '../../components/Text';
+import { Caption, Heading, Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { currentTrackRecords } from '../../services/coach/trackRecords';
 import { useToday } from '../../store/useClock';
@@ -31,9 +31,7 @@ function StillLearning({ records }: { records: ActionRecord[] }): ReactElement {
     <>
       {explanation}
       <ProgressBar label={progress} fraction={fraction} />
-      <Text aria-hidden variant="caption" tone="muted">
-        {progress}
-      </Text>
+      <Caption aria-hidden>{progress}</Caption>
     </>
   );
 }
@@ -47,9 +45,7 @@ function Findings({ records }: { records: ActionRecord[] }): ReactElement {
       {clear.map((tendency) => (
         <TendencyRow key={tendency.action} {...tendency} />
       ))}
-      <Text variant="caption" tone="muted">
-        {t('helps.caveat')}
-      </Text>
+      <Caption>{t('helps.caveat')}</Caption>
     </>
   );
 }
@@ -63,9 +59,7 @@ export function WhatHelpsCard(): ReactElement {
   });
   return (
     <Card>
-      <Text role="heading" variant="subheading">
-        {t('helps.title')}
-      </Text>
+      <Heading>{t('helps.title')}</Heading>
       <Loaded query={query}>{(records) => <Findings records={records} />}</Loaded>
     </Card>
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption } from '../../components/Text';
 import { useMeasured } from '../../components/useMeasured';
 import { useT } from '../../i18n/useT';
 import { radius, size, space } from '../../theme/sizes';
@@ -46,12 +46,8 @@ export function DominanceSlider({ editor }: { editor: Editor }): ReactElement {
         </View>
       </GestureDetector>
       <Row spread style={styles.ends}>
-        <Text variant="caption" tone="muted" maxScale={1.5}>
-          {t('axis.dominance.low')}
-        </Text>
-        <Text variant="caption" tone="muted" maxScale={1.5}>
-          {t('axis.dominance.high')}
-        </Text>
+        <Caption maxScale="oneLine">{t('axis.dominance.low')}</Caption>
+        <Caption maxScale="oneLine">{t('axis.dominance.high')}</Caption>
       </Row>
     </View>
   );

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { Icon } from '../../components/Icon';
 import { Press } from '../../components/Press';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { LiveWave } from '../../components/wave/LiveWave';
 import { useT } from '../../i18n/useT';
 import { size } from '../../theme/sizes';
@@ -34,9 +34,9 @@ function Words({ editor }: { editor: Editor }): ReactElement {
       <Text variant="figure" numberOfLines={1}>
         {name ?? t('feeling.unset')}
       </Text>
-      <Text variant="caption" tone="muted" numberOfLines={1} maxScale={1.4}>
+      <Caption numberOfLines={1} maxScale="oneLine">
         {hint}
-      </Text>
+      </Caption>
     </Column>
   );
 }

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
-import { SectionLabel } from '../../components/ListGroup';
+import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -86,12 +86,11 @@ export function FeelingSheet({ editor, ...sheet }: EditorSheetProps): ReactEleme
   return (
     <Sheet {...sheet} title={t('feeling.sheetTitle')}>
       <WordChoice editor={editor} onClose={sheet.onClose} />
-      <Column gap="sm">
-        <SectionLabel>{t('feeling.fineTune')}</SectionLabel>
+      <Section label={t('feeling.fineTune')}>
         <AxisStepper editor={editor} axis="pleasure" />
         <AxisStepper editor={editor} axis="arousal" />
         <AxisStepper editor={editor} axis="dominance" />
-      </Column>
+      </Section>
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { PadGround } from '../../components/PadGround';
 import { Text } from '../../components/Text';
 import { useMeasured, type Size } from '../../components/useMeasured';
 import { useT } from '../../i18n/useT';
+import { THUMB_COLOURS } from '../../theme/colours';
 import { pleasureColour } from '../../theme/pleasureColour';
 import { radius, size, space } from '../../theme/sizes';
 import { useTheme } from '../../theme/Theme';
@@ -38,7 +39,7 @@ function Thumb({ editor, width, height }: Size & { editor: Editor }): ReactEleme
 
 function Edge({ side }: { side: 'left' | 'right' | 'top' | 'bottom' }): ReactElement {
   return (
-    <Text variant="caption" weight="semibold" maxScale={1.3}>
+    <Text variant="caption" weight="semibold" maxScale="picture">
       {useT('checkIn')(`pad.${side}`)}
     </Text>
   );
@@ -108,8 +109,8 @@ const useStyles = themedStyles(({ colours }) => ({
     height: THUMB_SIZE,
     borderRadius: radius.pill,
     borderWidth: 4,
-    borderColor: 'white',
-    boxShadow: `0 2px 8px ${colours.shadow}, 0 0 0 9px #FFFFFF47`,
+    borderColor: THUMB_COLOURS.rim,
+    boxShadow: `0 2px 8px ${colours.shadow}, 0 0 0 9px ${THUMB_COLOURS.halo}`,
     pointerEvents: 'none',
   },
 }));

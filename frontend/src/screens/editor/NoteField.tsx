@@ -7,10 +7,10 @@ import { useStore } from 'zustand';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useInputLook } from '../../components/useInputLook';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useInputLook } from '../../components/useInputLook';
 import { useT } from '../../i18n/useT';
-import { radius, space } from '../../theme/sizes';
+import { radius, size, space } from '../../theme/sizes';
 import { themedStyles } from '../../theme/themedStyles';
 import type { Editor } from './useEditor';
 
@@ -50,12 +50,12 @@ export function NoteField({
         style={[styles.input, isInUse && styles.inUse]}
       />
       <View style={styles.pen}>
-        <Icon of={PenLine} tone="muted" size={18} />
+        <Icon of={PenLine} tone="muted" size={size.controlIcon} />
       </View>
       {isInUse && (
         <Row spread wrap style={styles.status}>
           <Row gap="xs">
-            {!isTooLong && <Icon of={Lock} tone="muted" size={12} />}
+            {!isTooLong && <Icon of={Lock} tone="muted" size={size.tinyIcon} />}
             <Text variant="micro" tone={isTooLong ? 'danger' : 'muted'}>
               {t(isTooLong ? 'note.tooLong' : 'note.private')}
             </Text>

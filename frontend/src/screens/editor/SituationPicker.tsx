@@ -46,7 +46,7 @@ export function SituationPicker({ editor }: { editor: Editor }): ReactElement {
               onPress={() => toggle(key)}
               style={[styles.tile, isChosen && styles.chosen]}
             >
-              <Icon of={situationIcon(key)} tone={tone} size={18} />
+              <Icon of={situationIcon(key)} tone={tone} size={size.controlIcon} />
               <Text variant="caption" weight={isChosen ? 'semibold' : 'regular'} tone={tone}>
                 {nameOf(key)}
               </Text>
@@ -76,7 +76,7 @@ export function SituationPicker({ editor }: { editor: Editor }): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colours, gutter, textScale }) => ({
+const useStyles = themedStyles(({ surfaces, gutter, textScale }) => ({
   tiles: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
@@ -87,11 +87,9 @@ const useStyles = themedStyles(({ colours, gutter, textScale }) => ({
     paddingTop: space.sm,
     paddingBottom: space.xs,
     borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colours.hairline,
-    backgroundColor: colours.card,
+    ...surfaces.outlined,
   },
-  chosen: { borderColor: colours.primary, backgroundColor: colours.primaryTint },
+  chosen: surfaces.chosen,
   edgeToEdge: { marginHorizontal: -gutter },
   ownRow: { gap: space.sm, paddingHorizontal: gutter },
 }));

@@ -3,7 +3,7 @@ import type { GuideStep } from '@pado/core/actions/guideSteps';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Arrive } from '../../components/Arrive';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useT } from '../../i18n/useT';
 import { space } from '../../theme/sizes';
@@ -40,11 +40,7 @@ export function StepsGuide({ action, step, timer }: StepsGuideProps): ReactEleme
         <Text variant="figure" centred>
           {current}
         </Text>
-        {next !== undefined && (
-          <Text variant="caption" tone="muted" centred>
-            {t('guide.upNext', { next })}
-          </Text>
-        )}
+        {next !== undefined && <Caption centred>{t('guide.upNext', { next })}</Caption>}
       </Arrive>
     </>
   );

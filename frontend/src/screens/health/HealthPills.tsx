@@ -10,20 +10,18 @@ import { radius, size, space } from '../../theme/sizes';
 import { themedStyles } from '../../theme/themedStyles';
 import { useHealth } from './useHealth';
 
-/** The pills sit in Home's fixed header, which must leave room for the page. */
-const LARGEST_TEXT = 1.3;
-
 interface PillProps {
   icon: LucideIcon;
   text: string;
   spoken: string;
 }
 
+/** It sits in Home's fixed header, which must leave room for the page. */
 function Pill({ icon, text, spoken }: PillProps): ReactElement {
   return (
     <Row accessible role="img" aria-label={spoken} gap="xs" style={useStyles().pill}>
       <Icon of={icon} size={size.smallIcon} />
-      <Text variant="caption" weight="medium" maxScale={LARGEST_TEXT}>
+      <Text variant="caption" weight="medium" maxScale="picture">
         {text}
       </Text>
     </Row>
@@ -53,13 +51,11 @@ export function HealthPills(): ReactElement | null {
   );
 }
 
-const useStyles = themedStyles(({ colours, gutter }) => ({
+const useStyles = themedStyles(({ surfaces, gutter }) => ({
   pill: {
     paddingHorizontal: gutter - space.sm,
     paddingVertical: space.sm,
     borderRadius: radius.pill,
-    borderWidth: 1,
-    borderColor: colours.hairline,
-    backgroundColor: colours.card,
+    ...surfaces.outlined,
   },
 }));

@@ -9,7 +9,7 @@ import { historyFilter, type HistoryChoices } from '../../services/entries/histo
 import { useEntryPages } from '../../store/useEntryPages';
 import { useSession } from '../../store/useSession';
 import { useWatched } from '../../store/useWatched';
-import { useOpenCheckIn } from '../checkIn/useOpenCheckIn';
+import { useCheckInAction } from '../checkIn/useOpenCheckIn';
 import { EntriesByDay } from './EntriesByDay';
 import { SearchBar } from './SearchBar';
 
@@ -20,7 +20,7 @@ export function HistoryScreen(): ReactElement {
   const common = useT('common');
   const locale = useLocale();
   const own = useWatched(useSession().situations);
-  const openCheckIn = useOpenCheckIn();
+  const checkIn = useCheckInAction();
   const [isEditing, setIsEditing] = useState(false);
   const [choices, setChoices] = useState(EVERYTHING);
   const applied = useDeferredValue(choices);
@@ -58,11 +58,7 @@ export function HistoryScreen(): ReactElement {
             action={{ label: t('showEverything'), onPress: () => setChoices(EVERYTHING) }}
           />
         ) : (
-          <EmptyState
-            title={t('emptyTitle')}
-            body={t('emptyBody')}
-            action={{ label: common('checkIn'), onPress: openCheckIn }}
-          />
+          <EmptyState title={t('emptyTitle')} body={t('emptyBody')} action={checkIn} />
         )}
       </EntriesByDay>
     </Screen>

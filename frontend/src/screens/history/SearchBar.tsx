@@ -35,7 +35,7 @@ export function SearchBar({ choices, onChange }: ChoicesProps): ReactElement {
           style={styles.input}
         />
         <View style={styles.lens}>
-          <Icon of={Search} tone="muted" size={18} />
+          <Icon of={Search} tone="muted" size={size.controlIcon} />
         </View>
         {choices.text !== '' && (
           <IconButton bare icon={X} label={t('clearSearch')} onPress={() => search('')} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { savedDraft } from '../../services/checkIn/drafts';
 import { useCheckInsLeft } from '../../store/useCheckInsLeft';
@@ -18,9 +18,7 @@ export function CheckInButton(): ReactElement {
     <Column gap="sm">
       <Button label={hasDraft ? t('continueDraft') : common('checkIn')} onPress={openCheckIn} />
       {left < Infinity && (
-        <Text variant="caption" tone="muted" centred>
-          {left === 0 ? t('noneLeft') : t('left', { count: left })}
-        </Text>
+        <Caption centred>{left === 0 ? t('noneLeft') : t('left', { count: left })}</Caption>
       )}
     </Column>
   );

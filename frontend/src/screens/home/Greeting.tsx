@@ -2,7 +2,7 @@ import { dayPartAt, minuteOfDayAt } from '@pado/core/time/localTime';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Heading } from '../../components/Text';
 import { HeroWave } from '../../components/wave/HeroWave';
 import { listEntries } from '../../database/entries';
 import { useFormat, useT } from '../../i18n/useT';
@@ -37,12 +37,10 @@ export function Greeting(): ReactElement {
       <View style={[styles.wave, { height: size }]}>
         {!latest.isPending && <HeroWave mood={latest.data?.[0] ?? null} size={size} />}
       </View>
-      <Text variant="caption" tone="muted" centred>
-        {format.date(today, 'long')}
-      </Text>
-      <Text role="heading" variant="title" centred>
+      <Caption centred>{format.date(today, 'long')}</Caption>
+      <Heading variant="title" centred>
         {t(`greeting.${dayPart}`)}
-      </Text>
+      </Heading>
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Loaded } from '../../components/Loaded';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Heading, Text } from '../../components/Text';
 import { listEntriesOn } from '../../database/entries';
 import { useT } from '../../i18n/useT';
 import { useToday } from '../../store/useClock';
@@ -16,12 +16,10 @@ function TodaysEntries({ entries }: { entries: ListedEntry[] }): ReactElement {
   return (
     <Column gap="xs">
       <Row spread wrap>
-        <Text role="heading" variant="subheading">
-          {common('today')}
-        </Text>
-        <Text variant="caption" tone="muted">
+        <Heading>{common('today')}</Heading>
+        <Caption>
           {entries.length > 0 ? common('checkIns', { count: entries.length }) : t('emptyTitle')}
-        </Text>
+        </Caption>
       </Row>
       {entries.length === 0 && <Text tone="muted">{t('emptyBody')}</Text>}
       {entries.map((entry) => (

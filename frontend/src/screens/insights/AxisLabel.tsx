@@ -6,10 +6,8 @@ import { Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 
 /** Words in a picture grow only so far, because the picture does not. */
-export const LABEL_SCALE = 1.3;
-
 export function AxisLabel(props: Pick<TextProps, 'style' | 'children'>): ReactElement {
-  return <Text {...props} variant="micro" tone="muted" maxScale={LABEL_SCALE} />;
+  return <Text {...props} variant="micro" tone="muted" maxScale="picture" />;
 }
 
 /** The words for an axis's two ends, and its name between them if asked for. */
@@ -23,7 +21,7 @@ export function AxisEnds({
     <Row aria-hidden spread style={style}>
       <AxisLabel style={{ flex: 1 }}>{t(`axis.${axis}.low`)}</AxisLabel>
       {isNamed && (
-        <Text variant="micro" weight="semibold" maxScale={LABEL_SCALE}>
+        <Text variant="micro" weight="semibold" maxScale="picture">
           {t(`axis.${axis}.name`)}
         </Text>
       )}

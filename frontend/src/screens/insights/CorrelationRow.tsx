@@ -6,7 +6,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
 
 const ICONS = { steps: Footprints, sleep: Moon };
@@ -33,14 +33,8 @@ export function CorrelationRow({ figure }: { figure: HealthFigure }): ReactEleme
       <IconTile of={ICONS[figure.measure]} />
       <Column grow>
         <Text weight="semibold">{finding}</Text>
-        <Text variant="caption" tone="muted">
-          {basis}
-        </Text>
-        {figure.isWidened && (
-          <Text variant="caption" tone="muted">
-            {t('health.widened', { days: WIDENED_DAYS })}
-          </Text>
-        )}
+        <Caption>{basis}</Caption>
+        {figure.isWidened && <Caption>{t('health.widened', { days: WIDENED_DAYS })}</Caption>}
       </Column>
     </Row>
   );

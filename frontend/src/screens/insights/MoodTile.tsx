@@ -5,7 +5,6 @@ import { pleasureColour, textColourOn } from '../../theme/pleasureColour';
 import { radius, space } from '../../theme/sizes';
 import { useTheme } from '../../theme/Theme';
 import { themedStyles } from '../../theme/themedStyles';
-import { LABEL_SCALE } from './AxisLabel';
 
 interface MoodTileProps {
   label: string;
@@ -25,7 +24,7 @@ export function MoodTile({ label, pleasure, isToday }: MoodTileProps): ReactElem
       <Text
         variant="caption"
         weight={isToday ? 'semibold' : 'medium'}
-        maxScale={LABEL_SCALE}
+        maxScale="picture"
         style={{ color: ink }}
       >
         {label}

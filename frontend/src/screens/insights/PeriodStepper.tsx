@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Press } from '../../components/Press';
 import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { size, space } from '../../theme/sizes';
 import { JumpSheet } from './JumpSheet';
@@ -55,15 +55,15 @@ export function PeriodStepper({
         style={styles.title}
       >
         <Row gap="xs" style={styles.line}>
-          <Text variant="subheading" centred maxScale={1.6}>
+          <Text variant="subheading" centred maxScale="roomy">
             {title}
           </Text>
           <Icon of={ChevronDown} tone="muted" size={size.smallIcon} />
         </Row>
         {detail !== undefined && (
-          <Text variant="caption" tone="muted" centred maxScale={1.6}>
+          <Caption centred maxScale="roomy">
             {detail}
-          </Text>
+          </Caption>
         )}
       </Press>
       <IconButton

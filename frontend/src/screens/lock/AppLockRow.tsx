@@ -4,7 +4,7 @@ import { Notice } from '../../components/Notice';
 import { Segments } from '../../components/Segments';
 import { Column } from '../../components/Stack';
 import { SwitchRow } from '../../components/SwitchRow';
-import { Text } from '../../components/Text';
+import { Caption } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
 import { appLockOf, LOCK_DELAYS_MINUTES } from '../../services/lock/appLock';
 import { usePreferences } from '../../store/useApp';
@@ -33,9 +33,7 @@ export function AppLockRow(): ReactElement {
       ) : (
         delay !== null && (
           <Column gap="xs">
-            <Text variant="caption" tone="muted">
-              {t('when')}
-            </Text>
+            <Caption>{t('when')}</Caption>
             <Segments label={t('when')} options={options} value={delay} onChange={change.mutate} />
           </Column>
         )

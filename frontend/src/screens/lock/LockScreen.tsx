@@ -4,7 +4,7 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
 import { useHardwareBack } from '../../components/useHardwareBack';
 import { WaveGlyph } from '../../components/wave/WaveGlyph';
 import { useT } from '../../i18n/useT';
@@ -38,9 +38,9 @@ export function LockScreen({ isLocked, onUnlock }: LockScreenProps): ReactElemen
         <Column centred gap="xl" style={styles.middle}>
           <WaveGlyph mood={null} size={MARK_SIZE} />
           <Column gap="sm">
-            <Text role="heading" variant="title" centred>
+            <Heading variant="title" centred>
               {title}
-            </Text>
+            </Heading>
             {isLocked && (
               <Text tone="muted" centred>
                 {t('lockedBody')}

@@ -11,7 +11,7 @@ import {
   switchLocation,
   type LocationAccess,
 } from '../../services/location/access';
-import { useOpenCheckIn } from '../checkIn/useOpenCheckIn';
+import { useCheckInAction } from '../checkIn/useOpenCheckIn';
 import { useAction } from '../shared/useAction';
 import { useLocationAccess } from './useLocationAccess';
 
@@ -19,11 +19,11 @@ import { useLocationAccess } from './useLocationAccess';
 function useNextSteps(): Record<LocationAccess, Action> {
   const t = useT('map');
   const common = useT('common');
-  const openCheckIn = useOpenCheckIn();
+  const checkIn = useCheckInAction();
   const change = useAction(switchLocation);
   const allow = useAction(allowLocationInSettings);
   return {
-    on: { label: common('checkIn'), onPress: openCheckIn },
+    on: checkIn,
     off: { label: t('prompt.off.action'), onPress: () => change.mutate(true) },
     denied: { label: common('openPhoneSettings'), onPress: allow.mutate },
   };

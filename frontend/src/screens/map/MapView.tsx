@@ -94,7 +94,7 @@ export function MapView({ moodMap, size, destination, onOpen }: MapViewProps): R
       <MapControls camera={camera} home={home} />
       <Row spread style={[styles.foot, styles.smallPrint]}>
         <ScaleBar camera={camera} />
-        <Text variant="micro" tone="muted" maxScale={1}>
+        <Text variant="micro" tone="muted" maxScale="fixed">
           {t('credit')}
         </Text>
       </Row>

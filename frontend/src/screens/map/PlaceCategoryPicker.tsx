@@ -1,16 +1,12 @@
 import { PLACE_CATEGORIES, type PlaceCategory } from '@pado/core/model/place';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { Chip } from '../../components/Chip';
-import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PLACE_ICONS } from '../../components/moodIcons';
 import { Row } from '../../components/Stack';
 import { useT } from '../../i18n/useT';
 import { namePlace, type MapPlace } from '../../services/map/moodMap';
-import { size } from '../../theme/sizes';
 import { useAction } from '../shared/useAction';
 
 export function PlaceCategoryPicker({ place }: { place: MapPlace }): ReactElement {
@@ -28,11 +24,8 @@ export function PlaceCategoryPicker({ place }: { place: MapPlace }): ReactElemen
         label={t('place.category')}
         value={mood(`place.${place.category}`)}
         detail={place.namedPlaceId === null ? t('place.suggested') : undefined}
-        aria-expanded={isChoosing}
+        isExpanded={isChoosing}
         onPress={() => setIsChoosing(!isChoosing)}
-        trailing={
-          <Icon of={isChoosing ? ChevronUp : ChevronDown} tone="muted" size={size.smallIcon} />
-        }
       >
         {isChoosing && (
           <Row wrap role="radiogroup" aria-label={t('place.category')}>

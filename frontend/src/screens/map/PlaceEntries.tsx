@@ -3,11 +3,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
-import { listEntriesById } from '../../database/entries';
+import { Heading } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import type { MapPlace } from '../../services/map/moodMap';
-import { useLocalQuery } from '../../store/useLocalQuery';
+import { useEntriesById } from '../../store/useEntriesById';
 import { useRouter } from '../routes';
 import { EntryRow } from '../shared/EntryRow';
 
@@ -17,12 +16,7 @@ const idsOf = (entries: { id: string }[]): string[] => entries.map(({ id }) => i
 
 /** Call it outside the sheet, whose content cannot tell whether its screen is in front. */
 export function useLatestEntries(place: MapPlace): UseQueryResult<ListedEntry[]> {
-  const ids = idsOf(place.entries.slice(0, LATEST_SHOWN));
-  return useLocalQuery({
-    key: ['placeEntries', ids],
-    topics: ['entry', 'versions'],
-    read: ({ db }) => db.read((sql) => listEntriesById(sql, ids)),
-  });
+  return useEntriesById(idsOf(place.entries.slice(0, LATEST_SHOWN)));
 }
 
 interface PlaceEntriesProps {
@@ -37,9 +31,7 @@ export function PlaceEntries({ place, name, latest }: PlaceEntriesProps): ReactE
   const total = place.entries.length;
   return (
     <Card>
-      <Text role="heading" variant="subheading">
-        {t('place.latest')}
-      </Text>
+      <Heading>{t('place.latest')}</Heading>
       {latest.map((entry) => (
         <EntryRow key={entry.id} entry={entry} showsDate />
       ))}

@@ -3,7 +3,7 @@ import { Loaded } from '../../components/Loaded';
 import { Notice } from '../../components/Notice';
 import { Sheet, type SheetProps } from '../../components/Sheet';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { WaveGlyph } from '../../components/wave/WaveGlyph';
 import { pleasureName } from '../../i18n/moodWords';
 import { useFormat, useLocale, useT } from '../../i18n/useT';
@@ -34,11 +34,7 @@ export function PlaceSheet({ place, moodMap, ...sheet }: PlaceSheetProps): React
         <Column grow>
           <Text variant="figure">{pleasureName(locale, place.meanPleasure)}</Text>
           <Text weight="medium">{t('place.mean', { value })}</Text>
-          {standing && (
-            <Text variant="caption" tone="muted">
-              {t(`place.${standing}`)}
-            </Text>
-          )}
+          {standing && <Caption>{t(`place.${standing}`)}</Caption>}
         </Column>
       </Row>
       {place.isRough ? (

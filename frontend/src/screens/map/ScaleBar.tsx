@@ -7,7 +7,6 @@ import { Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { space } from '../../theme/sizes';
 import { themedStyles } from '../../theme/themedStyles';
-import { LARGEST_MAP_TEXT } from './canvas/brushes';
 import type { MapCamera } from './canvas/useCamera';
 
 export function ScaleBar({ camera: { anchor, live } }: { camera: MapCamera }): ReactElement {
@@ -17,7 +16,7 @@ export function ScaleBar({ camera: { anchor, live } }: { camera: MapCamera }): R
   const length = useAnimatedStyle(() => ({ width: span * worldSize(live.get().zoom) }));
   return (
     <Column>
-      <Text variant="micro" maxScale={LARGEST_MAP_TEXT}>
+      <Text variant="micro" maxScale="picture">
         {metres < 1000
           ? t('metres', { length: metres })
           : t('kilometres', { length: metres / 1000 })}

@@ -1,14 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { BackButton, Header } from '../../components/Header';
+import { Introduction } from '../../components/Introduction';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
-import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { useHardwareBack } from '../../components/useHardwareBack';
 import { useT } from '../../i18n/useT';
-import { space } from '../../theme/sizes';
 
 const STEPS = ['appearance', 'prompts', 'permissions'] as const;
 export type StepName = (typeof STEPS)[number];
@@ -47,15 +45,8 @@ export function OnboardingStep({
       header={header}
       footer={<Button label={label} onPress={onContinue} disabled={isBlocked} />}
     >
-      <Column gap="sm" style={styles.introduction}>
-        <Text role="heading" variant="title">
-          {t(`${step}.title`)}
-        </Text>
-        <Text tone="muted">{t(`${step}.body`)}</Text>
-      </Column>
+      <Introduction title={t(`${step}.title`)} body={t(`${step}.body`)} />
       {children}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ introduction: { marginVertical: space.sm } });

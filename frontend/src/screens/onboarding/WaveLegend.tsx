@@ -2,7 +2,7 @@ import { AXES } from '@pado/core/mood/draft';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Heading } from '../../components/Text';
 import { WaveGlyph } from '../../components/wave/WaveGlyph';
 import { useT } from '../../i18n/useT';
 
@@ -13,9 +13,7 @@ export function WaveLegend(): ReactElement {
   const t = useT('onboarding');
   return (
     <Card>
-      <Text role="heading" weight="semibold">
-        {t('wave.title')}
-      </Text>
+      <Heading weight="semibold">{t('wave.title')}</Heading>
       {AXES.map((axis) => (
         <Row key={axis} gap="md">
           <Row gap="xs">
@@ -23,9 +21,7 @@ export function WaveLegend(): ReactElement {
             <WaveGlyph mood={{ ...ORDINARY, [axis]: 0.9 }} />
           </Row>
           <Column grow>
-            <Text variant="caption" tone="muted">
-              {t(`wave.${axis}`)}
-            </Text>
+            <Caption>{t(`wave.${axis}`)}</Caption>
           </Column>
         </Row>
       ))}

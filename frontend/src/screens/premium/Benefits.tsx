@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 
 const BENEFITS = [
@@ -28,11 +28,7 @@ export function Benefits({ isBrief }: { isBrief?: boolean }): ReactElement {
             <Icon of={icon} tone="primary" />
             <Column grow>
               <Text weight="medium">{t(`benefit.${key}`)}</Text>
-              {!isBrief && (
-                <Text variant="caption" tone="muted">
-                  {t(`benefitDetail.${key}`)}
-                </Text>
-              )}
+              {!isBrief && <Caption>{t(`benefitDetail.${key}`)}</Caption>}
             </Column>
           </Row>
         ))}

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Loading } from '../../components/Loading';
 import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
+import { Caption } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { buyPlan } from '../../services/billing/checkout';
 import { readOffers } from '../../services/billing/offers';
@@ -45,9 +45,9 @@ export function Offers({ checkout }: { checkout: Checkout }): ReactElement | nul
         disabled={!isOnline}
         onPress={() => checkout.run((session) => buyPlan(session, offer.plan))}
       />
-      <Text variant="caption" tone="muted" centred>
+      <Caption centred>
         {t(`renewalTerms.${offer.plan}`, { price: offer.displayPrice, store })}
-      </Text>
+      </Caption>
     </>
   );
 }

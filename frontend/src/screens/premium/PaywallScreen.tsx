@@ -4,10 +4,10 @@ import { useEffect, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { SectionLabel } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
+import { SectionLabel } from '../../components/Section';
 import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useHaptics } from '../../components/useHaptics';
 import { useT } from '../../i18n/useT';
@@ -59,9 +59,9 @@ export function PaywallScreen(props: ScreenProps<'Paywall'>): ReactElement {
     <Screen header={<Header title={t('name')} left={close} />} footer={isPinned && footer}>
       <WaveSpectrum />
       <Column gap="xs">
-        <Text role="heading" variant="title" centred>
+        <Heading variant="title" centred>
           {t(isAtLimit ? 'limit.title' : 'pitch')}
-        </Text>
+        </Heading>
         {isAtLimit && (
           <Text tone="muted" centred>
             {t('limit.body')}

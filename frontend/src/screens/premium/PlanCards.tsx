@@ -1,9 +1,7 @@
 import type { Plan } from '@pado/core/model/subscription';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { CheckMark } from '../../components/CheckMark';
 import { Press } from '../../components/Press';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -36,7 +34,7 @@ export function PlanCards({ offers, chosen, onChoose }: PlanCardsProps): ReactEl
           >
             <Row spread>
               <Text weight="semibold">{t(`plan.${plan}`)}</Text>
-              <Icon of={isChosen ? CircleCheck : Circle} tone={isChosen ? 'primary' : 'muted'} />
+              <CheckMark isOn={isChosen} />
             </Row>
             <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.6}>
               {displayPrice}
@@ -51,16 +49,14 @@ export function PlanCards({ offers, chosen, onChoose }: PlanCardsProps): ReactEl
   );
 }
 
-const useStyles = themedStyles(({ colours, isTextLarge }) => ({
+const useStyles = themedStyles(({ surfaces, isTextLarge }) => ({
   cards: { flexDirection: isTextLarge ? 'column' : 'row', gap: space.sm },
   card: {
     flex: isTextLarge ? undefined : 1,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colours.hairline,
-    backgroundColor: colours.card,
+    ...surfaces.outlined,
   },
-  chosen: { borderColor: colours.primary, backgroundColor: colours.primaryTint },
+  chosen: surfaces.chosen,
 }));

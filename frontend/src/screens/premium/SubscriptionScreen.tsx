@@ -4,11 +4,11 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
-import { ListGroup, SectionLabel } from '../../components/ListGroup';
+import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { Column } from '../../components/Stack';
+import { Section } from '../../components/Section';
 import { useT } from '../../i18n/useT';
 import { restorePurchases } from '../../services/billing/checkout';
 import { refreshStanding, savedSubscription } from '../../services/billing/standing';
@@ -58,10 +58,9 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>):
         />
       </ListGroup>
       {notice && <Notice {...notice} />}
-      <Column gap="sm">
-        <SectionLabel>{t('withPremium')}</SectionLabel>
+      <Section label={t('withPremium')}>
         <Benefits />
-      </Column>
+      </Section>
     </Screen>
   );
 }

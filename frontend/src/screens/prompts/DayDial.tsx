@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { size, space } from '../../theme/sizes';
 import { useTheme } from '../../theme/Theme';
@@ -18,7 +18,6 @@ const CENTRE = DIAMETER / 2;
 const RING_WIDTH = 20;
 const RING_RADIUS = CENTRE - RING_WIDTH / 2;
 const DOT_RADIUS = 4.5;
-const LARGEST_TEXT = 1.25;
 
 /** Midnight is at the top, and the day runs clockwise. */
 function pointAt(minute: number): { cx: number; cy: number } {
@@ -37,7 +36,7 @@ function arcOf(window: PromptWindow): string {
 
 function SmallLabel({ children }: { children: string }): ReactElement {
   return (
-    <Text variant="micro" tone="muted" maxScale={LARGEST_TEXT}>
+    <Text variant="micro" tone="muted" maxScale="tight">
       {children}
     </Text>
   );
@@ -82,12 +81,10 @@ export function DayDial({ windows, prompts }: DayDialProps): ReactElement {
           <Column centred style={styles.face}>
             <Icon of={Moon} tone="muted" size={size.smallIcon} />
             <Row gap="xs" style={styles.count}>
-              <Text variant="title" maxScale={LARGEST_TEXT}>
+              <Text variant="title" maxScale="tight">
                 {prompts.length}
               </Text>
-              <Text variant="caption" tone="muted" maxScale={LARGEST_TEXT}>
-                {t('aDay')}
-              </Text>
+              <Caption maxScale="tight">{t('aDay')}</Caption>
             </Row>
             <Icon of={Sun} tone="muted" size={size.smallIcon} />
           </Column>

@@ -6,12 +6,13 @@ import { exampleDay, withAnotherWindow } from '@pado/core/prompts/suggestions';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type ReactElement } from 'react';
-import { ListGroup, SectionLabel } from '../../components/ListGroup';
+import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
 import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useT } from '../../i18n/useT';
 import { DayDial } from './DayDial';
@@ -46,12 +47,9 @@ export function WindowEditor({ rule, onChange }: WindowEditorProps): ReactElemen
     <>
       <Column gap="sm">
         <DayDial windows={windows} prompts={example} />
-        <Text variant="caption" tone="muted" centred>
-          {t(count > 0 ? 'example' : 'allOff')}
-        </Text>
+        <Caption centred>{t(count > 0 ? 'example' : 'allOff')}</Caption>
       </Column>
-      <Column gap="sm">
-        <SectionLabel>{t('perDay')}</SectionLabel>
+      <Section label={t('perDay')}>
         <Segments
           label={t('perDay')}
           options={COUNTS}
@@ -59,7 +57,7 @@ export function WindowEditor({ rule, onChange }: WindowEditorProps): ReactElemen
           onChange={(chosen) => onChange({ windows, perDay: chosen })}
         />
         {warning !== null && <Notice icon={TriangleAlert} text={warning} />}
-      </Column>
+      </Section>
       <ListGroup label={t('windows')}>
         {windows.map((window, index) => (
           <WindowRow

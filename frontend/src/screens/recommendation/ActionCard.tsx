@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
 import { useHaptics } from '../../components/useHaptics';
 import type { Suggestion } from '../../database/recommendations';
 import { useLocale, useT } from '../../i18n/useT';
@@ -63,9 +63,7 @@ export function ActionCard({ suggestion }: { suggestion: Suggestion }): ReactEle
         <Row gap="md" style={styles.top}>
           {!isTextLarge && <IconTile of={isDone ? Check : ACTION_ICONS[actionKey]} />}
           <Column grow>
-            <Text role="heading" variant="subheading">
-              {name}
-            </Text>
+            <Heading>{name}</Heading>
             {isDone && (
               <Text variant="caption" weight="medium" tone="primary">
                 {t('done')}

@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Arrive } from '../../components/Arrive';
 import { Button } from '../../components/Button';
+import { Byline } from '../../components/Byline';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
 import { HeroWave } from '../../components/wave/HeroWave';
 import { feelingName } from '../../i18n/moodWords';
 import { useLocale, useT } from '../../i18n/useT';
 import { markSuggestions, type Offer } from '../../services/coach/recommend';
 import { space } from '../../theme/sizes';
 import { LowMoodCard } from '../care/LowMoodCard';
-import { Byline } from '../coach/Byline';
 import type { ScreenProps } from '../routes';
 import { useAction } from '../shared/useAction';
 import { ActionCard } from './ActionCard';
@@ -34,9 +34,9 @@ function Saved({ entry, suggestions }: Offer): ReactElement {
       <HeroWave mood={entry} size={size} />
       <Column centred gap="xs">
         <Byline icon={Check} text={t('saved', { feeling })} />
-        <Text role="heading" variant="title" centred>
+        <Heading variant="title" centred>
           {t(`heading.${outcome}`)}
-        </Text>
+        </Heading>
         {outcome === 'dismissed' && (
           <Text tone="muted" centred>
             {t('dismissedBody')}

@@ -1,18 +1,19 @@
 import type { Report } from '@pado/core/charts/report';
 import { AXES, type Axis } from '@pado/core/mood/draft';
+import { toHundredths } from '@pado/core/numbers';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { SectionLabel } from '../../components/ListGroup';
+import { Gauge } from '../../components/Gauge';
+import { Section } from '../../components/Section';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
 import { AXIS_COLOURS } from '../../theme/axisColours';
 import { useTheme } from '../../theme/Theme';
 import { AxisEnds } from '../insights/AxisLabel';
-import { Gauge } from './Gauge';
 
 const ARROWS = { higher: ArrowUp, lower: ArrowDown };
 
@@ -32,9 +33,11 @@ function AxisFigures({ report, axis }: { report: Report; axis: Axis }): ReactEle
     );
   }
 
+  const { mean, sd } = summary;
+  const spread = sd === null ? null : { low: mean - sd, high: mean + sd };
   const verdict = change?.verdict;
   const facts = [
-    summary.sd === null ? t('noSpread') : t('spread', { sd: summary.sd.toFixed(2) }),
+    sd === null ? t('noSpread') : t('spread', { sd: toHundredths(sd).toFixed(2) }),
     change &&
       t(change.difference === 0 ? 'same' : 'difference', {
         difference: format.signed(change.difference),
@@ -51,14 +54,12 @@ function AxisFigures({ report, axis }: { report: Report; axis: Axis }): ReactEle
               <Badge tone="primary" icon={ARROWS[verdict]} label={t(`verdict.${verdict}`)} />
             )}
           </Row>
-          <Text variant="figure">{format.signed(summary.mean)}</Text>
+          <Text variant="figure">{format.signed(mean)}</Text>
         </Row>
-        <Text variant="caption" tone="muted">
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
+        <Caption>{facts.filter(Boolean).join(' · ')}</Caption>
       </Column>
       <Column>
-        <Gauge {...summary} earlierMean={change?.earlierMean} colour={colour} />
+        <Gauge value={mean} range={spread} earlier={change?.earlierMean} colour={colour} />
         <AxisEnds axis={axis} />
       </Column>
     </Column>
@@ -74,18 +75,15 @@ export function AxesCard({ report }: { report: Report }): ReactElement {
     change && t(change.verdict === 'untested' ? 'key.untested' : 'key.arrow'),
   ];
   return (
-    <Column gap="sm">
-      <SectionLabel>{t('averages')}</SectionLabel>
+    <Section label={t('averages')}>
       <Card>
         <Column gap="xl">
           {AXES.map((axis) => (
             <AxisFigures key={axis} report={report} axis={axis} />
           ))}
-          <Text variant="caption" tone="muted">
-            {key.filter(Boolean).join(' ')}
-          </Text>
+          <Caption>{key.filter(Boolean).join(' ')}</Caption>
         </Column>
       </Card>
-    </Column>
+    </Section>
   );
 }

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { SectionLabel } from '../../components/ListGroup';
 import { DAY_PART_ICONS } from '../../components/moodIcons';
 import { Press } from '../../components/Press';
+import { Section } from '../../components/Section';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
 import { radius, size, space } from '../../theme/sizes';
 import { themedStyles } from '../../theme/themedStyles';
@@ -32,9 +32,7 @@ function DayPartRow({ report, part }: { report: Report; part: DayPart }): ReactE
         <Icon of={DAY_PART_ICONS[part]} tone="muted" size={size.smallIcon} />
         <Row grow wrap style={styles.name}>
           <Text weight="medium">{name}</Text>
-          <Text variant="caption" tone="muted">
-            {common('checkIns', { count: entries.length })}
-          </Text>
+          <Caption>{common('checkIns', { count: entries.length })}</Caption>
         </Row>
         {summary && <Text weight="semibold">{format.signed(summary.mean)}</Text>}
       </Row>
@@ -58,8 +56,7 @@ export function DayPartsCard({ report }: { report: Report }): ReactElement {
   const { contrast } = report;
   const during = useT('observations');
   return (
-    <Column gap="sm">
-      <SectionLabel>{t('dayParts.title')}</SectionLabel>
+    <Section label={t('dayParts.title')}>
       <Card>
         <Text variant="subheading">
           {contrast
@@ -76,7 +73,7 @@ export function DayPartsCard({ report }: { report: Report }): ReactElement {
           <AxisEnds axis="pleasure" />
         </Column>
       </Card>
-    </Column>
+    </Section>
   );
 }
 

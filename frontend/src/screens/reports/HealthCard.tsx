@@ -1,9 +1,8 @@
 import type { Report } from '@pado/core/charts/report';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
-import { SectionLabel } from '../../components/ListGroup';
-import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Section } from '../../components/Section';
+import { Caption } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { CorrelationRow } from '../insights/CorrelationRow';
 
@@ -11,18 +10,13 @@ export function HealthCard({ report: { health } }: { report: Report }): ReactEle
   const t = useT('reports');
   if (health.length === 0) return null;
   return (
-    <Column gap="sm">
-      <SectionLabel>{t('health.title')}</SectionLabel>
+    <Section label={t('health.title')}>
       <Card>
         {health.map((figure) => (
           <CorrelationRow key={figure.measure} figure={figure} />
         ))}
-        {health.some(({ r }) => r !== null) && (
-          <Text variant="caption" tone="muted">
-            {t('health.caution')}
-          </Text>
-        )}
+        {health.some(({ r }) => r !== null) && <Caption>{t('health.caution')}</Caption>}
       </Card>
-    </Column>
+    </Section>
   );
 }

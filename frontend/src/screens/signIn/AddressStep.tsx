@@ -6,7 +6,7 @@ import { useController, useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useT } from '../../i18n/useT';
 import { SignInFailure } from './SignInFailure';
@@ -33,9 +33,7 @@ export function AddressStep({ title, body, email, onSend }: AddressStepProps): R
       header={<Header />}
       footer={<Button label={t('email.send')} busy={send.isPending} onPress={submit} />}
     >
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
+      <Heading variant="title">{title}</Heading>
       <Text tone="muted">{body}</Text>
       <TextField
         label={t('email.label')}

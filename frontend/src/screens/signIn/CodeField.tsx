@@ -51,7 +51,7 @@ export function CodeField({ label, code, onChange }: CodeFieldProps): ReactEleme
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ colours, surfaces }) => ({
   field: { marginVertical: space.sm },
   input: {
     position: 'absolute',
@@ -67,9 +67,7 @@ const useStyles = themedStyles(({ colours }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colours.hairline,
-    backgroundColor: colours.card,
+    ...surfaces.outlined,
   },
   next: { borderWidth: 2, borderColor: colours.primary },
 }));

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { BackButton, Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Heading, Text } from '../../components/Text';
 import { useHardwareBack } from '../../components/useHardwareBack';
 import { useT } from '../../i18n/useT';
 import { failureCodeOf } from '../../services/api/ApiError';
@@ -47,20 +47,16 @@ export function CodeStep({ email, onSubmit, onBack, ...resend }: CodeStepProps):
   );
   return (
     <Screen header={<Header left={<BackButton onPress={onBack} />} />} footer={footer}>
-      <Text role="heading" variant="title">
-        {t('code.title')}
-      </Text>
+      <Heading variant="title">{t('code.title')}</Heading>
       <Column>
         <Text tone="muted">{t('code.body', { digits: EMAIL_CODE_DIGITS })}</Text>
-        <Text weight="semibold" maxScale={1.6}>
+        <Text weight="semibold" maxScale="roomy">
           {email}
         </Text>
       </Column>
       <CodeField label={t('code.label')} code={code} onChange={enter} />
       <SignInFailure error={verify.error} />
-      <Text variant="caption" tone="muted">
-        {t('code.hint', { minutes: EMAIL_CODE_MINUTES })}
-      </Text>
+      <Caption>{t('code.hint', { minutes: EMAIL_CODE_MINUTES })}</Caption>
       <ResendButton {...resend} />
     </Screen>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Press } from '../../components/Press';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { size, space } from '../../theme/sizes';
 import { useRouter } from '../routes';
@@ -15,9 +15,7 @@ export function LegalLinks(): ReactElement {
   const router = useRouter();
   return (
     <Column style={styles.block}>
-      <Text variant="caption" tone="muted" centred>
-        {t('agreement')}
-      </Text>
+      <Caption centred>{t('agreement')}</Caption>
       <Row gap="lg" wrap style={styles.links}>
         {PAGES.map((page) => (
           <Press

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Arrive } from '../../components/Arrive';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { space } from '../../theme/sizes';
 import { useTheme } from '../../theme/Theme';
@@ -27,9 +27,9 @@ export function Pitch(): ReactElement {
     <Arrive style={styles.pitch}>
       <WaveCircle size={Math.round(height / (isCramped ? 6 : 5))} />
       <Column gap="sm">
-        <Text role="heading" variant="title" centred>
+        <Heading variant="title" centred>
           {t('title')}
-        </Text>
+        </Heading>
         <Text tone="muted" centred>
           {t('tagline')}
         </Text>

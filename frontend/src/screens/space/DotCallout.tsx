@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { radius as radii, space } from '../../theme/sizes';
 import { themedStyles } from '../../theme/themedStyles';
-import { AxisLabel, LABEL_SCALE } from '../insights/AxisLabel';
+import { AxisLabel } from '../insights/AxisLabel';
 import type { ScatterScales } from './scatterScales';
 import { useDotWords } from './useDotWords';
 
@@ -30,7 +30,7 @@ export function DotCallout({ dot, scales }: { dot: Dot; scales: ScatterScales })
       <View style={[styles.track, level]}>
         <View style={{ flex: x }} />
         <View style={styles.callout}>
-          <Text variant="caption" weight="semibold" maxScale={LABEL_SCALE}>
+          <Text variant="caption" weight="semibold" maxScale="picture">
             {name}
           </Text>
           <AxisLabel>{position}</AxisLabel>

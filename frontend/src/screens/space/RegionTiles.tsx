@@ -3,7 +3,7 @@ import type { Mood } from '@pado/core/mood/feelings';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { WaveGlyph } from '../../components/wave/WaveGlyph';
 import { useT } from '../../i18n/useT';
 import { space } from '../../theme/sizes';
@@ -36,9 +36,7 @@ function RegionTile({ scatter, region }: { scatter: Scatter; region: Region }): 
         <WaveGlyph mood={TYPICAL_MOODS[region]} size={space.section} />
       </Row>
       <Text weight="semibold">{name}</Text>
-      <Text variant="caption" tone="muted">
-        {common('checkIns', { count })}
-      </Text>
+      <Caption>{common('checkIns', { count })}</Caption>
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { useMeasured } from '../../components/useMeasured';
 import { useT } from '../../i18n/useT';
 import { radius, size, space } from '../../theme/sizes';
 import { themedStyles } from '../../theme/themedStyles';
-import { AxisEnds, LABEL_SCALE } from '../insights/AxisLabel';
+import { AxisEnds } from '../insights/AxisLabel';
 import { Inspectable, type Inspection } from '../insights/Inspectable';
 import { DotCallout } from './DotCallout';
 import { ScatterPicture } from './ScatterPicture';
@@ -50,7 +50,7 @@ export function ScatterChart({
               aria-hidden
               variant="caption"
               weight="semibold"
-              maxScale={LABEL_SCALE}
+              maxScale="picture"
               style={[styles.name, styles[quadrant]]}
             >
               {mood(`feeling.${quadrant}`)}

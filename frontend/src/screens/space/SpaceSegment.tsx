@@ -7,14 +7,14 @@ import { Loaded } from '../../components/Loaded';
 import { readEntries } from '../../database/entries';
 import { useT } from '../../i18n/useT';
 import { useLocalQuery } from '../../store/useLocalQuery';
-import { useOpenCheckIn } from '../checkIn/useOpenCheckIn';
+import { useCheckInAction } from '../checkIn/useOpenCheckIn';
 import { NothingRecent, RecentDaysPicker } from '../insights/RecentDays';
 import type { SegmentProps } from '../insights/SegmentProps';
 import { MoodSpace } from './MoodSpace';
 
 export function SpaceSegment(segment: SegmentProps): ReactElement {
   const t = useT('space');
-  const checkIn = { label: useT('common')('checkIn'), onPress: useOpenCheckIn() };
+  const checkIn = useCheckInAction();
   const { recentDays, today } = segment;
   const range = lastDays(recentDays, today);
   const picker = <RecentDaysPicker {...segment} />;

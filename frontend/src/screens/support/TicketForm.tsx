@@ -5,7 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
+import { Caption } from '../../components/Text';
 import { useLocale, useT } from '../../i18n/useT';
 import { failureCodeOf } from '../../services/api/ApiError';
 import { failureText } from '../../services/api/failureText';
@@ -68,9 +68,7 @@ export function TicketForm({ draft, onSent }: TicketFormProps): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Text variant="caption" tone="muted">
-        {t('whatIsSent')}
-      </Text>
+      <Caption>{t('whatIsSent')}</Caption>
       {send.error && <NotSent error={send.error} />}
       <Button label={t('send')} busy={send.isPending} onPress={() => void submit()} />
     </>

@@ -3,10 +3,10 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { Spinner } from '../../components/Spinner';
 import { showToast } from '../../components/Toast';
 import { useFormat, useLocale, useT } from '../../i18n/useT';
 import { failureText } from '../../services/api/failureText';
@@ -18,7 +18,6 @@ import { useToday } from '../../store/useClock';
 import { useLocalValue } from '../../store/useLocalQuery';
 import { useHasLocked, useSyncStatus, useUnsentCount } from '../../store/useSync';
 import { size } from '../../theme/sizes';
-import { useTheme } from '../../theme/Theme';
 import { useRouter } from '../routes';
 import { useAction } from '../shared/useAction';
 
@@ -65,7 +64,6 @@ function useLastSyncText(): string | undefined {
 function BackupNowRow(): ReactElement {
   const t = useT('sync');
   const locale = useLocale();
-  const { colours } = useTheme();
   const { isSyncing, failure } = useSyncStatus();
   const unsent = useUnsentCount();
   const lastSync = useLastSyncText();
@@ -78,11 +76,7 @@ function BackupNowRow(): ReactElement {
       detail={isSyncing ? t('backup.syncing') : lastSync}
       onPress={() => backUp.mutate()}
       trailing={
-        isSyncing ? (
-          <ActivityIndicator aria-hidden color={colours.primary} />
-        ) : (
-          <Icon of={RefreshCw} tone="muted" size={size.smallIcon} />
-        )
+        isSyncing ? <Spinner /> : <Icon of={RefreshCw} tone="muted" size={size.smallIcon} />
       }
     >
       {failure && <Notice text={waiting + failureText(locale, failure)} />}

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Heading } from '../../components/Text';
 import { useTheme } from '../../theme/Theme';
 
 interface CardTitleProps {
@@ -17,9 +17,7 @@ export function CardTitle({ icon, text, children }: CardTitleProps): ReactElemen
     <Row gap="md">
       {!isTextLarge && <IconTile of={icon} />}
       <Column grow>
-        <Text role="heading" variant="subheading">
-          {text}
-        </Text>
+        <Heading>{text}</Heading>
       </Column>
       {children}
     </Row>

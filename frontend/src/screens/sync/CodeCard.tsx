@@ -38,7 +38,7 @@ export function CodeCard({ code }: { code: string }): ReactElement {
     <Card>
       <View accessible role="img" aria-label={spelledOut} style={styles.code}>
         {groups.map((group, index) => (
-          <Text key={index} variant="subheading" maxScale={1.8} centred style={styles.group}>
+          <Text key={index} variant="subheading" maxScale="roomy" centred style={styles.group}>
             {group}
           </Text>
         ))}
@@ -57,6 +57,7 @@ export function CodeCard({ code }: { code: string }): ReactElement {
           look="soft"
           icon={Share}
           label={t('code.saveFile')}
+          busy={saveFile.isPending}
           onPress={saveFile.mutate}
           style={styles.button}
         />

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
 import { readRival, settleConflict, type Verdict } from '../../services/sync/conflicts';
 import { codeState } from '../../services/sync/keys';
@@ -77,9 +77,7 @@ function OtherVersion({
         <EntrySummary
           entry={{ ...entry, note: null, updatedAt: 0, syncState: 'synced', isLocked: false }}
         />
-        <Text variant="caption" tone="muted">
-          {figures.join(' · ')}
-        </Text>
+        <Caption>{figures.join(' · ')}</Caption>
       </Column>
       {isNoteLocked ? (
         <Button

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
+import { Introduction } from '../../components/Introduction';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
@@ -17,7 +18,6 @@ import { useHasLocked } from '../../store/useSync';
 import type { ScreenProps } from '../routes';
 import { useAction } from '../shared/useAction';
 import { CodeCard } from './CodeCard';
-import { Introduction } from './Introduction';
 
 const FACTS = [
   ['signIn', ChartSpline],

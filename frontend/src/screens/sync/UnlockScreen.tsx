@@ -6,15 +6,15 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Header } from '../../components/Header';
+import { Introduction } from '../../components/Introduction';
 import { Screen } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useT } from '../../i18n/useT';
 import { useLockedCounts } from '../../store/useSync';
 import { size } from '../../theme/sizes';
 import { themedStyles } from '../../theme/themedStyles';
-import { Introduction } from './Introduction';
 import { useUnlockForm } from './useUnlockForm';
 
 /** Latin letters even where the usual keyboard is Korean, and nothing for it to learn. */
@@ -47,9 +47,7 @@ export function UnlockScreen(): ReactElement {
       <Card look="soft">
         <Column gap="xs">
           <Text weight="semibold">{t('unlock.lostTitle')}</Text>
-          <Text variant="caption" tone="muted">
-            {t('unlock.lostBody')}
-          </Text>
+          <Caption>{t('unlock.lostBody')}</Caption>
         </Column>
       </Card>
     </Screen>

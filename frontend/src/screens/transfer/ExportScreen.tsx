@@ -1,20 +1,17 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileBraces from 'lucide-react-native/icons/file-braces';
 import Table from 'lucide-react-native/icons/table';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactElement } from 'react';
+import { ChoiceRows } from '../../components/ChoiceRows';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useT } from '../../i18n/useT';
 import { shareExport, summariseExport, type ExportFormat } from '../../services/transfer/exporting';
 import { useLocalQuery } from '../../store/useLocalQuery';
-import { useOpenCheckIn } from '../checkIn/useOpenCheckIn';
+import { useCheckInAction } from '../checkIn/useOpenCheckIn';
 import { HistoryCard } from './HistoryCard';
 import { LockedNotice } from './LockedNotice';
 import { ShareButton } from './ShareButton';
@@ -27,7 +24,7 @@ const FORMATS = [
 export function ExportScreen(): ReactElement {
   const t = useT('exporting');
   const title = useT('settings')('page.Export');
-  const checkIn = { label: useT('common')('checkIn'), onPress: useOpenCheckIn() };
+  const checkIn = useCheckInAction();
   const [chosen, choose] = useState<ExportFormat>('json');
   const summary = useLocalQuery({ key: ['export'], topics: ['entry'], read: summariseExport });
 
@@ -69,27 +66,15 @@ interface FormatChoiceProps {
 
 function FormatChoice({ chosen, onChoose }: FormatChoiceProps): ReactElement {
   const t = useT('exporting');
+  const options = FORMATS.map(({ format, icon }) => ({
+    value: format,
+    icon,
+    label: format.toUpperCase(),
+    detail: t(`about.${format}`),
+  }));
   return (
     <ListGroup label={t('format')} footnote={t('unencrypted')}>
-      {FORMATS.map(({ format, icon }) => (
-        <ListRow
-          key={format}
-          role="radio"
-          aria-checked={format === chosen}
-          haptic="tick"
-          icon={icon}
-          label={format.toUpperCase()}
-          detail={t(`about.${format}`)}
-          onPress={() => onChoose(format)}
-          trailing={
-            format === chosen ? (
-              <Icon of={CircleCheck} tone="primary" />
-            ) : (
-              <Icon of={Circle} tone="muted" />
-            )
-          }
-        />
-      ))}
+      <ChoiceRows label={t('format')} options={options} value={chosen} onChange={onChoose} />
     </ListGroup>
   );
 }

@@ -2,7 +2,7 @@ import type { DateRange } from '@pado/core/time/localTime';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { WaveGlyph } from '../../components/wave/WaveGlyph';
 import { useFormat, useT } from '../../i18n/useT';
 import { size } from '../../theme/sizes';
@@ -22,11 +22,7 @@ export function HistoryCard({ count, span }: HistoryCardProps): ReactElement {
         <WaveGlyph mood={null} size={size.button} />
         <Column grow>
           <Text variant="figure">{t('checkIns', { count })}</Text>
-          {span && (
-            <Text variant="caption" tone="muted">
-              {format.range(span, 'dayWithYear')}
-            </Text>
-          )}
+          {span && <Caption>{format.range(span, 'dayWithYear')}</Caption>}
         </Column>
       </Row>
     </Card>

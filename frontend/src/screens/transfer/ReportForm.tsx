@@ -5,11 +5,12 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { useState, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { ListGroup, SectionLabel } from '../../components/ListGroup';
+import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
-import { Column, Row } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { countEntries } from '../../database/archive';
@@ -86,10 +87,9 @@ export function ReportForm({ header, span }: ReportFormProps): ReactElement {
         />
       </ListGroup>
       {(withNotes || withPlaces) && <LockedNotice />}
-      <Column gap="sm">
-        <SectionLabel>{languageLabel}</SectionLabel>
+      <Section label={languageLabel}>
         <Segments label={languageLabel} options={LANGUAGES} value={locale} onChange={setLocale} />
-      </Column>
+      </Section>
     </Screen>
   );
 }

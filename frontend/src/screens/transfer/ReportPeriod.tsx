@@ -1,9 +1,9 @@
 import { lastDays, type DateRange } from '@pado/core/time/localTime';
 import type { ReactElement } from 'react';
-import { ListGroup, SectionLabel } from '../../components/ListGroup';
+import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
-import { Column } from '../../components/Stack';
 import { useT } from '../../i18n/useT';
 import { useDevice } from '../../store/useApp';
 import { useToday } from '../../store/useClock';
@@ -38,8 +38,7 @@ export function ReportPeriod({ range, span, footnote, onChange }: ReportPeriodPr
   };
 
   return (
-    <Column gap="sm">
-      <SectionLabel>{t('screen.period')}</SectionLabel>
+    <Section label={t('screen.period')}>
       <Segments
         label={t('screen.period')}
         options={presets.map(({ label }, value) => ({ label, value }))}
@@ -63,6 +62,6 @@ export function ReportPeriod({ range, span, footnote, onChange }: ReportPeriodPr
           />
         ))}
       </ListGroup>
-    </Column>
+    </Section>
   );
 }

@@ -7,13 +7,13 @@ import { Screen } from '../../components/Screen';
 import { readHistorySpan } from '../../database/entries';
 import { useT } from '../../i18n/useT';
 import { useLocalQuery } from '../../store/useLocalQuery';
-import { useOpenCheckIn } from '../checkIn/useOpenCheckIn';
+import { useCheckInAction } from '../checkIn/useOpenCheckIn';
 import { ReportForm } from './ReportForm';
 
 export function ShareReportScreen(): ReactElement {
   const t = useT('sharedReport');
   const header = <Header title={useT('settings')('page.ShareReport')} />;
-  const checkIn = { label: useT('common')('checkIn'), onPress: useOpenCheckIn() };
+  const checkIn = useCheckInAction();
   const span = useLocalQuery({
     key: ['historySpan'],
     topics: ['entry'],

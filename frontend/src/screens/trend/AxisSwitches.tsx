@@ -1,13 +1,11 @@
 import { AXES, type Axis } from '@pado/core/mood/draft';
 import type { PeriodStatistics } from '@pado/core/statistics/periodStatistics';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { CheckMark } from '../../components/CheckMark';
 import { Press } from '../../components/Press';
 import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
 import { radius, size, space } from '../../theme/sizes';
 import { themedStyles } from '../../theme/themedStyles';
@@ -44,16 +42,10 @@ export function AxisSwitches({ statistics, shown, onToggle }: AxisSwitchesProps)
           >
             <Row spread style={styles.marks}>
               <AxisKey axis={axis} isOff={!isOn} />
-              <Icon
-                of={isOn ? CircleCheck : Circle}
-                tone={isOn ? 'primary' : 'muted'}
-                size={size.smallIcon}
-              />
+              <CheckMark isOn={isOn} size={size.smallIcon} />
             </Row>
             <View style={styles.words}>
-              <Text variant="caption" tone="muted">
-                {name}
-              </Text>
+              <Caption>{name}</Caption>
               <Text variant="figure" tone={isOn ? 'ink' : 'muted'}>
                 {value ?? '–'}
               </Text>

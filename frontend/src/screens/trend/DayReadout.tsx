@@ -7,7 +7,7 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
 import { space } from '../../theme/sizes';
-import { AxisLabel, LABEL_SCALE } from '../insights/AxisLabel';
+import { AxisLabel } from '../insights/AxisLabel';
 import { AxisKey } from './AxisKey';
 import { isSmoothed } from './trendShapes';
 
@@ -19,7 +19,7 @@ interface DayReadoutProps {
 
 function Figure({ children }: { children: string }): ReactElement {
   return (
-    <Text variant="micro" weight="semibold" maxScale={LABEL_SCALE}>
+    <Text variant="micro" weight="semibold" maxScale="picture">
       {children}
     </Text>
   );

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/useT';
 import { themedStyles } from '../../theme/themedStyles';
-import { AxisLabel, LABEL_SCALE } from '../insights/AxisLabel';
+import { AxisLabel } from '../insights/AxisLabel';
 import type { TrendScales } from './trendShapes';
 
 const LEVELS = [
@@ -55,7 +55,7 @@ export function DateLabels({ trend, scales }: { trend: Trend; scales: TrendScale
 }
 
 const useStyles = themedStyles(({ font }) => {
-  const { lineHeight } = font('micro', undefined, LABEL_SCALE);
+  const { lineHeight } = font('micro', undefined, 'picture');
   return {
     level: { position: 'absolute', marginTop: -lineHeight / 2 },
     dates: { height: lineHeight },

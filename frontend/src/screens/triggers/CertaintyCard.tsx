@@ -1,22 +1,18 @@
 import type { TriggerGrade } from '@pado/core/analysis/trigger';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
-import { SectionLabel } from '../../components/ListGroup';
-import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Section } from '../../components/Section';
+import { Caption, Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 
 export function CertaintyCard({ grade }: { grade: TriggerGrade }): ReactElement {
   const t = useT('triggers');
   return (
-    <Column gap="sm">
-      <SectionLabel>{t('detail.certainty')}</SectionLabel>
+    <Section label={t('detail.certainty')}>
       <Card>
         <Text>{t(`meaning.${grade}`)}</Text>
-        <Text variant="caption" tone="muted">
-          {t('caution')}
-        </Text>
+        <Caption>{t('caution')}</Caption>
       </Card>
-    </Column>
+    </Section>
   );
 }

@@ -2,10 +2,11 @@ import type { Trigger } from '@pado/core/analysis/trigger';
 import type { Entry } from '@pado/core/model/entry';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
-import { SectionLabel } from '../../components/ListGroup';
-import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Section } from '../../components/Section';
+import { Column } from '../../components/Stack';
+import { Caption } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
+import { AxisEnds } from '../insights/AxisLabel';
 import { PleasureSpread } from './PleasureSpread';
 
 interface ComparisonCardProps {
@@ -16,7 +17,6 @@ interface ComparisonCardProps {
 
 export function ComparisonCard({ trigger, entries }: ComparisonCardProps): ReactElement {
   const t = useT('triggers');
-  const mood = useT('mood');
   const { signed } = useFormat();
   const { meanWith, meanWithout, effect, grade } = trigger;
   const ids = new Set(trigger.entryIds);
@@ -25,8 +25,7 @@ export function ComparisonCard({ trigger, entries }: ComparisonCardProps): React
   const figures = { gap: signed(meanWith - meanWithout), effect: signed(effect) };
 
   return (
-    <Column gap="sm">
-      <SectionLabel>{t('detail.comparison')}</SectionLabel>
+    <Section label={t('detail.comparison')}>
       <Card>
         <PleasureSpread label={t('detail.with')} values={pleasures(true)} mean={meanWith} />
         <Column gap="xs">
@@ -35,21 +34,12 @@ export function ComparisonCard({ trigger, entries }: ComparisonCardProps): React
             values={pleasures(false)}
             mean={meanWithout}
           />
-          <Row aria-hidden spread>
-            <Text variant="micro" tone="muted">
-              {mood('axis.pleasure.low')}
-            </Text>
-            <Text variant="micro" tone="muted">
-              {mood('axis.pleasure.high')}
-            </Text>
-          </Row>
+          <AxisEnds axis="pleasure" />
         </Column>
         {figures.gap !== figures.effect && (
-          <Text variant="caption" tone="muted">
-            {t(grade === 'strong' ? 'detail.adjustedGap' : 'detail.gap', figures)}
-          </Text>
+          <Caption>{t(grade === 'strong' ? 'detail.adjustedGap' : 'detail.gap', figures)}</Caption>
         )}
       </Card>
-    </Column>
+    </Section>
   );
 }

@@ -2,12 +2,11 @@ import type { Trigger } from '@pado/core/analysis/trigger';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { SectionLabel } from '../../components/ListGroup';
 import { Loaded } from '../../components/Loaded';
+import { Section } from '../../components/Section';
 import { Column } from '../../components/Stack';
-import { listEntriesById } from '../../database/entries';
 import { useT } from '../../i18n/useT';
-import { useLocalQuery } from '../../store/useLocalQuery';
+import { useEntriesById } from '../../store/useEntriesById';
 import { useRouter } from '../routes';
 import { EntryRow } from '../shared/EntryRow';
 import { useTriggerWords } from './useTriggerWords';
@@ -18,17 +17,10 @@ export function EntriesBehind({ trigger }: { trigger: Trigger }): ReactElement {
   const t = useT('triggers');
   const title = useTriggerWords().name(trigger);
   const router = useRouter();
-  const latestIds = trigger.entryIds.slice(-LATEST);
-  const latest = useLocalQuery({
-    key: ['entriesBehindTrigger', latestIds],
-    topics: ['entry', 'versions'],
-    read: ({ db }) => db.read((sql) => listEntriesById(sql, latestIds)),
-    keepsPrevious: true,
-  });
+  const latest = useEntriesById(trigger.entryIds.slice(-LATEST), { keepsPrevious: true });
 
   return (
-    <Column gap="sm">
-      <SectionLabel>{t('detail.entries')}</SectionLabel>
+    <Section label={t('detail.entries')}>
       <Card>
         <Column>
           <Loaded query={latest}>
@@ -46,6 +38,6 @@ export function EntriesBehind({ trigger }: { trigger: Trigger }): ReactElement {
           />
         )}
       </Card>
-    </Column>
+    </Section>
   );
 }

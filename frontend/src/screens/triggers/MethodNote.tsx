@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { GradeBadge } from './GradeBadge';
 
@@ -13,9 +13,7 @@ export function MethodNote({ entryCount }: { entryCount: number }): ReactElement
   const [isOpen, setIsOpen] = useState(false);
   return (
     <Column>
-      <Text variant="caption" tone="muted" centred>
-        {t('basis', { n: entryCount, days: TRIGGER_WINDOW_DAYS })}
-      </Text>
+      <Caption centred>{t('basis', { n: entryCount, days: TRIGGER_WINDOW_DAYS })}</Caption>
       <Button compact look="plain" label={t('method.title')} onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} title={t('method.title')} onClose={() => setIsOpen(false)}>
         <Text>{t('method.body')}</Text>

@@ -5,13 +5,13 @@ import { countDays } from '@pado/core/time/localTime';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { useT } from '../../i18n/useT';
-import { useOpenCheckIn } from '../checkIn/useOpenCheckIn';
+import { useCheckInAction } from '../checkIn/useOpenCheckIn';
 import { CaptionedProgress } from '../shared/CaptionedProgress';
 
 /** Says why there is no trigger: nothing recent, too soon to tell, or truly nothing. */
 export function NothingFound({ entries }: { entries: Entry[] }): ReactElement {
   const t = useT('triggers');
-  const checkIn = { label: useT('common')('checkIn'), onPress: useOpenCheckIn() };
+  const checkIn = useCheckInAction();
   const done = countDays(entries);
   const needed = SETTLED.days;
 

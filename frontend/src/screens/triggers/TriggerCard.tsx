@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
 import { size } from '../../theme/sizes';
 import { useRouter } from '../routes';
@@ -37,15 +37,13 @@ export function TriggerCard({ trigger, reach }: { trigger: Trigger; reach: numbe
       <EffectBar trigger={trigger} reach={reach} />
       <Row>
         <Column grow>
-          <Text variant="caption" tone="muted">
+          <Caption>
             <Text variant="caption" weight="semibold" tone={tone}>
               {pleasure} {format.signed(trigger.effect)}
             </Text>
             {` · ${words.range(trigger)}`}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {words.counts(trigger)}
-          </Text>
+          </Caption>
+          <Caption>{words.counts(trigger)}</Caption>
         </Column>
         <Icon of={ChevronRight} tone="muted" size={size.smallIcon} />
       </Row>

@@ -1,8 +1,8 @@
 import type { Trigger } from '@pado/core/analysis/trigger';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { SectionLabel } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
+import { SectionLabel } from '../../components/Section';
 import { useT } from '../../i18n/useT';
 import { reachOf } from './EffectBar';
 import { TriggerCard } from './TriggerCard';
@@ -18,13 +18,13 @@ function sectionOf({ grade, effect }: Trigger): SectionName {
   return effect > 0 ? 'lifts' : 'weighs';
 }
 
-interface SectionProps {
+interface TriggerGroupProps {
   name: SectionName;
   triggers: Trigger[];
   reach: number;
 }
 
-function Section({ name, triggers, reach }: SectionProps): ReactElement | null {
+function TriggerGroup({ name, triggers, reach }: TriggerGroupProps): ReactElement | null {
   const t = useT('triggers');
   const [showsAll, setShowsAll] = useState(false);
   if (triggers.length === 0) return null;
@@ -57,7 +57,7 @@ export function TriggerList({ triggers }: { triggers: Trigger[] }): ReactElement
     <>
       {triggers.every(({ grade }) => grade !== 'strong') && <Notice text={t('noneStrong')} />}
       {SECTIONS.map((name) => (
-        <Section
+        <TriggerGroup
           key={name}
           name={name}
           triggers={triggers.filter((trigger) => sectionOf(trigger) === name)}

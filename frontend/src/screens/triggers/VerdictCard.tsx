@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
 import { EffectBar } from './EffectBar';
 import { factorIcon } from './factorIcon';
@@ -20,9 +20,7 @@ export function VerdictCard({ trigger, reach }: { trigger: Trigger; reach: numbe
     <Card>
       <Row spread wrap>
         <GradeBadge grade={trigger.grade} />
-        <Text variant="caption" tone="muted">
-          {words.counts(trigger)}
-        </Text>
+        <Caption>{words.counts(trigger)}</Caption>
       </Row>
       <Row gap="md">
         <IconTile of={factorIcon(trigger)} />
@@ -30,9 +28,7 @@ export function VerdictCard({ trigger, reach }: { trigger: Trigger; reach: numbe
           <Text variant="figure">
             {pleasure} {format.signed(trigger.effect)}
           </Text>
-          <Text variant="caption" tone="muted">
-            {words.range(trigger)}
-          </Text>
+          <Caption>{words.range(trigger)}</Caption>
         </Column>
       </Row>
       <TriggerSentence trigger={trigger} />

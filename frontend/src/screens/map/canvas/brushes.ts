@@ -11,7 +11,6 @@ import { MAP_COLOURS } from '../../../theme/mapColours';
 import type { Theme } from '../../../theme/Theme';
 import type { TextVariant } from '../../../theme/typography';
 
-export const LARGEST_MAP_TEXT = 1.3;
 /** In tile units. Rounded corners keep a shore soft when it is drawn far beyond its detail. */
 const SHORE_ROUNDING = 7;
 const INLAND_ROUNDING = 24;
@@ -72,7 +71,7 @@ export function makePaints({ scheme, colours }: Theme): Paints {
 
 export function makeFonts({ font }: Theme, typeface: SkTypeface): Fonts {
   function sized(variant: TextVariant): SkFont {
-    const made = Skia.Font(typeface, font(variant, 'semibold', LARGEST_MAP_TEXT).fontSize);
+    const made = Skia.Font(typeface, font(variant, 'semibold', 'picture').fontSize);
     made.setSubpixel(true);
     made.setLinearMetrics(true);
     return made;

@@ -1,38 +1,47 @@
+import type { Interval } from '@pado/core/statistics/correlation';
 import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { radius } from '../../theme/sizes';
-import { themedStyles } from '../../theme/themedStyles';
+import { View, type ViewStyle } from 'react-native';
+import { radius } from '../theme/sizes';
+import { themedStyles } from '../theme/themedStyles';
 
 const DOT = 16;
 const BAND = 10;
 const LINE = 2;
-const percent = scaleLinear([-1, 1], [3, 97]).clamp(true);
 
 interface GaugeProps {
-  mean: number;
-  /** Drawn as a band on both sides of the mean. */
-  sd: number | null;
-  earlierMean?: number;
+  value: number;
+  /** Drawn as a band behind the value. */
+  range: Interval | null;
+  /** Drawn as a ring. */
+  earlier?: number;
+  /** How far the axis runs each side of zero. */
+  reach?: number;
   colour: string;
+  bandStyle?: ViewStyle;
 }
 
-/** A mean on its axis from −1 to 1. The figures beside it say the same in words. */
-export function Gauge({ mean, sd, earlierMean, colour }: GaugeProps): ReactElement {
+/** A value as a dot on its axis. The figures beside it must say the same in words. */
+export function Gauge({
+  value,
+  range,
+  earlier,
+  reach = 1,
+  colour,
+  bandStyle,
+}: GaugeProps): ReactElement {
   const styles = useStyles();
+  const percent = scaleLinear([-reach, reach], [3, 97]).clamp(true);
   const fill = { backgroundColor: colour };
-  const from = (value: number) => ({ left: `${percent(value)}%` }) as const;
+  const from = (at: number) => ({ left: `${percent(at)}%` }) as const;
+  const to = (at: number) => ({ right: `${100 - percent(at)}%` }) as const;
   return (
     <View aria-hidden style={styles.gauge}>
       <View style={styles.axis} />
-      {sd !== null && (
-        <View
-          style={[styles.band, fill, from(mean - sd), { right: `${100 - percent(mean + sd)}%` }]}
-        />
-      )}
+      {range && <View style={[styles.band, fill, from(range.low), to(range.high), bandStyle]} />}
       <View style={styles.zero} />
-      <View style={[styles.dot, fill, from(mean)]} />
-      {earlierMean !== undefined && <View style={[styles.ring, from(earlierMean)]} />}
+      <View style={[styles.dot, fill, from(value)]} />
+      {earlier !== undefined && <View style={[styles.ring, from(earlier)]} />}
     </View>
   );
 }

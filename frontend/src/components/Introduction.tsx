@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { space } from '../../theme/sizes';
+import { space } from '../theme/sizes';
+import { Column } from './Stack';
+import { Heading, Text } from './Text';
 
 export function Introduction({ title, body }: { title: string; body: string }): ReactElement {
   return (
     <Column gap="sm" style={styles.room}>
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
+      <Heading variant="title">{title}</Heading>
       <Text tone="muted">{body}</Text>
     </Column>
   );
