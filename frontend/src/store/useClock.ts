@@ -7,9 +7,17 @@ import { useDevice } from './useApp';
 
 const TICK_MS = 1000;
 
+const listeners = new Set<() => void>();
+let timer: ReturnType<typeof setInterval> | undefined;
+
+/** All listeners share one timer, so the whole screen crosses midnight in the same frame. */
 export function onTick(listener: () => void): Unsubscribe {
-  const timer = setInterval(listener, TICK_MS);
-  return () => clearInterval(timer);
+  if (listeners.size === 0) timer = setInterval(() => listeners.forEach((tell) => tell()), TICK_MS);
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) clearInterval(timer);
+  };
 }
 
 /**

@@ -27,7 +27,7 @@ export interface PlacedEntry {
 interface SwipeableEntryProps extends PlacedEntry {
   /** Adds a button, for those who would rather not swipe. */
   showsDelete?: boolean;
-  onDelete: (entryId: string) => void;
+  onDelete: (entryId: string, outcomes?: { onError: () => void }) => void;
 }
 
 function DeleteCue(): ReactElement {
@@ -55,6 +55,7 @@ export const SwipeableEntry = memo(function SwipeableEntry({
   const router = useRouter();
   const swipeable = useRef<SwipeableMethods>(null);
   const hasSwiped = useRef(false);
+  const slideBack = (): void => swipeable.current?.close();
   const deleteLabel = t('deleteEntry', {
     feeling: feelingName(useLocale(), entry),
     time: useFormat().time(entry),
@@ -74,7 +75,7 @@ export const SwipeableEntry = memo(function SwipeableEntry({
         rightThreshold={DELETING_DISTANCE}
         onSwipeableOpenStartDrag={() => (hasSwiped.current = true)}
         onSwipeableClose={() => (hasSwiped.current = false)}
-        onSwipeableWillOpen={() => onDelete(entry.id)}
+        onSwipeableWillOpen={() => onDelete(entry.id, { onError: slideBack })}
         childrenContainerStyle={styles.face}
       >
         <Press

@@ -1,3 +1,4 @@
+import { exampleDay } from '@pado/core/prompts/suggestions';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
@@ -11,7 +12,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Tags from 'lucide-react-native/icons/tags';
 import Upload from 'lucide-react-native/icons/upload';
 import Vibrate from 'lucide-react-native/icons/vibrate';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Header } from '../../components/Header';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -25,6 +26,7 @@ import { HealthRow } from '../health/HealthRow';
 import { AppLockRow } from '../lock/AppLockRow';
 import { LocationRow } from '../map/LocationRow';
 import { NotificationsOffNotice } from '../prompts/NotificationsOffNotice';
+import { usePromptRule } from '../prompts/usePromptRule';
 import { useRouter } from '../routes';
 import { AppearanceRows } from '../shared/AppearanceRows';
 import { useAction } from '../shared/useAction';
@@ -41,6 +43,15 @@ function PageRow({ to, ...row }: PageRowProps): ReactElement {
   const t = useT('settings');
   const router = useRouter();
   return <ListRow {...row} label={t(`page.${to}`)} onPress={() => router.navigate(to)} />;
+}
+
+/** How many prompts really come, which the windows may make fewer than were asked for. */
+function PromptsRow(): ReactElement {
+  const t = useT('settings');
+  const rule = usePromptRule().query.data;
+  const times = useMemo(() => rule && exampleDay(rule).length, [rule]);
+  const value = times ? t('promptsPerDay', { times }) : t('off');
+  return <PageRow to="Prompts" icon={Bell} value={rule && value} />;
 }
 
 function HapticsRow(): ReactElement {
@@ -60,7 +71,7 @@ export function SettingsScreen(): ReactElement {
   const t = useT('settings');
   const { email } = useProfile();
   const tier = useTier();
-  const { promptsPerDay, aiConsent } = useSettings();
+  const { aiConsent } = useSettings();
   return (
     <Screen header={<Header title={t('title')} />}>
       <NotificationsOffNotice />
@@ -69,7 +80,7 @@ export function SettingsScreen(): ReactElement {
         <PageRow to="Subscription" icon={Gem} value={t(`tier.${tier}`)} />
       </ListGroup>
       <ListGroup label={t('group.checkIns')}>
-        <PageRow to="Prompts" icon={Bell} value={t('promptsPerDay', { times: promptsPerDay })} />
+        <PromptsRow />
         <PageRow to="Situations" icon={Tags} />
         <HapticsRow />
       </ListGroup>

@@ -1,4 +1,5 @@
 import type { ListedEntry } from '@pado/core/model/entry';
+import { addDays, type LocalDate } from '@pado/core/time/localTime';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
@@ -6,12 +7,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Caption, Text } from '../../components/Text';
 import { WaveGlyph } from '../../components/wave/WaveGlyph';
 import { feelingName } from '../../i18n/moodWords';
 import { useFormat, useLocale, useT } from '../../i18n/useT';
+import { useToday } from '../../store/useClock';
 import { useSituationName } from '../../store/useSituationName';
-import { space } from '../../theme/sizes';
+import { size, space } from '../../theme/sizes';
 import { useTheme } from '../../theme/Theme';
 
 const MARKS = { local: CloudOff, conflict: Copy, locked: Lock };
@@ -21,9 +23,14 @@ function Mark({ of }: { of: keyof typeof MARKS }): ReactElement {
   const t = useT('common');
   return (
     <View role="img" aria-label={t(`entry.${of}`)}>
-      <Icon of={MARKS[of]} tone={of === 'conflict' ? 'danger' : 'muted'} size={14} />
+      <Icon of={MARKS[of]} tone={of === 'conflict' ? 'danger' : 'muted'} size={size.tinyIcon} />
     </View>
   );
+}
+
+function DatePrefix({ date }: { date: LocalDate }): string {
+  const needsYear = date <= addDays(useToday(), -365);
+  return `${useFormat().date(date, needsYear ? 'dayWithYear' : 'day')} · `;
 }
 
 export interface EntrySummaryProps {
@@ -41,10 +48,10 @@ export function EntrySummary({ entry, showsDate }: EntrySummaryProps): ReactElem
     <Row gap="xs">
       {entry.isLocked && <Mark of="locked" />}
       {entry.syncState !== 'synced' && <Mark of={entry.syncState} />}
-      <Text variant="caption" tone="muted">
-        {showsDate && `${format.date(entry.localDate, 'day')} · `}
+      <Caption>
+        {showsDate && <DatePrefix date={entry.localDate} />}
         {format.time(entry)}
-      </Text>
+      </Caption>
     </Row>
   );
 
@@ -57,11 +64,7 @@ export function EntrySummary({ entry, showsDate }: EntrySummaryProps): ReactElem
           {!isTextLarge && when}
         </Row>
         {isTextLarge && when}
-        {situations !== '' && (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {situations}
-          </Text>
-        )}
+        {situations !== '' && <Caption numberOfLines={1}>{situations}</Caption>}
         {entry.note ? (
           <Text variant="caption" numberOfLines={2}>
             {entry.note.slice(0, NOTE_PREVIEW_LENGTH)}

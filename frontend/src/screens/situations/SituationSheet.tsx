@@ -45,7 +45,7 @@ function SituationForm({ situation, onAdded, onClose }: SituationSheetProps): Re
   const submit = handleSubmit(({ name }) => {
     if (situation)
       change.mutate({ id: situation.id, name: tidyText(name) }, { onSuccess: onClose });
-    else add.mutate(name, { onSuccess: onClose });
+    else if (!add.isPending) add.mutate(name, { onSuccess: onClose });
   });
 
   return (

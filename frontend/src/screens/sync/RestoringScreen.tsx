@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Heading, Text } from '../../components/Text';
 import { HeroWave } from '../../components/wave/HeroWave';
 import { useLocale, useT } from '../../i18n/useT';
 import { leaveAccount } from '../../services/account/manageAccount';
@@ -32,9 +32,9 @@ export function RestoringScreen(): ReactElement {
       <Column gap="xxl" style={styles.middle}>
         <HeroWave mood={water} size={WAVE_SIZE} />
         <Column gap="sm">
-          <Text role="heading" variant="title" centred>
+          <Heading variant="title" centred>
             {t('restoring.title')}
-          </Text>
+          </Heading>
           <Text tone="muted" centred tabular>
             {entries > 0 ? t('restoring.entries', { count: entries }) : t('restoring.starting')}
           </Text>
@@ -59,7 +59,12 @@ function WaysOn({ isRetrying }: { isRetrying: boolean }): ReactElement {
   return (
     <>
       <Button label={common('retry')} busy={isRetrying} onPress={() => void syncNow(session)} />
-      <Button look="plain" label={t('restoring.signOut')} onPress={() => signOut.mutate()} />
+      <Button
+        look="plain"
+        label={t('restoring.signOut')}
+        busy={signOut.isPending}
+        onPress={signOut.mutate}
+      />
     </>
   );
 }

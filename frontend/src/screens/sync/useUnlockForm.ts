@@ -39,7 +39,7 @@ export function useUnlockForm(): UnlockForm {
       counter: `${tidyRecoveryCode(field.value).length} / ${RECOVERY_CODE_LENGTH}`,
       error: fieldState.error?.message,
     },
-    submit: () => void handleSubmit(({ code }) => attempt.mutate(code))(),
+    submit: () => void handleSubmit(({ code }) => attempt.isPending || attempt.mutate(code))(),
     isBusy: attempt.isPending,
   };
 }
