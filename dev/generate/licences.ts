@@ -1,8 +1,9 @@
 import { existsSync, readdirSync, readFileSync, realpathSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { PROJECT } from '../bundler/paths';
 
-const APP = join(import.meta.dirname, '../../frontend');
+const APP = join(PROJECT, 'frontend');
 const OUTPUT = join(APP, 'src/screens/about/licences.generated.json');
 
 /** Libraries list these as dependencies, but they only build the app and are not in it. */

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { APP_ID } from '@pado/core/model/subscription';
 import type { Site } from '../../backend/src/dependencies';
 import type { KeyMaterial } from '../../backend/src/keys';
 import { DEFAULT_LIMITS, type Limits } from '../../backend/src/limits';
@@ -13,8 +14,8 @@ export const DEV_SITE: Omit<Site, 'origin'> = {
   supportEmail: 'support@pado.example',
   proxyHops: 0,
   appleTeamId: 'PADODEV000',
-  iosBundleId: 'app.pado',
-  androidPackage: 'app.pado',
+  iosBundleId: APP_ID,
+  androidPackage: APP_ID,
   androidCertificates: [Array(32).fill('AB').join(':')],
 };
 

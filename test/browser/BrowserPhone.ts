@@ -48,6 +48,11 @@ export class BrowserPhone {
     return this.page.getByText(text, { exact: true }).and(inFront);
   }
 
+  /** The chart or the map. */
+  drawing() {
+    return this.role('img').filter({ has: this.page.locator('canvas') });
+  }
+
   tap(name: Name) {
     return this.button(name).click();
   }
@@ -76,6 +81,10 @@ export class BrowserPhone {
   async device<Result, Input>(act: (device: FakeDevice, input: Input) => Result, input?: Input) {
     const device = await this.page.evaluateHandle(() => window.phone);
     return device.evaluate(act, input);
+  }
+
+  setOnline(isOnline: boolean) {
+    return this.device(({ online }, value) => online.setState(value), isOnline);
   }
 
   async started() {

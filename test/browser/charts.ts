@@ -3,9 +3,6 @@ import { formatFor } from '../../frontend/src/i18n/format';
 import type { BrowserPhone } from './BrowserPhone';
 import { START_TIME } from './fixtures';
 
-export const chartOf = (phone: BrowserPhone) =>
-  phone.role('img').filter({ has: phone.page.locator('canvas') });
-
 /** Chooses the period of Trend or Space, and waits for its chart. */
 export async function showDays(phone: BrowserPhone, count: number) {
   const dates = formatFor(phone.locale).range(lastDays(count, START_TIME.slice(0, 10)));
@@ -15,7 +12,7 @@ export async function showDays(phone: BrowserPhone, count: number) {
 
 /** Drags a finger from the middle of the chart. A mouse would never scroll the page. */
 export async function dragOverChart(phone: BrowserPhone, { across = 0, down = 0 }) {
-  const { x, y, width, height } = await chartOf(phone).boundingBox();
+  const { x, y, width, height } = await phone.drawing().boundingBox();
   const screen = await phone.page.context().newCDPSession(phone.page);
   for (let step = 0; step <= 6; step++) {
     await screen.send('Input.dispatchTouchEvent', {

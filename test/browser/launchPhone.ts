@@ -3,14 +3,9 @@ import type { Locale } from '@pado/core/model/settings';
 import type { Browser } from '@playwright/test';
 import type { TestLogin } from '../../dev/demo/testLogins';
 import { storageKeysOf } from '../../dev/preview/phone/storageKeys';
+import { SCREENS } from '../../dev/preview/screenSizes';
 import type { TestServer } from '../support/server';
 import { BrowserPhone } from './BrowserPhone';
-
-export const SCREENS = {
-  small: { width: 320, height: 568 },
-  medium: { width: 390, height: 844 },
-  large: { width: 430, height: 932 },
-};
 
 export interface PhoneOptions extends Partial<TestLogin> {
   /** Starts at Welcome. Otherwise the phone is signed in, and a new account is past Onboarding. */

@@ -2,9 +2,6 @@ import { randomLcg, randomNormal } from 'd3-random';
 import { anEntry } from '../support/entries';
 import type { BrowserPhone } from './BrowserPhone';
 
-export const mapOf = (phone: BrowserPhone) =>
-  phone.page.getByRole('img').filter({ has: phone.page.locator('canvas') });
-
 export const placeRow = (phone: BrowserPhone, category: string) =>
   phone.button(new RegExp(`^${phone.t(`mood:place.${category}`)}`));
 

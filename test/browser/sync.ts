@@ -3,10 +3,6 @@ import { nextVersion } from '@pado/core/sync/version';
 import type { TestServer } from '../support/server';
 import type { BrowserPhone } from './BrowserPhone';
 
-export function setOnline(phone: BrowserPhone, isOnline: boolean) {
-  return phone.device(({ online }, value) => online.setState(value), isOnline);
-}
-
 /** Taps Backup now, waits for it to finish, and returns to Home. */
 export async function backUp(phone: BrowserPhone) {
   await phone.openSettings();

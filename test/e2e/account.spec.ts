@@ -38,7 +38,7 @@ test('acceptance 01: a fresh install signs up and onboards to an empty Home and 
     phone.locale = 'en';
     await expect(phone.text('Connect to sign in')).toBeVisible();
     await expect(phone.button('Continue with e-mail')).toBeDisabled();
-    await phone.device((device) => device.online.setState(true));
+    await phone.setOnline(true);
     await phone.expectAccessible();
   });
 
@@ -77,7 +77,7 @@ test('acceptance 12: deleting the account clears both phones, and signing in aga
   const other = await openPhone({ email: phone.email, signedOut: true });
   await signInByEmail(other, server);
   await expect(other.button(/Exuberant/)).toBeVisible();
-  await other.device((device) => device.online.setState(false));
+  await other.setOnline(false);
   await expect.poll(async () => Object.values(await leftOnPhone(phone))).not.toContain(0);
 
   await phone.openSettings('Account');
@@ -86,7 +86,7 @@ test('acceptance 12: deleting the account clears both phones, and signing in aga
   await confirm(phone, 'Delete everything');
   await expect(phone.role('heading', 'Feelings come in waves')).toBeVisible();
 
-  await other.device((device) => device.online.setState(true));
+  await other.setOnline(true);
   for (const cleared of [phone, other]) {
     await expect(cleared.text('Your account and its data have been deleted.')).toBeVisible();
     await expect.poll(() => leftOnPhone(cleared)).toEqual({ keys: 0, prompts: 0 });
@@ -135,7 +135,7 @@ test('a phone can be removed, and signing out offline warns and keeps what is un
 }) => {
   const phone = await openPhone();
   const lost = await server.signUp({ email: phone.email, phoneName: 'Galaxy S26' });
-  await phone.device((device) => device.online.setState(false));
+  await phone.setOnline(false);
   await phone.openSettings();
   await phone.role('radio', 'Dark').click();
   await phone.tap(/^Account/);
@@ -144,7 +144,7 @@ test('a phone can be removed, and signing out offline warns and keeps what is un
   await confirm(phone, 'Sign out');
   await expect(phone.text('Connect to sign in')).toBeVisible();
 
-  await phone.device((device) => device.online.setState(true));
+  await phone.setOnline(true);
   await signInByEmail(phone, server);
   await expect
     .poll(async () => (await server.call(pullRows, {}, lost.token)).rows)

@@ -10,7 +10,7 @@ test('a third low check-in leads to help lines, offline and for any region', asy
     rows: { entry: [low(), low()] },
     memory: { info: { region: 'GB' } },
   });
-  await phone.device(({ online }) => online.setState(false));
+  await phone.setOnline(false);
   await checkIn(phone, { pleasure: -0.9 });
   await phone.tap('See help lines');
   await phone.tap('Call 116 123');
@@ -46,12 +46,12 @@ test('a support message outlives a failed send, and About opens its pages', asyn
   await expect(phone.role('alert')).toHaveText('Add a short subject.');
 
   await phone.role('textbox', 'Subject').fill('Widgets');
-  await phone.device(({ online }) => online.setState(false));
+  await phone.setOnline(false);
   await phone.tap('Send');
   await expect(phone.text(/offline.*Your message is kept/)).toBeVisible();
   await phone.expectAccessible();
   await phone.back();
-  await phone.device(({ online }) => online.setState(true));
+  await phone.setOnline(true);
   await phone.tap('Contact support');
   await phone.tap('Send');
   await phone.tap('Done');

@@ -1,5 +1,5 @@
 import { datesIn, lastDays } from '@pado/core/time/localTime';
-import { chartOf, dragOverChart, showDays } from '../browser/charts';
+import { dragOverChart, showDays } from '../browser/charts';
 import { expect, test } from '../browser/fixtures';
 import {
   entriesOn,
@@ -51,33 +51,33 @@ test('Trend and Space answer a touch, lead to their entries and let the page scr
   ];
   const phone = await openPhone({ rows: { entry } });
   await phone.openInsights('trend');
-  await expect(chartOf(phone)).toHaveAccessibleName(/6 of 7 days logged.*Arousal: lowest −0.60/);
+  await expect(phone.drawing()).toHaveAccessibleName(/6 of 7 days logged.*Arousal: lowest −0.60/);
   await phone.role('checkbox', /^Arousal/).click();
-  await expect(chartOf(phone)).not.toHaveAccessibleName(/Arousal/);
+  await expect(phone.drawing()).not.toHaveAccessibleName(/Arousal/);
   await dragOverChart(phone, { across: 150 });
   await expect(phone.button('See the check-in on Jan 7')).toBeVisible();
-  await chartOf(phone).click();
+  await phone.drawing().click();
   await phone.expectAccessible();
 
-  const picture = await chartOf(phone).screenshot();
+  const picture = await phone.drawing().screenshot();
   await phone.tap('See the check-in on Jan 4');
   await expect(phone.button(/^Tense/)).toBeVisible();
   await phone.back();
   await phone.openTab('Home');
   await phone.openTab('Insights');
-  await expect.poll(async () => picture.equals(await chartOf(phone).screenshot())).toBe(true);
+  await expect.poll(async () => picture.equals(await phone.drawing().screenshot())).toBe(true);
 
   await phone.openInsights('space');
   await showDays(phone, 30);
   await expect(phone.role('heading', 'Mostly pleasant and calm')).toBeVisible();
   await expect(phone.text(/^1 imported check-in has no Arousal/)).toBeVisible();
-  await chartOf(phone).click();
+  await phone.drawing().click();
   await expect(phone.text('Tense · Jan 4')).toBeVisible();
   await phone.expectAccessible();
   await phone.role('radio', 'Home').click();
-  await expect(chartOf(phone)).toHaveAccessibleName(/Anxious 0, Exuberant 0, Bored 0, Relaxed 4/);
+  await expect(phone.drawing()).toHaveAccessibleName(/Anxious 0, Exuberant 0, Bored 0, Relaxed 4/);
 
-  const top = async () => (await chartOf(phone).boundingBox()).y;
+  const top = async () => (await phone.drawing().boundingBox()).y;
   const before = await top();
   await dragOverChart(phone, { down: -120 });
   await expect.poll(top).toBeLessThan(before - 50);

@@ -1,4 +1,3 @@
-import { chartOf } from '../browser/charts';
 import { describeMood, save } from '../browser/checkIn';
 import { expect, test } from '../browser/fixtures';
 import { simulatePerson } from '../support/simulation/simulatePerson';
@@ -53,7 +52,7 @@ test('acceptance 11: in Korean every screen, chart and date is Korean', async ({
   await phone.openInsights('trend');
   await expectKorean(/^12월 9일 ~ 1월 7일/);
   await expect(phone.page.getByText('12월 24일', { exact: true })).toBeVisible();
-  await expect(chartOf(phone)).toHaveAccessibleName(/기분: .*최근 −0.50 \(1월 7일\)/);
+  await expect(phone.drawing()).toHaveAccessibleName(/기분: .*최근 −0.50 \(1월 7일\)/);
   await phone.openInsights('space');
   await expectKorean('활기참', '여유로움');
   await phone.openInsights('calendar');

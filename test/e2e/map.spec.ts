@@ -1,7 +1,7 @@
 import type { BrowserPhone } from '../browser/BrowserPhone';
 import { checkIn } from '../browser/checkIn';
 import { expect, test } from '../browser/fixtures';
-import { mapOf, openMap, placeRow } from '../browser/map';
+import { openMap, placeRow } from '../browser/map';
 import { anEntry } from '../support/entries';
 
 const HOME = { lat: 37.55, lng: 126.9, situations: ['home'], pleasure: 1 };
@@ -14,7 +14,7 @@ const scaleOf = (phone: BrowserPhone) => phone.text(/^[\d,]+ k?m$/);
 
 /** The middle, on the page, of what the map has drawn in a colour. */
 async function findOnMap(phone: BrowserPhone, colour: number[]) {
-  const box = await mapOf(phone).boundingBox();
+  const box = await phone.drawing().boundingBox();
   const picture = await phone.page.screenshot({ clip: box });
   return phone.page.evaluate(
     async ([png, wanted, corner]) => {
@@ -72,7 +72,7 @@ test('acceptance 09: with location denied the Map asks for it, and works once al
   await checkIn(phone, { pleasure: 0.6, situations: ['cafe'] });
   await phone.tap('Back to Home');
   await openMap(phone);
-  await expect(mapOf(phone)).toHaveAccessibleName(/^Map of 1 check-in at 1 place\./);
+  await expect(phone.drawing()).toHaveAccessibleName(/^Map of 1 check-in at 1 place\./);
   await expect(placeRow(phone, 'cafe')).toBeVisible();
 
   await phone.openSettings();
@@ -89,7 +89,7 @@ test('the map pans, zooms and opens its places from the app’s own files', asyn
   const entry = [HOME, WORK].flatMap((place) => [1, 2, 3, 4].map(() => anEntry(place)));
   const phone = await openPhone({ sensors: true, rows: { entry } });
   const { page } = phone;
-  await phone.device(({ online }) => online.setState(false));
+  await phone.setOnline(false);
   const requests: string[] = [];
   page.on('request', (request) => requests.push(request.url()));
 

@@ -42,10 +42,10 @@ test('acceptance 03: a fourth check-in opens the Paywall, and the count stays 3'
       await expect(phone.text(text)).toBeVisible();
     }
     await phone.expectAccessible();
-    await phone.device(({ online }) => online.setState(false));
+    await phone.setOnline(false);
     await expect(phone.text(/You’re offline/)).toBeVisible();
     await expect(phone.button('Subscribe')).toBeDisabled();
-    await phone.device(({ online }) => online.setState(true));
+    await phone.setOnline(true);
   });
 
   await phone.tap('Close');

@@ -67,7 +67,7 @@ test('a tap opens Check-in once, from anywhere, offline, until the free limit', 
   openPhone,
 }) => {
   const phone = await openPhone({ rows: { entry: [anEntry(), anEntry()] } });
-  await phone.device(({ online }) => online.setState(false));
+  await phone.setOnline(false);
 
   await test.step('from a cold start, without Home, and not again when it is repeated', async () => {
     expect(await launchFromTap(phone, 'launch')).not.toContain('Good afternoon');

@@ -1,6 +1,6 @@
 import { checkIn, save, swipeAway } from '../browser/checkIn';
 import { expect, test } from '../browser/fixtures';
-import { backUp, editElsewhere, setOnline } from '../browser/sync';
+import { backUp, editElsewhere } from '../browser/sync';
 import { anEntry } from '../support/entries';
 
 const WILL_SYNC = 'Saved on this phone, will sync later';
@@ -32,7 +32,7 @@ test('acceptance 07: an entry saved in airplane mode shows as unsynced, syncs by
   openPhone,
 }) => {
   const first = await openPhone();
-  await setOnline(first, false);
+  await first.setOnline(false);
   await checkIn(first, { pleasure: 0.6, arousal: 0.5, note: '비행기 안에서' });
   await first.restart();
   await expect(first.role('img', 'Not synced yet')).toBeVisible();
@@ -40,7 +40,7 @@ test('acceptance 07: an entry saved in airplane mode shows as unsynced, syncs by
 
   // The first try after reconnecting fails, as it often does.
   await first.page.route(/sync\/push/, (route) => route.abort(), { times: 1 });
-  await setOnline(first, true);
+  await first.setOnline(true);
   await expect(first.role('img', 'Not synced yet')).toHaveCount(0, { timeout: 60_000 });
   await expect(first.text(WILL_SYNC)).toHaveCount(0);
 
@@ -71,13 +71,13 @@ test('an entry changed on two phones offers the other version', async ({ openPho
   const entry = anEntry({ label: 'calm' });
   const phone = await openPhone({ rows: { entry: [entry] } });
   await backUp(phone);
-  await setOnline(phone, false);
+  await phone.setOnline(false);
   await phone.tap(/^Calm/);
   await phone.role('textbox', phone.t('checkIn:note.label')).fill('Written offline');
   await save(phone);
   await editElsewhere(server, phone.email, entry.id, { label: 'tired' });
 
-  await setOnline(phone, true);
+  await phone.setOnline(true);
   await expect(phone.button(/^Tired.*Also changed on another phone/)).toBeVisible();
   await phone.tap(/1 check-in to look over/);
   await expect(phone.text('Written offline')).toBeVisible();

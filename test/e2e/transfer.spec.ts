@@ -7,7 +7,7 @@ test('offline and for free, a Daylio diary comes in, and leaves as CSV, JSON and
   openPhone,
 }) => {
   const phone = await openPhone();
-  await phone.device((device) => device.online.setState(false));
+  await phone.setOnline(false);
 
   await test.step('a wrong file is explained', async () => {
     await phone.openSettings('Import');

@@ -4,9 +4,9 @@ import { tour } from './tour';
 tour('sign-in', async ({ openPhone, shoot, server }) => {
   const phone = await openPhone({ signedOut: true, email: 'mina.park@example.com' });
   await shoot(phone, 'sign-in-welcome');
-  await phone.device((device) => device.online.setState(false));
+  await phone.setOnline(false);
   await shoot(phone, 'sign-in-offline');
-  await phone.device((device) => device.online.setState(true));
+  await phone.setOnline(true);
   await phone.tap(phone.t('signIn:withPasskey'));
   await phone.button(phone.t('signIn:passkey.signUp')).hover();
   await shoot(phone, 'sign-in-passkey');
@@ -47,10 +47,10 @@ tour('account', async ({ openPhone, shoot, server }) => {
     await phone.role('dialog').waitFor({ state: 'hidden' });
   }
 
-  await phone.device((device) => device.online.setState(false));
+  await phone.setOnline(false);
   await phone.text(phone.t('account:offline')).scrollIntoViewIfNeeded();
   await shoot(phone, 'account-offline');
-  await phone.device((device) => device.online.setState(true));
+  await phone.setOnline(true);
   await phone.tap(phone.t('account:delete.label'));
   await phone.tap(phone.t('account:delete.confirm'));
   await phone.text(phone.t('signIn:ended.deleted')).waitFor();

@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import { chartOf, showDays } from '../browser/charts';
+import { showDays } from '../browser/charts';
 import {
   entriesOn,
   oldImport,
@@ -15,8 +15,8 @@ tour('insights', async ({ openPhone, shoot }) => {
   await phone.openInsights('trend');
   await shoot(phone, 'trend-30');
   await showDays(phone, 7);
-  await chartOf(phone).click();
-  await scrollToTop(chartOf(phone));
+  await phone.drawing().click();
+  await scrollToTop(phone.drawing());
   await shoot(phone, 'trend-7');
   await showDays(phone, 90);
   await shoot(phone, 'trend-90');
@@ -24,8 +24,8 @@ tour('insights', async ({ openPhone, shoot }) => {
   await phone.openInsights('space');
   await shoot(phone, 'space-90');
   await showDays(phone, 7);
-  await chartOf(phone).click();
-  await scrollToTop(chartOf(phone));
+  await phone.drawing().click();
+  await scrollToTop(phone.drawing());
   await shoot(phone, 'space-7');
 
   await phone.openInsights('calendar');

@@ -24,10 +24,10 @@ tour('premium', async ({ openPhone, shoot, server }) => {
   await phone.tap(t('seePlans'));
   await shoot(phone, 'premium-paywall');
 
-  await phone.device((device) => device.online.setState(false));
+  await phone.setOnline(false);
   await phone.role('status').scrollIntoViewIfNeeded();
   await shoot(phone, 'premium-offline');
-  await phone.device((device) => device.online.setState(true));
+  await phone.setOnline(true);
   await buyAndShoot('cancel', 'cancelled');
   await buyAndShoot('decline', 'failed', 'alert');
   await buyAndShoot('defer', 'pending');

@@ -1,6 +1,6 @@
 import { save } from '../browser/checkIn';
 import { signInByEmail } from '../browser/signIn';
-import { backUp, editElsewhere, setOnline } from '../browser/sync';
+import { backUp, editElsewhere } from '../browser/sync';
 import { anEntry } from '../support/entries';
 import { tour } from './tour';
 
@@ -16,7 +16,7 @@ const entry = anEntry({
 tour('sync-first-phone', async ({ openPhone, shoot, server }) => {
   const phone = await openPhone({ rows: { entry: [entry] } });
   await backUp(phone);
-  await setOnline(phone, false);
+  await phone.setOnline(false);
   await phone.tap(/Tea/);
   const note =
     phone.locale === 'ko'
@@ -38,7 +38,7 @@ tour('sync-first-phone', async ({ openPhone, shoot, server }) => {
   await phone.back();
 
   await editElsewhere(server, phone.email, entry.id, { label: 'tired', pleasure: -0.3 });
-  await setOnline(phone, true);
+  await phone.setOnline(true);
   const review = phone.text(phone.t('sync:conflict.review', { count: 1 }));
   await review.scrollIntoViewIfNeeded();
   await shoot(phone, 'sync-home-conflict');
@@ -58,12 +58,12 @@ tour('sync-second-phone', async ({ openPhone, shoot, server }) => {
   await signInByEmail(phone, server);
   const held = await secondPage;
   await shoot(phone, 'sync-restoring');
-  await setOnline(phone, false);
+  await phone.setOnline(false);
   await held.abort();
   await phone.tap(phone.t('retry'));
   await shoot(phone, 'sync-restoring-offline');
   await phone.page.unrouteAll();
-  await setOnline(phone, true);
+  await phone.setOnline(true);
 
   await phone.button(phone.t('sync:enterCode')).scrollIntoViewIfNeeded();
   await shoot(phone, 'sync-home-locked');

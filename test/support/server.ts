@@ -1,6 +1,4 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { getProfile } from '@pado/core/api/account';
 import { DAY_MS } from '@pado/core/time/localTime';
 import type { Express } from 'express';
@@ -8,6 +6,7 @@ import { grantPremium } from '../../dev/server/controls';
 import { createThrowawayDatabase, execute } from '../../dev/server/postgres';
 import { GENEROUS_LIMITS } from '../../dev/server/settings';
 import { type Stack, type StackOptions, startStack } from '../../dev/server/stack';
+import { listenLocally } from '../fakes/listenLocally';
 import { type Call, createCall, signInByMail, type TestUser } from './apiClient';
 
 interface TestServerOptions extends Pick<StackOptions, 'logger' | 'limits'> {
@@ -33,9 +32,8 @@ export async function startTestServer({
 }: TestServerOptions = {}): Promise<TestServer> {
   const database = await createThrowawayDatabase();
   if (backup) await execute(database.url, backup);
-  const http = createServer().listen(0, '127.0.0.1');
-  await once(http, 'listening');
-  const url = `http://localhost:${(http.address() as AddressInfo).port}`;
+  const http = createServer();
+  const url = `http://localhost:${await listenLocally(http)}`;
 
   const stack = await startStack({
     databaseUrl: database.url,

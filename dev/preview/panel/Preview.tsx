@@ -3,6 +3,7 @@ import type { FakeDevice } from '../../../test/fakes/device';
 import { devApi } from '../devApi';
 import mark from '../mark.svg';
 import { phoneNumber } from '../phone/thisPhone';
+import { SCREENS } from '../screenSizes';
 import { AiSection } from './AiSection';
 import { ClockSection } from './ClockSection';
 import { Choice, type SectionProps } from './controls';
@@ -16,11 +17,7 @@ import { PhoneSection } from './PhoneSection';
 import { StoreSection } from './StoreSection';
 import { SyncSection } from './SyncSection';
 
-const SCREENS = {
-  Small: { width: 320, height: 568 },
-  Medium: { width: 390, height: 844 },
-  Large: { width: 430, height: 932 },
-};
+const SIZES = { Small: SCREENS.small, Medium: SCREENS.medium, Large: SCREENS.large };
 const FRAME_MARGIN = 60;
 
 function useStartedPhone(): FakeDevice | null {
@@ -40,7 +37,7 @@ function useStartedPhone(): FakeDevice | null {
 }
 
 export function Preview(): ReactElement {
-  const [screen, setScreen] = useState(SCREENS.Medium);
+  const [screen, setScreen] = useState(SCREENS.medium);
   const [launches, setLaunches] = useState(0);
   const phone = useStartedPhone();
   const section: SectionProps | null = phone && { phone, restart: () => setLaunches(launches + 1) };
@@ -67,13 +64,13 @@ export function Preview(): ReactElement {
           </>
         )}
       </aside>
-      <div className={screen === SCREENS.Small ? 'frame small' : 'frame'} style={{ zoom }}>
+      <div className={screen === SCREENS.small ? 'frame small' : 'frame'} style={{ zoom }}>
         <iframe key={launches} title="Pado" src={`phone.html?phone=${phoneNumber}`} {...screen} />
       </div>
       {section && (
         <aside aria-label="Stand-ins">
           <PhoneSection {...section}>
-            <Choice label="Screen" options={SCREENS} value={screen} onChange={setScreen} />
+            <Choice label="Screen" options={SIZES} value={screen} onChange={setScreen} />
           </PhoneSection>
           <ClockSection {...section} />
           <LocationSection {...section} />

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
 import express, { type Response } from 'express';
+import { listenLocally } from '../listenLocally';
 import { cannedReply, type ModelRequest } from './cannedReply';
 import type { AiMode } from './modes';
 
@@ -48,18 +48,16 @@ const ANSWERS: Record<AiMode, (response: Response, reply: string) => void> = {
 /** A local server that speaks OpenAI's Responses protocol and keeps what it is sent. */
 export async function startOpenAiStandIn(): Promise<OpenAiStandIn> {
   const scripted: (object | Promise<object>)[] = [];
-  const http = express()
-    .post('/v1/responses', express.json(), async (request, response) => {
-      const body = request.body as ModelRequest;
-      standIn.received = [...standIn.received, body].slice(-MAX_KEPT);
-      const reply = await (scripted.shift() ?? cannedReply(body));
-      ANSWERS[standIn.mode](response, JSON.stringify(reply));
-    })
-    .listen(0, '127.0.0.1');
-  await once(http, 'listening');
+  const app = express().post('/v1/responses', express.json(), async (request, response) => {
+    const body = request.body as ModelRequest;
+    standIn.received = [...standIn.received, body].slice(-MAX_KEPT);
+    const reply = await (scripted.shift() ?? cannedReply(body));
+    ANSWERS[standIn.mode](response, JSON.stringify(reply));
+  });
+  const http = createServer(app);
 
   const standIn: OpenAiStandIn = {
-    url: `http://127.0.0.1:${(http.address() as AddressInfo).port}/v1`,
+    url: `http://127.0.0.1:${await listenLocally(http)}/v1`,
     mode: 'working',
     received: [],
     replyNextWith: (reply) => void scripted.push(reply),

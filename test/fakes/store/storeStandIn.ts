@@ -1,6 +1,5 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
 import { AppStoreServerAPIClient, type Environment } from '@apple/app-store-server-library';
 import { APP_ID } from '@pado/core/model/subscription';
 import express, { type Router } from 'express';
@@ -8,6 +7,7 @@ import { OAuth2Client } from 'google-auth-library';
 import { createAppStore } from '../../../backend/src/services/purchases/appStore';
 import { createPlayStore } from '../../../backend/src/services/purchases/playStore';
 import type { Stores } from '../../../backend/src/services/purchases/Store';
+import { listenLocally } from '../listenLocally';
 import { Ledger } from './ledger';
 import { createSigningChain, type SigningChain } from './signingChain';
 import { phoneRoutes, serverRoutes } from './storeRoutes';
@@ -15,7 +15,7 @@ import { phoneRoutes, serverRoutes } from './storeRoutes';
 export interface StoreStandIn {
   /** The server's real verifiers, handed this stand-in's root certificate and address. */
   stores: Stores;
-  /** For the fake phone. Mount them where its `storeUrl` points. */
+  /** For the fake phone, which calls them under `/dev/store`. */
   phoneRoutes: Router;
   ledger: Ledger;
   chain: SigningChain;
@@ -50,12 +50,11 @@ export async function startStoreStandIn(now: () => number): Promise<StoreStandIn
   const ledger = new Ledger(now);
   const chain = await createSigningChain();
   const setting = { down: false };
-  const http = express()
+  const app = express()
     .use((_request, response, next) => (setting.down ? response.sendStatus(503) : next()))
-    .use(serverRoutes(ledger, chain))
-    .listen(0, '127.0.0.1');
-  await once(http, 'listening');
-  const origin = `http://127.0.0.1:${(http.address() as AddressInfo).port}`;
+    .use(serverRoutes(ledger, chain));
+  const http = createServer(app);
+  const origin = `http://127.0.0.1:${await listenLocally(http)}`;
 
   return {
     stores: {
