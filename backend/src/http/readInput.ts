@@ -6,6 +6,7 @@ import { ApiError } from './ApiError';
 
 export const DEFAULT_MAX_BODY_BYTES = 32 * 1024;
 const MAX_DEPTH = 16;
+const MAX_KEYS = 64;
 const MAX_ISSUES_SHOWN = 3;
 const MAX_ISSUE_LENGTH = 160;
 
@@ -17,6 +18,10 @@ function checkShape(value: unknown, depth = 0): void {
   if (typeof value !== 'object' || value === null) return;
   if (depth === MAX_DEPTH) {
     throw new ApiError('invalid_request', `JSON may be nested ${MAX_DEPTH} levels deep at most.`);
+  }
+  // A schema describes every bad key, and 100,000 of them would hold up all other requests.
+  if (!Array.isArray(value) && Object.keys(value).length > MAX_KEYS) {
+    throw new ApiError('invalid_request', `An object may have ${MAX_KEYS} keys at most.`);
   }
   const parts = Array.isArray(value) ? [value] : [Object.keys(value), Object.values(value)];
   for (const part of parts) for (const child of part) checkShape(child, depth + 1);

@@ -24,6 +24,7 @@ test('another user can neither read nor change a row, even knowing its id and a 
 test.each([
   [400, { rows: 'all' }],
   [400, { rows: [aWireEntry()], userId: 'someone' }],
+  [400, { rows: [aWireEntry({ lineage: { ...Array(50_000).fill(-1) } })] }],
   [413, { rows: [aWireEntry({ fields: { filler: 'x'.repeat(PUSH_BODY_BYTES) } })] }],
 ])('a bad push gets %i and stores nothing', async (status, body) => {
   const { token } = await server.signUp();
