@@ -49,7 +49,7 @@ export const account = defineMessages({
     delete: {
       label: 'Delete account',
       title: 'Delete your account?',
-      body: 'Every check-in, note and insight is erased from the server and this phone, and from your other signed-in phones when they next connect. This can’t be undone.',
+      body: 'Every check-in, note and insight is erased from the server and this phone, and from your other phones when they next connect. This can’t be undone.',
       subscription:
         'This doesn’t end a subscription. Cancel that separately in the App Store or Google Play.',
       exportFirst: 'Export my data first',
@@ -100,7 +100,7 @@ export const account = defineMessages({
     delete: {
       label: '계정 삭제',
       title: '계정을 삭제할까요?',
-      body: '모든 기록과 메모, 인사이트가 서버와 이 휴대폰에서 지워져요. 로그인한 다른 휴대폰에서는 다음에 접속할 때 지워져요. 삭제하면 되돌릴 수 없어요.',
+      body: '모든 기록과 메모, 인사이트가 서버와 이 휴대폰에서 지워져요. 다른 휴대폰에서는 다음에 접속할 때 지워져요. 삭제하면 되돌릴 수 없어요.',
       subscription:
         '구독은 자동으로 해지되지 않아요. App Store나 Google Play에서 따로 해지해 주세요.',
       exportFirst: '기록 먼저 내보내기',
