@@ -41,6 +41,7 @@ export function createAuthenticator(
 ): Authenticator {
   const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const id = randomBytes(16);
+  let userHandle: string | undefined;
   const userFlags = USER_PRESENT | (verifiesUser ? USER_VERIFIED : 0);
   const header = (rpId: string, flags: number): Buffer =>
     Buffer.concat([hash('sha256', rpId, 'buffer'), Buffer.of(flags, 0, 0, 0, 0)]);
@@ -49,7 +50,8 @@ export function createAuthenticator(
 
   return {
     isSupported: true,
-    async create({ rp, challenge }) {
+    async create({ rp, user, challenge }) {
+      userHandle = user.id;
       const authData = Buffer.concat([
         header(rp.id, userFlags | HOLDS_CREDENTIAL),
         Buffer.alloc(16),
@@ -80,6 +82,7 @@ export function createAuthenticator(
           clientDataJSON: client.toString('base64url'),
           authenticatorData: authData.toString('base64url'),
           signature: sign('sha256', signed, privateKey).toString('base64url'),
+          userHandle,
         },
       };
     },

@@ -1,4 +1,7 @@
+import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { promisify } from 'node:util';
+import { getProfile } from '@pado/core/api/account';
 import { wordInsight } from '@pado/core/api/ai';
 import { requestEmailCode, verifyEmailCode } from '@pado/core/api/auth';
 import { getCreationOptions, registerPasskey } from '@pado/core/api/passkeys';
@@ -162,4 +165,15 @@ test('no confirmed write is lost when connections drop or the server is killed',
   await fetch(`${server.url}/ready`);
   await Promise.all([server.stop('SIGKILL'), cutShort]);
   for (const phone of phones) expect(await phone.lostEntries(first.call)).toEqual([]);
+});
+
+// Last, because it takes the database away from the servers that hold only the old key.
+test('after the built reseal command, a server runs without the old key', async () => {
+  const { email, token } = await signInByMail(first.call, mailbox);
+  const next = `2:${randomBytes(32).toString('base64')}`;
+  const env = { ...settings, ENCRYPTION_KEYS: `${next},${settings.ENCRYPTION_KEYS}` };
+  await promisify(execFile)(process.execPath, ['backend/dist/reseal.js'], { env });
+
+  const server = await start({ ENCRYPTION_KEYS: next });
+  expect(await server.call(getProfile, {}, token)).toMatchObject({ email });
 });

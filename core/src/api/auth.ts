@@ -14,6 +14,10 @@ const typedText = z.string().max(320).overwrite(tidy);
 export const emailSchema = typedText.pipe(z.email().max(254));
 export const emailCodeSchema = typedText.pipe(z.string().length(EMAIL_CODE_DIGITS).regex(/^\d+$/));
 export const phoneNameSchema = z.string().trim().max(MAX_PHONE_NAME_LENGTH).optional();
+export const formerIdSchema = z
+  .uuid()
+  .optional()
+  .describe("The account's id as the phone knows it. A new account takes it if a restore lost it.");
 
 export const signInSchema = z.object({
   token: z.string(),
@@ -40,10 +44,7 @@ export const verifyEmailCode = {
     email: emailSchema,
     code: emailCodeSchema,
     phoneName: phoneNameSchema,
-    formerId: z
-      .uuid()
-      .optional()
-      .describe("This address's account id on this phone, to be used again if a restore lost it"),
+    formerId: formerIdSchema,
   }),
   response: signInSchema,
 } satisfies Contract;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { profileSchema } from '../model/profile';
 import { instantSchema } from '../time/localTime';
-import { phoneNameSchema, signInSchema } from './auth';
+import { formerIdSchema, phoneNameSchema, signInSchema } from './auth';
 import type { Contract } from './contract';
 
 // WebAuthn's JSON shapes, cut down to the fields that Pado uses. Binary values are in base64url.
@@ -65,7 +65,7 @@ export const getCreationOptions = {
   path: '/auth/passkey/register/options',
   summary: 'Begin making a passkey, for a new account or the signed-in one',
   access: 'optional',
-  request: z.strictObject({}),
+  request: z.strictObject({ formerId: formerIdSchema }),
   response: creationOptionsSchema,
 } satisfies Contract;
 

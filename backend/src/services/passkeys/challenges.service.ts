@@ -1,9 +1,10 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import type { CreationOptions, RequestOptions } from '@pado/core/api/passkeys';
 import { MINUTE_MS } from '@pado/core/time/localTime';
 import { and, eq, gt } from 'drizzle-orm';
 import { passkeyChallenges } from '../../database/tables/auth';
 import type { Dependencies } from '../../dependencies';
+import { idForNewAccount } from '../account/formerAccounts';
 import { readProfile } from '../account/profile.service';
 import { ALGORITHMS, relyingPartyId } from './relyingParty';
 import { readPasskeys } from './savedPasskeys.service';
@@ -36,8 +37,9 @@ export async function redeemChallenge(
 export async function creationOptions(
   dependencies: Dependencies,
   accountId?: string,
+  formerId?: string,
 ): Promise<CreationOptions> {
-  const userId = accountId ?? randomUUID();
+  const userId = accountId ?? (await idForNewAccount(dependencies.db, formerId));
   const profile = accountId ? await readProfile(dependencies, accountId) : null;
   const saved = accountId ? await readPasskeys(dependencies.db, accountId) : [];
   // The suffix tells two accounts without an address apart in the phone's list of passkeys.

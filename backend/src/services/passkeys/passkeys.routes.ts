@@ -15,9 +15,9 @@ import { attachPasskey, signInWithPasskey, signUpWithPasskey } from './passkeys.
 import { deletePasskey, readPasskeys } from './savedPasskeys.service';
 
 export const passkeyRoutes = [
-  route(getCreationOptions, async (dependencies, { user, ip }) => {
+  route(getCreationOptions, async (dependencies, { input, user, ip }) => {
     await spendIpLimit(dependencies, 'signInsPerIp', ip);
-    return creationOptions(dependencies, user?.id);
+    return creationOptions(dependencies, user?.id, input.formerId);
   }),
   route(registerPasskey, async (dependencies, { input, ip }) => {
     await spendIpLimit(dependencies, 'signInsPerIp', ip);

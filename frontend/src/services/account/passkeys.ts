@@ -1,7 +1,12 @@
 import type { RequestOf } from '@pado/core/api/contract';
-import { getCreationOptions, type registerPasskey } from '@pado/core/api/passkeys';
+import {
+  getCreationOptions,
+  type CreationOptions,
+  type registerPasskey,
+} from '@pado/core/api/passkeys';
+import { base64urlnopad, utf8 } from '@scure/base';
 import type { Device } from '../../device/Device';
-import type { PasskeyFailure } from '../../device/Passkeys';
+import type { OwnedAssertion, PasskeyFailure } from '../../device/Passkeys';
 import type { Api } from '../api/createApi';
 
 export class PasskeyError extends Error {
@@ -24,7 +29,20 @@ export function orThrow<Credential extends object>(
 export async function createPasskey(
   api: Api,
   { passkeys, info }: Device,
+  given?: CreationOptions,
 ): Promise<RequestOf<typeof registerPasskey>> {
-  const credential = orThrow(await passkeys.create(await api.call(getCreationOptions, {})));
+  const options = given ?? (await api.call(getCreationOptions, {}));
+  const credential = orThrow(await passkeys.create(options));
   return { credential, phoneName: info.model };
+}
+
+/** For a passkey that the server does not know. Null unless a restore lost its whole account. */
+export async function optionsForLostAccount(
+  api: Api,
+  { response: { userHandle } }: OwnedAssertion,
+): Promise<CreationOptions | null> {
+  if (!userHandle) return null;
+  const formerId = utf8.encode(base64urlnopad.decode(userHandle));
+  const options = await api.call(getCreationOptions, { formerId });
+  return options.user.id === userHandle ? options : null;
 }

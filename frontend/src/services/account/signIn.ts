@@ -1,8 +1,9 @@
 import { requestEmailCode, verifyEmailCode } from '@pado/core/api/auth';
 import { getRequestOptions, registerPasskey, verifyPasskey } from '@pado/core/api/passkeys';
+import { failureCodeOf } from '../api/ApiError';
 import type { RunningApp } from '../session/launchApp';
 import { formerIdOf } from '../session/leftAccounts';
-import { createPasskey, orThrow } from './passkeys';
+import { createPasskey, optionsForLostAccount, orThrow } from './passkeys';
 
 export interface EmailProof {
   email: string;
@@ -27,5 +28,13 @@ export async function signUpWithPasskey({ api, device, signIn }: RunningApp): Pr
 
 export async function signInWithPasskey({ api, device, signIn }: RunningApp): Promise<void> {
   const credential = orThrow(await device.passkeys.get(await api.call(getRequestOptions, {})));
-  await signIn(await api.call(verifyPasskey, { credential, phoneName: device.info.model }));
+  const signedIn = await api
+    .call(verifyPasskey, { credential, phoneName: device.info.model })
+    .catch(async (error: unknown) => {
+      const isUnknown = failureCodeOf(error) === 'not_found';
+      const options = isUnknown && (await optionsForLostAccount(api, credential));
+      if (!options) throw error;
+      return api.call(registerPasskey, await createPasskey(api, device, options));
+    });
+  await signIn(signedIn);
 }
