@@ -37,7 +37,7 @@ export const privacy = defineMessages({
     },
     control: {
       title: 'Taking it with you, and deleting it',
-      body: 'You can export your check-ins from Settings. An exported file is not encrypted.\nDeleting a check-in removes its content from the server at the next sync; a marker stays so that your other phones delete it too. Deleting your account removes its data from the server and this phone at once, and from your other phones when they next connect; one that is signed out asks with your account ID when Pado opens. To tell them, we keep a scrambled form of that ID and of each sign-in, linked to nobody.\nServer backups keep an encrypted copy until they expire. Mail already sent to support stays until you ask us to delete it.\nFor any question about your data, use Contact support in Settings.',
+      body: 'You can export your check-ins from Settings. An exported file is not encrypted.\nDeleting a check-in removes its content from the server at the next sync; a marker stays so that your other phones delete it too. Deleting your account removes its data from the server and this phone at once, and from your other phones when they next connect. A signed-out phone sends your account ID to check for this whenever Pado opens. To answer your phones, we keep a scrambled form of that ID and of each sign-in, linked to nobody.\nServer backups keep an encrypted copy until they expire. Mail already sent to support stays until you ask us to delete it.\nFor any question about your data, use Contact support in Settings.',
     },
   },
   ko: {
