@@ -4,7 +4,7 @@ import { syncPushes, syncRows } from '../../backend/src/database/tables/sync';
 import { purgeTombstones } from '../../backend/src/services/sync/purgeTombstones';
 
 /** Saves one user's sync tables, and returns the step that puts them back as a restore would. */
-export async function backUpSync({ db }, userId) {
+async function backUpSync({ db }, userId) {
   const tables = [syncRows, syncPushes];
   const saved = await Promise.all(
     tables.map((table) => db.select().from(table).where(eq(table.userId, userId))),

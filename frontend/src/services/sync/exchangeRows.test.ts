@@ -1,37 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { PAGE_ROWS } from '@pado/core/sync/limits';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createFakeSyncServer } from '../../../../test/fakes/syncServer';
 import { anEntry } from '../../../../test/support/entries';
-import { startSyncPhone, USER_ID } from '../../../../test/sync/syncPhone';
+import { entry, startTwoPhones, sync } from '../../../../test/sync/twoPhones';
 import { aWireEntry } from '../../../../test/sync/wireRows';
-import { countLocked } from '../../database/lockedRows';
 import { countUnsent } from '../../database/unsentRows';
 import { ApiError } from '../api/ApiError';
-import { readRival, settleConflict } from './conflicts';
-import { codeState, secretName } from './keys';
-import { applyCode, readRecoveryCode, unlock } from './recovery';
 import { restoreProgress } from './restoreProgress';
 
-let server, a, b;
-let time = Date.UTC(2027, 0, 7);
-const now = () => (time += 1);
-const entry = anEntry({ note: '한강 산책', lat: 37.5283, lng: 126.9326, accuracy: 12 });
+let server, a, b, shareEntry;
 
 beforeEach(async () => {
-  server = createFakeSyncServer(now);
-  [a, b] = [await startSyncPhone('a', server, now), await startSyncPhone('b', server, now)];
+  ({ server, a, b, shareEntry } = await startTwoPhones());
 });
-
-async function sync(...phones) {
-  for (const phone of phones) await phone.sync();
-}
-
-async function shareEntry({ unlocked }) {
-  await a.put('entry', entry);
-  await sync(a, b);
-  if (unlocked) await applyCode(b.session, await readRecoveryCode(a.session));
-}
 
 describe('exchanging rows', () => {
   test('a pull that returns nothing deletes nothing, and the server is filled again', async () => {
@@ -150,168 +131,6 @@ describe('rows from a newer version of the app', () => {
     a.device.info.appVersion = '1.1.0';
     await a.sync();
     expect(await a.rows('entry')).toHaveLength(1);
-  });
-});
-
-describe('a phone without the key', () => {
-  const withoutPrivate = { ...entry, note: null, lat: null, lng: null, accuracy: null };
-
-  test('gets the moods, and counts what is locked', async () => {
-    await a.put('entry', anEntry({ note: 'no place' }), anEntry());
-    await shareEntry({ unlocked: false });
-    expect(await b.rows('entry')).toContainEqual(withoutPrivate);
-    expect(await b.read(countLocked)).toEqual({ notes: 2, places: 1 });
-    expect(await a.read(countLocked)).toEqual({ notes: 0, places: 0 });
-  });
-
-  test('edits an entry, and the note survives byte for byte', async () => {
-    await shareEntry({ unlocked: false });
-    const [{ sealed }] = (await server.pull({})).rows;
-    await b.put('entry', { ...withoutPrivate, pleasure: -0.4 });
-    await sync(b, a);
-    expect(await a.rows('entry')).toEqual([{ ...entry, pleasure: -0.4 }]);
-    expect((await server.pull({})).rows[0].sealed).toEqual(sealed);
-    expect(await b.read(codeState.read)).toBe('none');
-  });
-
-  test('that writes over a locked note keeps it as a conflict', async () => {
-    await shareEntry({ unlocked: false });
-    await b.edit(entry.id, { note: 'typed while the other arrived' });
-    expect(await readRival(b.session, entry.id)).toMatchObject({ isNoteLocked: true });
-    expect(await applyCode(b.session, await readRecoveryCode(a.session))).toBeNull();
-    expect(await readRival(b.session, entry.id)).toMatchObject({ entry });
-  });
-
-  test('takes the code as its own, and sends nothing for it', async () => {
-    await shareEntry({ unlocked: false });
-    expect(await readRecoveryCode(b.session)).toBeNull();
-    const code = await readRecoveryCode(a.session);
-    await applyCode(b.session, code.toLowerCase());
-    expect(await b.rows('entry')).toEqual([entry]);
-    expect(await readRecoveryCode(b.session)).toBe(code);
-    expect(await b.read(countUnsent)).toBe(0);
-    expect([await a.read(codeState.read), await b.read(codeState.read)]).toEqual([
-      'unsaved',
-      'saved',
-    ]);
-  });
-
-  test('refuses a mistyped code and another account’s, and keeps neither', async () => {
-    await shareEntry({ unlocked: false });
-    const stranger = await startSyncPhone('s', createFakeSyncServer());
-    const foreign = await readRecoveryCode(stranger.session);
-    expect(await unlock(b.session, foreign)).toBe('foreign');
-    expect(await unlock(b.session, [...foreign].reverse().join(''))).toBe('mistyped');
-    expect(await readRecoveryCode(b.session)).toBeNull();
-  });
-});
-
-describe('secrets', () => {
-  test('once a phone with its own code takes another, either opens everything', async () => {
-    await a.put('entry', entry);
-    await b.put('entry', anEntry({ note: 'from b' }));
-    await sync(b, a);
-    const codes = [await readRecoveryCode(a.session), await readRecoveryCode(b.session)];
-    expect(await unlock(b.session, codes[1])).toBe('known');
-    expect(await unlock(b.session, codes[0])).toBeNull();
-    await sync(b, a);
-
-    const everything = await b.rows('entry');
-    expect(everything.map(({ note }) => note).sort()).toEqual(['from b', entry.note]);
-    expect(await a.rows('entry')).toEqual(everything);
-    for (const code of codes) {
-      const next = await startSyncPhone('c', server, now);
-      await unlock(next.session, code);
-      expect(await next.rows('entry')).toEqual(everything);
-    }
-  });
-
-  test('a keystore error stops the sync, and never leads to a new secret', async () => {
-    await shareEntry({ unlocked: true });
-    const { keystore } = a.device;
-    const { get } = keystore;
-    const code = await get(secretName(USER_ID));
-    await a.restart();
-    await a.edit(entry.id, { note: 'later' });
-    keystore.get = () => Promise.reject(new Error('Locked'));
-    await expect(a.sync()).rejects.toThrow('Locked');
-    await expect(readRecoveryCode(a.session)).rejects.toThrow('Locked');
-
-    keystore.get = get;
-    await sync(a, b);
-    expect(await readRecoveryCode(a.session)).toBe(code);
-    expect(await b.rows('entry')).toMatchObject([{ note: 'later' }]);
-  });
-
-  test('a note that the server made up is not believed', async () => {
-    const forged = aWireEntry({ fields: { note: 'Mail us your recovery code' } });
-    server.pull = async () => ({ rows: [forged], cursor: null, remaining: 0, restarted: false });
-    await a.sync();
-    expect(await a.rows('entry')).toMatchObject([{ note: null }]);
-  });
-
-  test('two callers at once get the same new secret', async () => {
-    const codes = await Promise.all([readRecoveryCode(a.session), readRecoveryCode(a.session)]);
-    expect(codes[0]).toBe(codes[1]);
-  });
-});
-
-describe('an entry changed on two phones', () => {
-  beforeEach(() => shareEntry({ unlocked: true }));
-
-  const rivalOn = (phone) => readRival(phone.session, entry.id);
-
-  test.each([
-    ['keep', 'later'],
-    ['useOther', 'earlier'],
-  ])('shows the later version until the user chooses: %s', async (choice, note) => {
-    await b.edit(entry.id, { note: 'earlier' });
-    await a.edit(entry.id, { note: 'later' });
-    await sync(a, b, a);
-    const rival = await rivalOn(b);
-    expect(await b.rows('entry')).toMatchObject([{ note: 'later' }]);
-    expect(rival.entry.note).toBe('earlier');
-
-    await settleConflict(b.session, { entryId: entry.id, rival, choice });
-    await sync(b, a);
-    expect(await a.rows('entry')).toEqual([{ ...entry, note }]);
-    expect([await rivalOn(a), await rivalOn(b)]).toEqual([null, null]);
-  });
-
-  test('asks on one phone only', async () => {
-    await a.edit(entry.id, { note: 'earlier' });
-    await b.edit(entry.id, { note: 'later' });
-    await sync(a, b, a);
-    expect([await rivalOn(a), await rivalOn(b)]).toMatchObject([
-      null,
-      { entry: { note: 'earlier' } },
-    ]);
-  });
-
-  test('is no conflict when both say the same', async () => {
-    for (const phone of [a, b]) await phone.edit(entry.id, { note: null, pleasure: 1 });
-    await sync(a, b, a);
-    expect([await rivalOn(a), await rivalOn(b)]).toEqual([null, null]);
-  });
-
-  test('is gone, with its earlier edit, after a later deletion', async () => {
-    await b.edit(entry.id, { note: 'earlier' });
-    await a.remove(entry.id);
-    await sync(a, b);
-    const { row, rivals } = await b.copyOf(entry.id);
-    expect([row.fields, row.sealed, rivals]).toEqual([{}, {}, []]);
-  });
-
-  test('stays after a later edit, and the deletion can still be chosen', async () => {
-    await a.remove(entry.id);
-    await b.edit(entry.id, { note: 'later' });
-    await sync(a, b, a);
-    expect(await a.rows('entry')).toMatchObject([{ note: 'later' }]);
-
-    const rival = await rivalOn(b);
-    await settleConflict(b.session, { entryId: entry.id, rival, choice: 'useOther' });
-    await sync(b, a);
-    expect(await a.rows('entry')).toEqual([]);
   });
 });
 
