@@ -3,7 +3,7 @@ import { z } from 'zod';
 const KEY_BYTES = 32;
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
-export const isLoopback = (url: string): boolean => LOOPBACK_HOSTS.includes(new URL(url).hostname);
+const isLoopback = (url: string): boolean => LOOPBACK_HOSTS.includes(new URL(url).hostname);
 
 export const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
 

@@ -5,7 +5,7 @@ import type { Contract } from './contract';
 
 export const EMAIL_CODE_DIGITS = 6;
 export const EMAIL_CODE_MINUTES = 10;
-export const MAX_PHONE_NAME_LENGTH = 100;
+const MAX_PHONE_NAME_LENGTH = 100;
 
 /** Keyboards add spaces and capitals, and some East Asian ones type full-width characters. */
 const tidy = (typed: string): string => typed.normalize('NFKC').replace(/\s/g, '').toLowerCase();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../time/localTime';
 
-export const TIERS = ['free', 'premium'] as const;
+const TIERS = ['free', 'premium'] as const;
 export type Tier = (typeof TIERS)[number];
 
 export const FREE_CHECK_INS_PER_DAY = 3;

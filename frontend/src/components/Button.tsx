@@ -22,7 +22,7 @@ export interface Action {
   onPress: () => void;
 }
 
-interface ButtonProps extends Action, Pick<PressProps, 'disabled' | 'style' | 'aria-label'> {
+interface ButtonProps extends Action, Pick<PressProps, 'disabled' | 'style'> {
   look?: keyof typeof LOOKS;
   icon?: LucideIcon;
   /** For buttons inside cards. */

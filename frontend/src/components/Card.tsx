@@ -4,7 +4,7 @@ import { radius, space } from '../theme/sizes';
 import { themedStyles } from '../theme/themedStyles';
 import { Press } from './Press';
 
-interface CardProps extends Pick<ViewProps, 'children' | 'style' | 'aria-label' | 'testID'> {
+interface CardProps extends Pick<ViewProps, 'children' | 'style' | 'testID'> {
   look?: 'plain' | 'tinted' | 'soft';
   /** Makes the whole card one button. It must then hold no other control. */
   onPress?: () => void;

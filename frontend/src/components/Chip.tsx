@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { radius, size, space } from '../theme/sizes';
 import { themedStyles } from '../theme/themedStyles';
 import type { Action } from './Button';
@@ -13,17 +13,9 @@ interface ChipProps extends Action {
   /** One of a set from which only one can be chosen. */
   exclusive?: boolean;
   icon?: LucideIcon;
-  leading?: ReactNode;
 }
 
-export function Chip({
-  label,
-  selected,
-  exclusive,
-  icon,
-  leading,
-  onPress,
-}: ChipProps): ReactElement {
+export function Chip({ label, selected, exclusive, icon, onPress }: ChipProps): ReactElement {
   const styles = useStyles();
   const tone = selected ? 'primary' : 'ink';
   const choiceRole = exclusive ? 'radio' : 'checkbox';
@@ -35,7 +27,6 @@ export function Chip({
       onPress={onPress}
       style={[styles.chip, selected && styles.selected]}
     >
-      {leading}
       {icon && <Icon of={icon} tone={tone} size={size.smallIcon} />}
       <Text weight={selected ? 'semibold' : 'medium'} tone={tone}>
         {label}

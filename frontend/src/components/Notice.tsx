@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
+import { useT } from '../i18n/useT';
 import { radius, space } from '../theme/sizes';
 import { themedStyles } from '../theme/themedStyles';
 import { Button, type Action } from './Button';
@@ -15,10 +16,13 @@ interface NoticeProps {
   isError?: boolean;
   icon?: LucideIcon;
   action?: Action;
+  /** Offers "Try again". */
+  onRetry?: () => void;
 }
 
 /** A quiet line in the page: offline, a warning, or a failure beside what caused it. */
-export function Notice({ text, isError, icon, action }: NoticeProps): ReactElement {
+export function Notice({ text, isError, icon, action, onRetry }: NoticeProps): ReactElement {
+  const t = useT('common');
   const styles = useStyles();
   useAnnouncement(isError ? text : null);
   return (
@@ -34,6 +38,7 @@ export function Notice({ text, isError, icon, action }: NoticeProps): ReactEleme
         </Text>
       </Row>
       {action && <Button {...action} compact />}
+      {onRetry && <Button label={t('retry')} onPress={onRetry} compact />}
     </Column>
   );
 }

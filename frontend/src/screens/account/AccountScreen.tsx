@@ -16,16 +16,16 @@ import { useAccess } from './useAccess';
 
 export function AccountScreen(): ReactElement {
   const t = useT('account');
-  const common = useT('common');
   const locale = useLocale();
   const isOnline = useIsOnline();
   const { data, error, isLoading, refetch } = useAccess();
-  const retry = { label: common('retry'), onPress: () => void refetch() };
 
   return (
     <Screen header={<Header title={t('title')} />}>
       {!isOnline && <Notice icon={WifiOff} text={t('offline')} />}
-      {isOnline && error && <Notice isError text={failureText(locale, error)} action={retry} />}
+      {isOnline && error && (
+        <Notice isError text={failureText(locale, error)} onRetry={() => void refetch()} />
+      )}
       <ListGroup label={t('methods')}>
         <EmailRow />
         {data?.passkeys.map((passkey) => (

@@ -61,13 +61,9 @@ function LocalWording({ finding }: { finding: Finding }): ReactElement {
 function Insight(): ReactElement {
   const t = useT('coach');
   const errors = useT('errors');
-  const common = useT('common');
   const { data, isError, refetch } = useDailyInsight();
 
-  if (isError)
-    return (
-      <Notice text={errors('readTitle')} action={{ label: common('retry'), onPress: refetch }} />
-    );
+  if (isError) return <Notice text={errors('readTitle')} onRetry={refetch} />;
   if (!data?.choice.finding)
     return <Text tone="muted">{t(data ? 'insight.empty' : 'insight.looking')}</Text>;
   if (data.text === null) return <LocalWording finding={data.choice.finding} />;

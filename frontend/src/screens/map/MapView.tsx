@@ -100,11 +100,7 @@ export function MapView({ moodMap, size, destination, onOpen }: MapViewProps): R
       </Row>
       {retry && (
         <View style={styles.foot}>
-          <Notice
-            isError
-            text={t('unreadable')}
-            action={{ label: common('retry'), onPress: retry }}
-          />
+          <Notice isError text={t('unreadable')} onRetry={retry} />
         </View>
       )}
     </>

@@ -15,7 +15,6 @@ import type { Checkout } from './useCheckout';
 /** The plans, the button that buys the chosen one, and what pressing it commits to. */
 export function Offers({ checkout }: { checkout: Checkout }): ReactElement | null {
   const t = useT('premium');
-  const common = useT('common');
   const { billing, info } = useDevice();
   const isOnline = useIsOnline();
   const [wanted, setWanted] = useState<Plan>();
@@ -29,11 +28,10 @@ export function Offers({ checkout }: { checkout: Checkout }): ReactElement | nul
 
   if (!offer) {
     if (!isOnline) return null;
-    const retry = { label: common('retry'), onPress: () => void refetch() };
     return isFetching ? (
       <Loading />
     ) : (
-      <Notice isError text={t('noPrices', { store })} action={retry} />
+      <Notice isError text={t('noPrices', { store })} onRetry={() => void refetch()} />
     );
   }
   return (

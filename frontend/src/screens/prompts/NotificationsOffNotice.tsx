@@ -19,19 +19,13 @@ export function NotificationsOffNotice(): ReactElement | null {
   const openSettings = useAction(({ device }) => device.notifier.openSettings());
   const ask = useAction(askToNotify);
   const retry = useAction(schedulePrompts);
-  if (status !== 'denied' && status !== 'unasked' && status !== 'failed') return null;
+  if (status === 'failed')
+    return <Notice isError icon={BellOff} text={t(status)} onRetry={retry.mutate} />;
+  if (status !== 'denied' && status !== 'unasked') return null;
 
   const remedies = {
     denied: { label: common('openPhoneSettings'), onPress: openSettings.mutate },
     unasked: { label: t('allow'), onPress: ask.mutate },
-    failed: { label: common('retry'), onPress: retry.mutate },
   };
-  return (
-    <Notice
-      icon={BellOff}
-      isError={status === 'failed'}
-      text={t(status)}
-      action={remedies[status]}
-    />
-  );
+  return <Notice icon={BellOff} text={t(status)} action={remedies[status]} />;
 }

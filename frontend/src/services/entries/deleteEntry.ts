@@ -3,7 +3,7 @@ import { eraseHidden, setHidden } from '../../database/hiddenEntries';
 import { perSession } from '../session/perSession';
 import type { Session } from '../session/Session';
 
-export const UNDO_MS = 5000;
+const UNDO_MS = 5000;
 
 interface Deletion {
   entryId: string;
