@@ -1,9 +1,17 @@
 import type { Entry } from '@pado/core/model/entry';
 import type { HealthReading } from '@pado/core/model/health';
+import type { NamedPlace } from '@pado/core/model/place';
 import type { Locale } from '@pado/core/model/settings';
-import { EVERYDAY_WORDS, suggestLabel, toAxisValue, type Feeling } from '@pado/core/mood/feelings';
+import {
+  EVERYDAY_WORDS,
+  suggestLabel,
+  toAxisValue,
+  toneOf,
+  type Feeling,
+} from '@pado/core/mood/feelings';
 import {
   datesIn,
+  dayNumber,
   instantAt,
   lastDays,
   localDateAt,
@@ -11,8 +19,9 @@ import {
   type LocalDate,
 } from '@pado/core/time/localTime';
 import { randomLcg, randomNormal } from 'd3-random';
+import { scaleLinear } from 'd3-scale';
 import { v4 as uuid } from 'uuid';
-import { activitiesAt, PLACES } from './routine';
+import { activitiesAt, GOOD_NEWS, PLACES } from './routine';
 
 export interface HistorySize {
   days: number;
@@ -24,16 +33,28 @@ export interface HistorySize {
 const SEOUL_OFFSET = 540;
 const FIRST_HOUR = 8;
 const WAKING_HOURS = 14.5;
-const USUAL_PLEASURE = 0.18;
 const USUAL_SLEEP_HOURS = 7;
 const POSITION_NOISE_DEGREES = 0.0002;
+/** How often a meeting goes well, or a run is a slog. */
+const SURPRISE_CHANCE = 0.12;
 
-/** A made-up office worker's days: meetings weigh, exercise lifts, and sleep matters a little. */
+/** The usual Pleasure, by how many days ago it was. */
+const usualPleasure = scaleLinear([36, 22, 0], [0.08, 0.34, 0.42]).clamp(true);
+
+function endWell(last: Entry, locale: Locale): Entry {
+  const { note, ...moment } = GOOD_NEWS;
+  return { ...last, ...moment, ...PLACES[moment.placeName], note: note[locale] };
+}
+
+/**
+ * A made-up office worker's days: meetings weigh, exercise lifts, sleep matters a little, and the
+ * last month has been better.
+ */
 export function liveInSeoul(
   { days, perDay, endsYesterday }: HistorySize,
   now: number,
   locale: Locale,
-): { entry: Entry[]; health: HealthReading[] } {
+): { entry: Entry[]; health: HealthReading[]; place: NamedPlace[] } {
   const random = randomLcg(0.42);
   const normal = randomNormal.source(random)();
   const pick = <Item>(items: readonly Item[]): Item =>
@@ -42,19 +63,20 @@ export function liveInSeoul(
   function checkIn(localDate: LocalDate, hour: number, dayLevel: number): Entry {
     const activity = pick(activitiesAt(hour, ['sat', 'sun'].includes(weekdayOf(localDate))));
     const [pleasure, arousal, dominance] = activity.effect;
+    const isSurprise = random() < SURPRISE_CHANCE;
     const mood = {
-      pleasure: toAxisValue(dayLevel + pleasure + 0.2 * normal()),
+      pleasure: toAxisValue(dayLevel + (isSurprise ? -0.3 : 1) * pleasure + 0.2 * normal()),
       arousal: toAxisValue(arousal + 0.25 * normal()),
       dominance: toAxisValue(dominance + 0.25 * normal()),
     };
-    const octant = suggestLabel(mood);
+    const octant = toneOf(mood) === 'neutral' ? null : suggestLabel(mood);
     const { lat, lng } = PLACES[activity.place];
     return {
       ...mood,
       id: uuid(),
-      label: octant && random() < 0.5 ? pick<Feeling>(EVERYDAY_WORDS[octant]) : octant,
+      label: octant && random() < 0.75 ? pick<Feeling>(EVERYDAY_WORDS[octant]) : octant,
       situations: activity.situations,
-      note: random() < 0.2 ? pick(activity.notes)[locale] : null,
+      note: !isSurprise && random() < 0.25 ? pick(activity.notes)[locale] : null,
       lat: lat + POSITION_NOISE_DEGREES * normal(),
       lng: lng + POSITION_NOISE_DEGREES * normal(),
       accuracy: 25,
@@ -72,8 +94,11 @@ export function liveInSeoul(
   let drift = 0;
   for (const date of datesIn(lastDays(endsYesterday ? days + 1 : days, today))) {
     const sleepHours = Number((USUAL_SLEEP_HOURS + 0.8 * normal()).toFixed(2));
-    drift = 0.8 * drift + 0.06 * normal();
-    const level = USUAL_PLEASURE + drift + 0.12 * (sleepHours - USUAL_SLEEP_HOURS);
+    drift = 0.6 * drift + 0.05 * normal();
+    const level =
+      usualPleasure(dayNumber(today) - dayNumber(date)) +
+      drift +
+      0.12 * (sleepHours - USUAL_SLEEP_HOURS);
     const logged = Array.from({ length: endsYesterday && date === today ? 0 : perDay }, (_, slot) =>
       checkIn(date, FIRST_HOUR + (WAKING_HOURS * (slot + random())) / perDay, level),
     ).filter(({ createdAt }) => createdAt < now);
@@ -82,5 +107,8 @@ export function liveInSeoul(
     entry.push(...logged);
     health.push({ id: `${date}:demo`, date, steps, sleepHours });
   }
-  return { entry, health };
+  const last = entry.pop();
+  if (last) entry.push(endWell(last, locale));
+  // From the exercise logged there, the app would take the riverside for a gym.
+  return { entry, health, place: [{ id: uuid(), ...PLACES.outdoors, category: 'outdoors' }] };
 }

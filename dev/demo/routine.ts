@@ -23,7 +23,7 @@ export interface Activity {
 const desk: Activity = {
   place: 'work',
   situations: ['work'],
-  effect: [-0.05, 0.05, 0.2],
+  effect: [0, -0.15, 0.2],
   notes: [
     {
       en: 'Two quiet hours, and the draft is nearly there.',
@@ -35,7 +35,7 @@ const desk: Activity = {
 const meeting: Activity = {
   place: 'work',
   situations: ['work', 'meeting'],
-  effect: [-0.6, 0.45, -0.4],
+  effect: [-0.65, 0.45, -0.4],
   notes: [
     { en: 'The review ran forty minutes over.', ko: '회의가 또 40분이나 길어졌다.' },
     { en: 'The deadline moved again.', ko: '마감이 또 당겨졌다.' },
@@ -51,7 +51,7 @@ const coffee: Activity = {
 const commute: Activity = {
   place: 'transit',
   situations: ['commute'],
-  effect: [-0.3, -0.3, -0.3],
+  effect: [-0.3, -0.45, -0.3],
   notes: [{ en: 'Line 2 was packed.', ko: '2호선에 사람이 너무 많다.' }],
 };
 const gym: Activity = {
@@ -74,12 +74,23 @@ const friends: Activity = {
 const home: Activity = {
   place: 'home',
   situations: ['home'],
-  effect: [0.08, -0.4, 0.1],
+  effect: [0.1, -0.55, 0.1],
   notes: [
     { en: 'Cooked properly for once.', ko: '오랜만에 집밥을 해 먹었다.' },
     { en: 'Called Mum.', ko: '엄마랑 통화했다.' },
   ],
 };
+
+/** Whatever the hour, the story ends well. */
+export const GOOD_NEWS = {
+  pleasure: 0.75,
+  arousal: 0.45,
+  dominance: 0.3,
+  label: 'happy',
+  situations: friends.situations,
+  placeName: friends.place,
+  note: { en: 'Jiwoo got the job!', ko: '지우가 합격했다!' },
+} as const;
 
 /** What the person might be doing at that hour. A likelier activity is listed more often. */
 export function activitiesAt(hour: number, isWeekend: boolean): Activity[] {
