@@ -13,6 +13,7 @@ const LOOKS = {
   primary: { fill: 'primary', tone: 'onPrimary' },
   soft: { fill: 'soft', tone: 'ink' },
   tinted: { fill: 'primaryTint', tone: 'primary' },
+  inset: { fill: 'card', tone: 'primary' },
   danger: { fill: 'dangerTint', tone: 'danger' },
   plain: { fill: null, tone: 'primary' },
 } satisfies Record<string, { fill: keyof Colours | null; tone: Tone }>;
@@ -41,7 +42,7 @@ export function Button({
   style,
   ...rest
 }: ButtonProps): ReactElement {
-  const { colours } = useTheme();
+  const { colours, isTextLarge } = useTheme();
   const { fill, tone } = LOOKS[look];
   return (
     <Press
@@ -55,7 +56,7 @@ export function Button({
         style,
       ]}
     >
-      {busy ? <Spinner tone={tone} /> : icon && <Icon of={icon} tone={tone} />}
+      {busy ? <Spinner tone={tone} /> : icon && !isTextLarge && <Icon of={icon} tone={tone} />}
       <Text variant={compact ? 'body' : 'subheading'} weight="semibold" tone={tone} centred>
         {label}
       </Text>

@@ -35,14 +35,14 @@ export function Chip({ label, selected, exclusive, icon, onPress }: ChipProps): 
   );
 }
 
-const useStyles = themedStyles(({ surfaces }) => ({
+const useStyles = themedStyles(({ surfaces, gutter }) => ({
   chip: {
     minHeight: size.touch,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: gutter - space.xs,
     borderRadius: radius.sheet,
     ...surfaces.outlined,
   },

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../i18n/useT';
 import { size } from '../theme/sizes';
+import { useTheme } from '../theme/Theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Heading } from './Text';
@@ -40,11 +41,12 @@ interface HeaderProps extends Partial<TabHeaderProps> {
 }
 
 export function Header({ title, left = <BackButton />, right }: HeaderProps): ReactElement {
+  const variant = useTheme().isNarrow ? 'body' : 'subheading';
   return (
     <Row spread style={styles.bar}>
       <View style={styles.side}>{left}</View>
       {title !== undefined && (
-        <Heading maxScale="oneLine" centred>
+        <Heading variant={variant} weight="semibold" maxScale="oneLine" centred>
           {title}
         </Heading>
       )}

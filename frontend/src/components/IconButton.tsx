@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { radius, size } from '../theme/sizes';
+import { radius, size, space } from '../theme/sizes';
 import { themedStyles } from '../theme/themedStyles';
 import type { Action } from './Button';
 import { Icon } from './Icon';
@@ -10,13 +10,19 @@ interface IconButtonProps extends Action {
   icon: LucideIcon;
   /** Without the ring, for use inside a card. */
   bare?: boolean;
+  /** Lines a bare icon, not its touch target, up with the end of its row. */
+  atEnd?: boolean;
   disabled?: boolean;
 }
 
-export function IconButton({ label, icon, bare, ...rest }: IconButtonProps): ReactElement {
+export function IconButton({ label, icon, bare, atEnd, ...rest }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Press {...rest} aria-label={label} style={[styles.target, !bare && styles.ring]}>
+    <Press
+      {...rest}
+      aria-label={label}
+      style={[styles.target, !bare && styles.ring, atEnd && styles.atEnd]}
+    >
       <Icon of={icon} tone={bare ? 'muted' : 'ink'} />
     </Press>
   );
@@ -31,4 +37,5 @@ const useStyles = themedStyles(({ surfaces }) => ({
     justifyContent: 'center',
   },
   ring: surfaces.outlined,
+  atEnd: { marginRight: -space.md },
 }));

@@ -5,6 +5,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { size, space } from '../theme/sizes';
+import { useTheme } from '../theme/Theme';
 import { themedStyles } from '../theme/themedStyles';
 import { Icon } from './Icon';
 import { Press, type PressProps } from './Press';
@@ -18,6 +19,8 @@ export interface ListRowProps extends Partial<
   icon?: LucideIcon;
   /** A line under the label. */
   detail?: string;
+  /** Gives a detail of several lines the row's whole width, as large text always does. */
+  isDetailLong?: boolean;
   /** The current choice, at the row's end. */
   value?: string;
   isDestructive?: boolean;
@@ -29,10 +32,44 @@ export interface ListRowProps extends Partial<
   children?: ReactNode;
 }
 
+type RowFaceProps = Pick<
+  ListRowProps,
+  'label' | 'icon' | 'detail' | 'isDetailLong' | 'value' | 'isDestructive' | 'trailing'
+>;
+
+function RowFace(face: RowFaceProps): ReactElement {
+  const { label, icon, isDestructive, trailing } = face;
+  const styles = useStyles();
+  const { isTextLarge, isNarrow } = useTheme();
+  const value = face.value !== undefined && <Text tone="muted">{face.value}</Text>;
+  const detail = face.detail !== undefined && <Caption>{face.detail}</Caption>;
+  const isDetailBeside = detail && !face.isDetailLong && !isTextLarge && !(isNarrow && value);
+  return (
+    <>
+      <Row gap="md">
+        {icon && <Icon of={icon} tone={isDestructive ? 'danger' : 'primary'} />}
+        <Column grow>
+          <Row spread wrap style={styles.line}>
+            <Text weight="medium" tone={isDestructive ? 'danger' : 'ink'}>
+              {label}
+            </Text>
+            {!isDetailBeside && value}
+          </Row>
+          {isDetailBeside && detail}
+        </Column>
+        {isDetailBeside && value && <View style={styles.value}>{value}</View>}
+        {trailing}
+      </Row>
+      {!isDetailBeside && detail && <View style={icon && styles.underLabel}>{detail}</View>}
+    </>
+  );
+}
+
 export function ListRow({
   label,
   icon,
   detail,
+  isDetailLong,
   value,
   isDestructive,
   isExpanded,
@@ -43,25 +80,14 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const fold = isExpanded ? ChevronUp : ChevronDown;
-  const chevron = isExpanded === undefined ? ChevronRight : fold;
+  const chevron = onPress && (
+    <Icon of={isExpanded === undefined ? ChevronRight : fold} tone="muted" size={size.smallIcon} />
+  );
   const content = (
-    <>
-      {icon && <Icon of={icon} tone={isDestructive ? 'danger' : 'primary'} />}
-      <Column grow>
-        <Row spread wrap style={styles.line}>
-          <Text weight="medium" tone={isDestructive ? 'danger' : 'ink'}>
-            {label}
-          </Text>
-          {value !== undefined && <Text tone="muted">{value}</Text>}
-        </Row>
-        {detail !== undefined && <Caption>{detail}</Caption>}
-      </Column>
-      {trailing === undefined && onPress ? (
-        <Icon of={chevron} tone="muted" size={size.smallIcon} />
-      ) : (
-        trailing
-      )}
-    </>
+    <RowFace
+      {...{ label, icon, detail, isDetailLong, value, isDestructive }}
+      trailing={trailing === undefined ? chevron : trailing}
+    />
   );
   return (
     <View style={styles.divided}>
@@ -77,16 +103,16 @@ export function ListRow({
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ colours, isTextLarge }) => ({
   divided: { borderTopWidth: 1, borderTopColor: colours.hairline },
   row: {
     minHeight: size.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
+    justifyContent: 'center',
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
   line: { rowGap: 0 },
+  value: { maxWidth: '40%' },
+  underLabel: { paddingLeft: isTextLarge ? 0 : size.icon + space.md },
   below: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));

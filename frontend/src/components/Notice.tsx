@@ -37,8 +37,8 @@ export function Notice({ text, isError, icon, action, onRetry }: NoticeProps): R
           {text}
         </Text>
       </Row>
-      {action && <Button {...action} compact />}
-      {onRetry && <Button label={t('retry')} onPress={onRetry} compact />}
+      {action && <Button {...action} look="inset" compact />}
+      {onRetry && <Button label={t('retry')} onPress={onRetry} look="inset" compact />}
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useT } from '../i18n/useT';
+import { PLEASURE_STOPS } from '../theme/colours';
 import { radius, space } from '../theme/sizes';
 import { useTheme } from '../theme/Theme';
 import { Row } from './Stack';
@@ -22,8 +23,8 @@ export function PleasureLegend(): ReactElement {
         <Svg width="100%" height="100%">
           <Defs>
             <LinearGradient id={id}>
-              {ramp.map((colour, step) => (
-                <Stop key={colour} offset={step / (ramp.length - 1)} stopColor={colour} />
+              {PLEASURE_STOPS.map((pleasure, step) => (
+                <Stop key={pleasure} offset={(pleasure + 1) / 2} stopColor={ramp[step]} />
               ))}
             </LinearGradient>
           </Defs>

@@ -3,12 +3,16 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../theme/sizes';
 import { themedStyles } from '../theme/themedStyles';
+import { ScrollEdge } from './ScrollEdge';
+import { useScrollEdges } from './useScrollEdges';
 
 interface ScreenProps {
   /** Stays put above the content. */
   header?: ReactNode;
   /** Stays put below the content, and above the keyboard. */
   footer?: ReactNode;
+  /** Stays put at the very bottom, from edge to edge. */
+  banner?: ReactNode;
   /** The tab bar below it already keeps clear of the home bar. */
   isTab?: boolean;
   /** The content scrolls by itself and sets its own padding: a list or a map. */
@@ -22,6 +26,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
+  banner,
   isTab,
   isFixed,
   scroller,
@@ -29,6 +34,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { hasMoreAbove, hasMoreBelow, watch } = useScrollEdges(scroller);
   const safeArea = { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom };
   return (
     <View style={[styles.ground, safeArea]}>
@@ -37,15 +43,27 @@ export function Screen({
         {isFixed ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView
-            {...scroller}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, isTab && styles.aboveTabs]}
-          >
-            {children}
-          </ScrollView>
+          <View style={styles.fill}>
+            <ScrollView
+              {...scroller}
+              {...watch}
+              // A keyboard must be able to scroll a page that has no control to move to.
+              tabIndex={hasMoreAbove || hasMoreBelow ? 0 : undefined}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                isTab && styles.aboveTabs,
+                scroller?.contentContainerStyle,
+              ]}
+            >
+              {children}
+            </ScrollView>
+            {hasMoreAbove && <ScrollEdge at="top" />}
+            {hasMoreBelow && footer && <ScrollEdge at="bottom" />}
+          </View>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
+        {banner}
       </KeyboardAvoidingView>
     </View>
   );

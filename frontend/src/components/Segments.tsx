@@ -40,7 +40,13 @@ export function Segments<Value extends string | number>({
             style={styles.target}
           >
             <View style={[styles.pill, isChosen && styles.chosen]}>
-              <Text variant="caption" weight="semibold" tone={isChosen ? 'ink' : 'muted'} centred>
+              <Text
+                variant="caption"
+                weight="semibold"
+                tone={isChosen ? 'ink' : 'muted'}
+                maxScale="roomy"
+                centred
+              >
                 {option.label}
               </Text>
             </View>
@@ -68,8 +74,8 @@ const useStyles = themedStyles(({ colours, isTextLarge }) => ({
   pill: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: isTextLarge ? space.md : space.xs / 2,
+    paddingHorizontal: isTextLarge ? space.sm : space.xs / 2,
     borderRadius: radius.card,
   },
-  chosen: { backgroundColor: colours.card, boxShadow: `0 1px 3px ${colours.shadow}` },
+  chosen: { backgroundColor: colours.raised, boxShadow: `0 1px 3px ${colours.shadow}` },
 }));

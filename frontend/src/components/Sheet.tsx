@@ -95,7 +95,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
           <View style={styles.handle} />
           <Row spread>
             <Heading variant="heading">{title}</Heading>
-            <IconButton bare icon={X} label={t('close')} onPress={onClose} />
+            <IconButton bare atEnd icon={X} label={t('close')} onPress={onClose} />
           </Row>
           {children}
         </View>
@@ -110,6 +110,7 @@ const useStyles = themedStyles(({ colours, gutter }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colours.background,
+    boxShadow: `0 0 0 1px ${colours.hairline}`,
   },
   content: { gap: space.md, paddingTop: space.lg, paddingHorizontal: gutter },
   handle: {

@@ -15,6 +15,7 @@ export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactElem
   return (
     <ListRow
       {...row}
+      isDetailLong
       role="switch"
       aria-checked={isOn}
       haptic="tick"

@@ -36,9 +36,7 @@ export function TextField({
         <Caption aria-hidden weight="medium">
           {label}
         </Caption>
-        <Text variant="caption" tone={error ? 'danger' : 'muted'} tabular>
-          {counter}
-        </Text>
+        <Caption tabular>{counter}</Caption>
       </Row>
       <Input
         aria-label={label}

@@ -14,12 +14,18 @@ import {
 } from './typography';
 
 const NARROW_WIDTH = 360;
+const SHORT_HEIGHT = 700;
 const LARGE_TEXT = 1.3;
 
 interface Surface {
   borderWidth: number;
   borderColor: string;
   backgroundColor: string;
+}
+
+interface Room {
+  isNarrow: boolean;
+  isShort: boolean;
 }
 
 export interface Theme {
@@ -31,11 +37,15 @@ export interface Theme {
   textScale: number;
   /** Side-by-side text should stack. */
   isTextLarge: boolean;
+  isNarrow: boolean;
+  /** The text is large or the screen short, so what could be pinned should scroll instead. */
+  isCramped: boolean;
   font: (variant: TextVariant, weight?: Weight, maxScale?: ScaleLimit) => Font;
 }
 
-function buildTheme(scheme: Scheme, locale: Locale, textScale: number, isNarrow: boolean): Theme {
+function buildTheme(scheme: Scheme, locale: Locale, textScale: number, room: Room): Theme {
   const colours = COLOURS[scheme];
+  const isTextLarge = textScale > LARGE_TEXT;
   return {
     scheme,
     colours,
@@ -47,15 +57,19 @@ function buildTheme(scheme: Scheme, locale: Locale, textScale: number, isNarrow:
         backgroundColor: colours.primaryTint,
       },
     },
-    gutter: isNarrow ? space.lg : space.xl,
+    gutter: room.isNarrow ? space.lg : space.xl,
     textScale,
-    isTextLarge: textScale > LARGE_TEXT,
+    isTextLarge,
+    isNarrow: room.isNarrow,
+    isCramped: isTextLarge || room.isShort,
     font: (variant, weight, maxScale = 'full') =>
       fontFor(locale, Math.min(textScale, SCALE_LIMITS[maxScale]), variant, weight),
   };
 }
 
-const ThemeContext = createContext(buildTheme('light', 'en', 1, false));
+const ThemeContext = createContext(
+  buildTheme('light', 'en', 1, { isNarrow: false, isShort: false }),
+);
 
 interface ThemeProviderProps {
   choice: ThemeChoice;
@@ -67,10 +81,12 @@ export function ThemeProvider({ choice, textScale, children }: ThemeProviderProp
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? systemScheme : choice;
   const locale = useLocale();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const isNarrow = width < NARROW_WIDTH;
+  const isShort = height < SHORT_HEIGHT;
   const theme = useMemo(
-    () => buildTheme(scheme, locale, Math.min(textScale, SCALE_LIMITS.full), isNarrow),
-    [scheme, locale, textScale, isNarrow],
+    () => buildTheme(scheme, locale, Math.min(textScale, SCALE_LIMITS.full), { isNarrow, isShort }),
+    [scheme, locale, textScale, isNarrow, isShort],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

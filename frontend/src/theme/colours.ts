@@ -1,9 +1,14 @@
 export type Scheme = 'light' | 'dark';
 
+/** Five colours, one for each of `PLEASURE_STOPS`. */
+export type Ramp = readonly [string, string, string, string, string];
+
 export interface Colours {
   background: string;
   card: string;
   soft: string;
+  /** Stands out from `soft`. */
+  raised: string;
   hairline: string;
   ink: string;
   muted: string;
@@ -14,17 +19,20 @@ export interface Colours {
   dangerTint: string;
   shadow: string;
   /** Pleasure from −1 to +1. Indigo to amber: red would make feeling low look like a fault. */
-  pleasure: readonly [string, string, string, string, string];
+  pleasure: Ramp;
+  /** The same ramp, stronger in the middle, so that a so-so wave never looks switched off. */
+  water: Ramp;
 }
 
-/** Where each colour of the ramp lies. */
-export const PLEASURE_STOPS = [-1, -0.5, 0, 0.5, 1];
+/** Where each colour lies. Most moods and nearly all averages are mild, so colour comes early. */
+export const PLEASURE_STOPS = [-1, -0.35, 0, 0.35, 1];
 
 export const COLOURS: Record<Scheme, Colours> = {
   light: {
     background: '#FBF9F6',
     card: '#FFFFFF',
     soft: '#F3EFEA',
+    raised: '#FFFFFF',
     hairline: '#E6E0D9',
     ink: '#27292B',
     muted: '#6B6762',
@@ -35,11 +43,13 @@ export const COLOURS: Record<Scheme, Colours> = {
     dangerTint: '#FBECEE',
     shadow: '#27292B1F',
     pleasure: ['#5B5FC7', '#9FA6DD', '#D9D4CB', '#F5C16C', '#EE8F35'],
+    water: ['#5B5FC7', '#939BDA', '#B9AFA0', '#F3BA60', '#EE8F35'],
   },
   dark: {
     background: '#15191B',
     card: '#202629',
     soft: '#2B3235',
+    raised: '#475155',
     hairline: '#343C40',
     ink: '#F2F0EC',
     muted: '#A7A6A1',
@@ -50,6 +60,7 @@ export const COLOURS: Record<Scheme, Colours> = {
     dangerTint: '#3A2529',
     shadow: '#00000066',
     pleasure: ['#7C80F0', '#565C9E', '#4A4F52', '#B98D47', '#F7A54A'],
+    water: ['#7C80F0', '#757BC2', '#8B9092', '#D3A158', '#F7A54A'],
   },
 };
 

@@ -1,7 +1,7 @@
 import { convertToRGBA, interpolateColor } from 'react-native-reanimated';
-import { PLEASURE_STOPS, type Colours } from './colours';
+import { PLEASURE_STOPS, type Ramp } from './colours';
 
-export function pleasureColour(pleasure: number, ramp: Colours['pleasure']): string {
+export function pleasureColour(pleasure: number, ramp: Ramp): string {
   'worklet';
   return interpolateColor(pleasure, PLEASURE_STOPS, ramp, 'RGB', { gamma: 1 });
 }

@@ -17,7 +17,7 @@ interface HeroWaveProps {
 export function HeroWave({ mood, size }: HeroWaveProps): ReactElement {
   const { colours } = useTheme();
   const liveMood = useDerivedValue(() => mood);
-  const light = mood ? pleasureColour(mood.pleasure, colours.pleasure) : colours.primary;
+  const light = mood ? pleasureColour(mood.pleasure, colours.water) : colours.primary;
   return (
     <View style={styles.hero}>
       <View style={[styles.glow, { boxShadow: `0 0 ${size / 4}px ${light}` }]} />

@@ -37,11 +37,11 @@ function usePhase(mood: LiveWaveProps['mood']): DerivedValue<number> {
 
 /** Moving water. It rests off screen and under Reduce Motion. */
 export function LiveWave({ mood, size, tint }: LiveWaveProps): ReactElement {
-  const { pleasure: ramp, primary } = useTheme().colours;
+  const { water, primary } = useTheme().colours;
   const phase = usePhase(mood);
   const colour = useDerivedValue(() => {
     const current = mood.get();
-    return tint ?? (current ? pleasureColour(current.pleasure, ramp) : primary);
+    return tint ?? (current ? pleasureColour(current.pleasure, water) : primary);
   });
   const back = useDerivedValue(() => wavePath(mood.get() ?? RESTING_MOOD, 'back', phase.get()));
   const front = useDerivedValue(() => wavePath(mood.get() ?? RESTING_MOOD, 'front', phase.get()));

@@ -16,7 +16,7 @@ interface WaveGlyphProps {
 /** A still wave that needs no canvas, for lists and other places that show many. */
 export function WaveGlyph({ mood, size = sizes.glyph }: WaveGlyphProps): ReactElement {
   const { colours } = useTheme();
-  const fill = mood ? pleasureColour(mood.pleasure, colours.pleasure) : colours.primary;
+  const fill = mood ? pleasureColour(mood.pleasure, colours.water) : colours.primary;
   const shape = mood ?? RESTING_MOOD;
   return (
     <View
