@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { checkIn } from '../browser/checkIn';
+import { checkIn, describeMood, save } from '../browser/checkIn';
 import { expect, test } from '../browser/fixtures';
 import { simulatePerson } from '../support/simulation/simulatePerson';
 
@@ -69,4 +69,31 @@ test('the AI hears nothing until it is on, and then no note, position or name', 
   expect(sent).not.toMatch(/Mina|Therapy|@/);
   expect(sent, 'no id').not.toMatch(/[\da-f]{8}-[\da-f]{4}-/);
   expect(sent, 'no coordinate').not.toMatch(/\d\d\.\d|\.\d{3}/);
+});
+
+test('the insight is chosen only once Home is in front, and is then there at once', async ({
+  openPhone,
+  server: { openAi },
+}) => {
+  openAi.received = [];
+  const phone = await openPhone({
+    settings: { aiConsent: true },
+    rows: { entry: entries, situation: [therapy] },
+    memory: { launchTap: 'launch' },
+  });
+  await describeMood(phone, { pleasure: -0.5 });
+  await save(phone);
+  await phone.button('Mark done').first().click();
+  await phone.settle();
+  expect(openAi.received, 'a choice would have been sent for wording').toEqual([]);
+  await phone.tap('Back to Home');
+  await expect(phone.text('Written by AI')).toBeVisible();
+
+  const mark = await phone.text('Written by AI').elementHandle();
+  await checkIn(phone, { pleasure: 0.5 });
+  await phone.tap('Back to Home');
+  await expect(phone.text('2 check-ins')).toBeVisible();
+  await phone.settle();
+  expect(await mark.evaluate(({ isConnected }) => isConnected), 'it never left').toBe(true);
+  expect(openAi.received).toHaveLength(1);
 });

@@ -1,5 +1,5 @@
 import { describeMood, padOf } from '../browser/checkIn';
-import { tour } from './tour';
+import { tour, untilSynced } from './tour';
 
 tour('check-in', async ({ openPhone, shoot }) => {
   const phone = await openPhone();
@@ -41,6 +41,7 @@ tour('check-in', async ({ openPhone, shoot }) => {
 tour('history', async ({ openPhone, shoot }) => {
   const phone = await openPhone({ history: { days: 21, perDay: 3 } });
   await phone.openTab('History');
+  await untilSynced(phone);
   await shoot(phone, 'history');
   await phone.tap(phone.t('history:edit'));
   await phone
@@ -48,6 +49,7 @@ tour('history', async ({ openPhone, shoot }) => {
     .first()
     .click();
   await shoot(phone, 'history-undo');
+  await phone.role('status').waitFor({ state: 'detached' });
   await phone.tap(phone.t('done'));
   await phone
     .button(/\d:\d\d/)

@@ -1,4 +1,4 @@
-import { tour } from './tour';
+import { tour, untilSynced } from './tour';
 
 tour('home', async ({ openPhone, shoot }) => {
   const phone = await openPhone({
@@ -7,6 +7,8 @@ tour('home', async ({ openPhone, shoot }) => {
     settings: { aiConsent: true },
     history: { days: 90, perDay: 4 },
   });
+  await phone.text(phone.t('coach:byAi')).waitFor();
+  await untilSynced(phone);
   await shoot(phone, 'home');
   await phone.openSettings();
   await shoot(phone, 'settings');

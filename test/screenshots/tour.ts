@@ -1,5 +1,5 @@
 import type { BrowserPhone } from '../browser/BrowserPhone';
-import { test } from '../browser/fixtures';
+import { expect, test } from '../browser/fixtures';
 import type { PhoneOptions } from '../browser/launchPhone';
 import type { TestServer } from '../support/server';
 
@@ -19,6 +19,12 @@ interface Guide {
   shoot: (phone: BrowserPhone, name: string) => Promise<void>;
 }
 
+/** Waits out the first upload, during which every entry is marked as unsynced. */
+export async function untilSynced(phone: BrowserPhone) {
+  await phone.settle();
+  await expect(phone.role('img', phone.t('entry.local'))).toHaveCount(0);
+}
+
 /** Walks through a feature's screens once for each language, theme and size. */
 export function tour(feature: string, walk: (guide: Guide) => Promise<void>) {
   for (const [variant, look] of Object.entries(VARIANTS)) {
@@ -27,6 +33,8 @@ export function tour(feature: string, walk: (guide: Guide) => Promise<void>) {
         server,
         openPhone: (options) => openPhone({ ...options, ...look }),
         shoot: async (phone, name) => {
+          const looking = phone.role('progressbar', phone.t('coach:insight.looking'));
+          await looking.waitFor({ state: 'detached' });
           await phone.expectAccessible();
           await phone.page.screenshot({ path: `screenshots/${variant}/${name}.png` });
         },

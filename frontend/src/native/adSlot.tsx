@@ -6,7 +6,7 @@ import { useT } from '../i18n/useT';
 function Placeholder(): ReactElement {
   const t = useT('premium');
   return (
-    <Text variant="caption" tone="muted">
+    <Text variant="caption" tone="muted" maxScale="picture">
       {t('ad.placeholder')}
     </Text>
   );

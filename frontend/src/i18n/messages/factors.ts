@@ -16,9 +16,9 @@ export const factors = defineMessages({
     ownSituation: { name: '{{name}}', when: 'around “{{name}}”' },
     place: {
       home: { name: 'Where you live', when: 'in the place you call home' },
-      work: { name: 'One workplace', when: 'at one place where you work' },
+      work: { name: 'A place you work', when: 'at one place where you work' },
       school: { name: 'School', when: 'at school' },
-      cafe: { name: 'One cafe', when: 'at one cafe you visit' },
+      cafe: { name: 'A cafe you visit', when: 'at one cafe you visit' },
       gym: { name: 'The gym', when: 'at the gym' },
       outdoors: { name: 'An outdoor spot', when: 'at one outdoor spot' },
       transit: { name: 'A stop on your way', when: 'at one point of your journey' },

@@ -5,7 +5,7 @@ export const recommendation = defineMessages({
     saved: 'Saved · {{feeling}}',
     heading: { shown: 'One small step?', done: 'Nicely done', dismissed: 'Noticing is enough' },
     dismissedBody: 'You don’t have to do anything with this feeling.',
-    action: '{{title}}, {{minutes}} min',
+    action: '{{title}}, {{minutes}}\u00A0min',
     start: 'Start',
     markDone: 'Mark done',
     dismiss: 'Dismiss',

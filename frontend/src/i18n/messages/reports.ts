@@ -47,7 +47,7 @@ export const reports = defineMessages({
       tooFew:
         'A correlation needs {{needed}} days with both a reading and a check-in. You have {{days}}.',
       unvaried: 'The readings or your mood never varied, so there is no correlation.',
-      widened: 'The week had too few days, so this uses the {{days}} days ending with it.',
+      widened: 'Where the week had too few days, Pado used the {{days}} days ending with it.',
       caution:
         'A correlation runs from −1 to +1. It shows what went together, not what caused what.',
     },
@@ -97,7 +97,7 @@ export const reports = defineMessages({
       figures: '상관계수 {{r}} · {{days}}일 기준',
       tooFew: '측정값과 기분 기록이 모두 있는 날이 {{needed}}일 필요해요. 지금은 {{days}}일이에요.',
       unvaried: '측정값이나 기분이 늘 같아서 상관계수를 구할 수 없어요.',
-      widened: '한 주로는 부족해서 해당 주를 포함한 {{days}}일을 살펴봤어요.',
+      widened: '한 주로 부족한 항목은 해당 주를 포함한 {{days}}일을 살펴봤어요.',
       caution: '상관계수는 −1부터 +1까지예요. 함께 움직인 정도일 뿐, 원인을 뜻하지는 않아요.',
     },
   },

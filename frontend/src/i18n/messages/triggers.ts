@@ -40,7 +40,7 @@ export const triggers = defineMessages({
       },
       settled: {
         title: 'No one thing stands out',
-        body: 'So far your mood doesn’t follow any situation, place, time of day or weekday closely. That is worth knowing too, and Pado will keep looking.',
+        body: 'So far your mood follows no situation, place or time closely. Pado will keep looking.',
       },
       progress: '{{done}} of {{needed}} days logged',
     },

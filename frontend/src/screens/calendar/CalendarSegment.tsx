@@ -8,6 +8,7 @@ import { Segments } from '../../components/Segments';
 import { useFormat, useT } from '../../i18n/useT';
 import { readCalendarPage } from '../../services/charts/readCharts';
 import { useLocalQuery } from '../../store/useLocalQuery';
+import { themedStyles } from '../../theme/themedStyles';
 import { EmptyPeriod } from '../insights/EmptyPeriod';
 import { PeriodStepper } from '../insights/PeriodStepper';
 import type { SegmentProps } from '../insights/SegmentProps';
@@ -28,6 +29,7 @@ export function CalendarSegment({
 }: SegmentProps): ReactElement {
   const t = useT('insights');
   const format = useFormat();
+  const styles = useStyles();
   const hasLapsed = history.end < addDays(today, -LAPSE_DAYS);
   const [chosenUnit, setUnit] = useState<(typeof UNITS)[number]>('month');
   const [date = today, setDate] = useState(calendarDate ?? (hasLapsed ? history.end : undefined));
@@ -53,7 +55,7 @@ export function CalendarSegment({
         const title = format.date(page.range.start, unit === 'month' ? 'monthWithYear' : 'year');
         return (
           <>
-            <Card>
+            <Card style={styles.page}>
               <Segments
                 label={t('period')}
                 options={UNITS.map((value) => ({ value, label: t(`${value}.name`) }))}
@@ -88,3 +90,10 @@ export function CalendarSegment({
     </Loaded>
   );
 }
+
+// On the narrowest phones, seven thumb-sized days take the screen's whole width.
+const useStyles = themedStyles(({ gutter, isNarrow }) => ({
+  page: isNarrow
+    ? { marginHorizontal: -gutter, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 }
+    : {},
+}));

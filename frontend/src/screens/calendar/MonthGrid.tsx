@@ -4,6 +4,7 @@ import { monthSlots } from '@pado/core/time/periods';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Press } from '../../components/Press';
+import { Caption } from '../../components/Text';
 import { useFormat } from '../../i18n/useT';
 import { radius, size, space } from '../../theme/sizes';
 import { themedStyles } from '../../theme/themedStyles';
@@ -30,21 +31,24 @@ export function MonthGrid({ page, today, inspected, onInspect }: MonthGridProps)
   function cell(date: LocalDate): ReactElement {
     const day = days.get(date);
     const isOpen = date === inspected;
+    const label = `${Number(date.slice(-2))}`;
+    if (!day && date > today) {
+      return (
+        <View key={date} aria-hidden style={[styles.cell, styles.future]}>
+          <Caption maxScale="picture">{label}</Caption>
+        </View>
+      );
+    }
     return (
       <Press
         key={date}
         aria-label={describe(format.date(date, 'long'), day)}
         aria-expanded={isOpen}
-        disabled={!day && date > today}
         haptic="tick"
         onPress={() => onInspect(isOpen ? undefined : date)}
         style={styles.cell}
       >
-        <MoodTile
-          label={`${Number(date.slice(-2))}`}
-          pleasure={day?.pleasure ?? null}
-          isToday={date === today}
-        />
+        <MoodTile label={label} pleasure={day?.pleasure ?? null} isToday={date === today} />
         {isOpen && <View style={styles.ring} />}
       </Press>
     );
@@ -69,10 +73,17 @@ export function MonthGrid({ page, today, inspected, onInspect }: MonthGridProps)
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  grid: { gap: space.xs, marginHorizontal: -space.sm },
+  // It spreads into the card's padding when a day would otherwise be too narrow for a thumb.
+  grid: {
+    width: '100%',
+    minWidth: WEEKDAYS.length * size.touch + 1,
+    alignSelf: 'center',
+    gap: space.xs,
+  },
   rows: { flexDirection: 'row', flexWrap: 'wrap' },
   weekday: { width: COLUMN, textAlign: 'center' },
   cell: { width: COLUMN, height: size.touch + RING, padding: RING },
+  future: { alignItems: 'center', justifyContent: 'center' },
   ring: {
     position: 'absolute',
     inset: -1,

@@ -18,6 +18,7 @@ import { useWatched } from '../../store/useWatched';
 import { size, space } from '../../theme/sizes';
 import { AiMark } from './AiMark';
 import { CardLink } from './CardLink';
+import { InsightPlaceholder } from './InsightPlaceholder';
 import { LocalMark } from './LocalMark';
 import { OfferAiButton } from './OfferAiButton';
 import { useDailyInsight } from './useDailyInsight';
@@ -64,8 +65,8 @@ function Insight(): ReactElement {
   const { data, isError, refetch } = useDailyInsight();
 
   if (isError) return <Notice text={errors('readTitle')} onRetry={refetch} />;
-  if (!data?.choice.finding)
-    return <Text tone="muted">{t(data ? 'insight.empty' : 'insight.looking')}</Text>;
+  if (!data) return <InsightPlaceholder />;
+  if (!data.choice.finding) return <Text tone="muted">{t('insight.empty')}</Text>;
   if (data.text === null) return <LocalWording finding={data.choice.finding} />;
   return (
     <>

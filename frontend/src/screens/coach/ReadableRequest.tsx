@@ -16,6 +16,30 @@ function fieldsOf(value: object): [Field, Value][] {
     .flatMap((field) => (field[0] === 'subject' ? fieldsOf(field[1] as object) : [field]));
 }
 
+interface FactProps {
+  label: string;
+  words: string;
+  /** Several values, which get lines of their own. */
+  isCompound: boolean;
+}
+
+function Fact({ label, words, isCompound }: FactProps): ReactElement {
+  const name = <Text tone="muted">{label}</Text>;
+  return isCompound ? (
+    <Column accessible>
+      {name}
+      <Text variant="caption" weight="medium">
+        {words}
+      </Text>
+    </Column>
+  ) : (
+    <Row gap="xs" spread wrap accessible>
+      {name}
+      <Text weight="medium">{words}</Text>
+    </Row>
+  );
+}
+
 function Facts({ field, value }: { field: Field; value: Value }): ReactElement {
   const t = useT('aiPrivacy');
   const wordsFor = useFieldWords();
@@ -26,19 +50,21 @@ function Facts({ field, value }: { field: Field; value: Value }): ReactElement {
     if (Array.isArray(part)) return part.map((item) => inWords(name, item)).join('\n') || t('none');
     const labelled = ([inner, item]: [Field, Value]) =>
       typeof item === 'number'
-        ? `${t(`field.${inner}`)} ${inWords(inner, item)}`
+        ? `${t(`field.${inner}`)}\u00A0${inWords(inner, item)}`
         : inWords(inner, item);
     return fieldsOf(part).map(labelled).join(' · ');
   }
 
   if (value === null || typeof value !== 'object') return <Text>{inWords(field, value)}</Text>;
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       {fieldsOf(value).map(([name, part]) => (
-        <Row key={name} gap="xs" spread wrap accessible>
-          <Text tone="muted">{t(`field.${name}`)}</Text>
-          <Text weight="medium">{inWords(name, part)}</Text>
-        </Row>
+        <Fact
+          key={name}
+          label={t(`field.${name}`)}
+          words={inWords(name, part)}
+          isCompound={typeof part === 'object' && Object.keys(part ?? {}).length > 0}
+        />
       ))}
     </Column>
   );

@@ -12,8 +12,8 @@ import { useToday } from '../../store/useClock';
 import { useLocalQuery } from '../../store/useLocalQuery';
 import { useSession } from '../../store/useSession';
 
-/** Someone passing through Home to Check-in is gone by then, and never waits for the analysis. */
-const LINGER_MS = 600;
+/** Lets Home draw first. A longer wait would run the analysis just as a thumb reaches Check in. */
+const FIRST_DRAW_MS = 100;
 
 /** Today's insight, which is chosen once and then only read. */
 export function useDailyInsight(): {
@@ -34,7 +34,7 @@ export function useDailyInsight(): {
   const isDue = useIsFocused() && query.data === null;
   useEffect(() => {
     if (!isDue) return;
-    const timer = setTimeout(() => choose(), LINGER_MS);
+    const timer = setTimeout(() => choose(), FIRST_DRAW_MS);
     return () => clearTimeout(timer);
   }, [isDue, choose, query.dataUpdatedAt]);
 

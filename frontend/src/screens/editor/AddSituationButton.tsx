@@ -1,4 +1,4 @@
-import Tags from 'lucide-react-native/icons/tags';
+import TagPlus from 'lucide-react-native/icons/tag-plus';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { useT } from '../../i18n/useT';
@@ -10,7 +10,7 @@ export function AddSituationButton({ editor }: { editor: Editor }): ReactElement
   const [isAdding, setIsAdding] = useState(false);
   return (
     <>
-      <IconButton icon={Tags} label={t('add')} onPress={() => setIsAdding(true)} />
+      <IconButton icon={TagPlus} label={t('add')} onPress={() => setIsAdding(true)} />
       <SituationSheet
         isOpen={isAdding}
         onClose={() => setIsAdding(false)}

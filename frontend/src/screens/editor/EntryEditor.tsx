@@ -2,7 +2,7 @@ import { TYPED_NOTE_LIMIT } from '@pado/core/model/entry';
 import { countCharacters } from '@pado/core/text/typedText';
 import { localDateAt } from '@pado/core/time/localTime';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
@@ -12,7 +12,6 @@ import { Column, Row } from '../../components/Stack';
 import { useFormat, useT } from '../../i18n/useT';
 import { useToday } from '../../store/useClock';
 import { space } from '../../theme/sizes';
-import { themedStyles } from '../../theme/themedStyles';
 import { AddSituationButton } from './AddSituationButton';
 import { DominanceSlider } from './DominanceSlider';
 import { FeelingButton } from './FeelingButton';
@@ -66,7 +65,6 @@ function SaveButton({
 export function EntryEditor(props: EntryEditorProps): ReactElement {
   const { editor, noteLimit = TYPED_NOTE_LIMIT } = props;
   const t = useT('checkIn');
-  const styles = useStyles();
   const page = useRef<ScrollView>(null);
   const [isTyping, setIsTyping] = useState(false);
   const keepNoteInView = (): void => {
@@ -85,36 +83,35 @@ export function EntryEditor(props: EntryEditorProps): ReactElement {
     </>
   );
 
+  const scroller = {
+    ref: page,
+    alwaysBounceVertical: false,
+    onLayout: keepNoteInView,
+    onContentSizeChange: keepNoteInView,
+    contentContainerStyle: styles.page,
+  };
+
   return (
-    <Screen isFixed header={<EditorHeader {...props} />} footer={footer}>
-      <ScrollView
-        ref={page}
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        onLayout={keepNoteInView}
-        onContentSizeChange={keepNoteInView}
-        contentContainerStyle={styles.page}
-      >
-        {props.children}
-        <FeelingButton editor={editor} />
-        <MoodPad editor={editor} />
-        <DominanceSlider editor={editor} />
-        <SituationPicker editor={editor} />
-        <Row style={styles.extras}>
-          <NoteField
-            editor={editor}
-            limit={noteLimit}
-            isFocused={isTyping}
-            onFocusChange={setIsTyping}
-          />
-          <AddSituationButton editor={editor} />
-        </Row>
-      </ScrollView>
+    <Screen header={<EditorHeader {...props} />} footer={footer} scroller={scroller}>
+      {props.children}
+      <FeelingButton editor={editor} />
+      <MoodPad editor={editor} />
+      <DominanceSlider editor={editor} />
+      <SituationPicker editor={editor} />
+      <Row style={styles.extras}>
+        <NoteField
+          editor={editor}
+          limit={noteLimit}
+          isFocused={isTyping}
+          onFocusChange={setIsTyping}
+        />
+        <AddSituationButton editor={editor} />
+      </Row>
     </Screen>
   );
 }
 
-const useStyles = themedStyles(({ gutter }) => ({
-  page: { flexGrow: 1, gap: space.sm, paddingHorizontal: gutter, paddingVertical: space.xs },
+const styles = StyleSheet.create({
+  page: { gap: space.sm, paddingVertical: space.xs },
   extras: { alignItems: 'flex-start' },
-}));
+});

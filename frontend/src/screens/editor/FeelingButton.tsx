@@ -11,22 +11,23 @@ import { Caption, Text } from '../../components/Text';
 import { LiveWave } from '../../components/wave/LiveWave';
 import { useT } from '../../i18n/useT';
 import { size } from '../../theme/sizes';
+import { useTheme } from '../../theme/Theme';
 import { FeelingSheet } from './FeelingSheet';
 import type { Editor } from './useEditor';
 import { useFeelingName } from './useFeelingName';
-
-const WORDS_HINTED = 3;
 
 /** One line each, so the pad below never moves under a finger. */
 function Words({ editor }: { editor: Editor }): ReactElement {
   const t = useT('checkIn');
   const mood = useT('mood');
   const name = useFeelingName(editor);
+  const { isNarrow, isTextLarge } = useTheme();
+  const wordsThatFit = isNarrow || isTextLarge ? 2 : 3;
   const hint = useStore(editor.draft, (draft) => {
     const octant = suggestionFor(draft);
     if (!octant) return t(draft.pleasure === null ? 'feeling.touchThePad' : 'feeling.chooseWord');
     const others = EVERYDAY_WORDS[octant].filter((word) => word !== draft.label);
-    const words = others.slice(0, WORDS_HINTED).map((word) => mood(`feeling.${word}`));
+    const words = others.slice(0, wordsThatFit).map((word) => mood(`feeling.${word}`));
     return t('feeling.orWords', { words: words.join(' · ').toLowerCase() });
   });
   return (

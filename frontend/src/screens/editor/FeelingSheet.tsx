@@ -9,9 +9,10 @@ import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
-import { Column, Row } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
+import { themedStyles } from '../../theme/themedStyles';
 import { useAxis } from './useAxis';
 import type { Editor } from './useEditor';
 
@@ -71,10 +72,10 @@ function AxisStepper({ editor, axis }: { editor: Editor; axis: Axis }): ReactEle
   const { name, value, step } = useAxis(editor, axis);
   return (
     <Row gap="md">
-      <Column grow>
+      <Row grow spread style={useStyles().reading}>
         <Text weight="medium">{name}</Text>
-      </Column>
-      <Text weight="semibold">{useFormat().signed(value)}</Text>
+        <Text weight="semibold">{useFormat().signed(value)}</Text>
+      </Row>
       <IconButton icon={Minus} label={t('feeling.lower', { name })} onPress={() => step(-1)} />
       <IconButton icon={Plus} label={t('feeling.raise', { name })} onPress={() => step(1)} />
     </Row>
@@ -94,3 +95,7 @@ export function FeelingSheet({ editor, ...sheet }: EditorSheetProps): ReactEleme
     </Sheet>
   );
 }
+
+const useStyles = themedStyles(({ isTextLarge }) => ({
+  reading: isTextLarge ? { flexDirection: 'column', alignItems: 'flex-start', gap: 0 } : {},
+}));

@@ -22,7 +22,7 @@ const INSET = THUMB_SIZE / 2;
 
 function Thumb({ editor, width, height }: Size & { editor: Editor }): ReactElement {
   const { liveMood } = editor;
-  const ramp = useTheme().colours.pleasure;
+  const ramp = useTheme().colours.water;
   const follow = useAnimatedStyle(() => {
     const { pleasure, arousal } = liveMood.get();
     return {

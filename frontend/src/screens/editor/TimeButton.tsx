@@ -10,6 +10,7 @@ import {
 } from '@pado/core/time/localTime';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -53,19 +54,23 @@ function TimeChoice({ editor, fixedOffset }: TimeButtonProps): ReactElement {
   return (
     <>
       <Row wrap>
-        <DateTimeField
-          mode="date"
-          label={t('time.date')}
-          value={date}
-          max={today(clock)}
-          onChange={(day) => chooseWallClock(day, minute)}
-        />
-        <DateTimeField
-          mode="time"
-          label={t('time.time')}
-          value={clockTimeOf(minute)}
-          onChange={(time) => chooseWallClock(date, minutesOf(time))}
-        />
+        <View style={styles.field}>
+          <DateTimeField
+            mode="date"
+            label={t('time.date')}
+            value={date}
+            max={today(clock)}
+            onChange={(day) => chooseWallClock(day, minute)}
+          />
+        </View>
+        <View style={styles.field}>
+          <DateTimeField
+            mode="time"
+            label={t('time.time')}
+            value={clockTimeOf(minute)}
+            onChange={(time) => chooseWallClock(date, minutesOf(time))}
+          />
+        </View>
       </Row>
       {fixedOffset === undefined && (
         <Row wrap>
@@ -98,3 +103,5 @@ export function TimeButton(props: TimeButtonProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ field: { flexGrow: 1 } });

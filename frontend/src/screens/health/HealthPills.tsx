@@ -16,7 +16,7 @@ interface PillProps {
   spoken: string;
 }
 
-/** It sits in Home's fixed header, which must leave room for the page. */
+/** Both pills share one line with Settings, so their text grows only a little. */
 function Pill({ icon, text, spoken }: PillProps): ReactElement {
   return (
     <Row accessible role="img" aria-label={spoken} gap="xs" style={useStyles().pill}>

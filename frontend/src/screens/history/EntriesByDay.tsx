@@ -5,7 +5,9 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Loaded } from '../../components/Loaded';
+import { ScrollEdge } from '../../components/ScrollEdge';
 import { SectionLabel } from '../../components/Section';
+import { useScrollEdges } from '../../components/useScrollEdges';
 import { useFormat } from '../../i18n/useT';
 import { deleteEntry } from '../../services/entries/deleteEntry';
 import { useToday } from '../../store/useClock';
@@ -47,6 +49,7 @@ export function EntriesByDay({
   const today = useToday();
   const list = useRef<FlashListRef<Line>>(null);
   const lines = useMemo(() => linesOf(pages.data ?? []), [pages.data]);
+  const { hasMoreAbove, watch } = useScrollEdges();
   const deletion = useAction(deleteEntry);
   useEffect(() => list.current?.scrollToTop(), [subject]);
 
@@ -71,21 +74,25 @@ export function EntriesByDay({
             {children}
           </ScrollView>
         ) : (
-          <FlashList
-            ref={list}
-            data={lines}
-            renderItem={renderLine}
-            keyExtractor={(line) => (typeof line === 'string' ? line : line.entry.id)}
-            getItemType={(line) => typeof line}
-            onEndReached={() =>
-              pages.hasNextPage && void pages.fetchNextPage({ cancelRefetch: false })
-            }
-            onEndReachedThreshold={2}
-            maintainVisibleContentPosition={FOLLOW_THE_TOP}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.page}
-          />
+          <>
+            <FlashList
+              ref={list}
+              data={lines}
+              renderItem={renderLine}
+              keyExtractor={(line) => (typeof line === 'string' ? line : line.entry.id)}
+              getItemType={(line) => typeof line}
+              onEndReached={() =>
+                pages.hasNextPage && void pages.fetchNextPage({ cancelRefetch: false })
+              }
+              onScroll={watch.onScroll}
+              onEndReachedThreshold={2}
+              maintainVisibleContentPosition={FOLLOW_THE_TOP}
+              keyboardDismissMode="on-drag"
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.page}
+            />
+            {hasMoreAbove && <ScrollEdge at="top" />}
+          </>
         )
       }
     </Loaded>

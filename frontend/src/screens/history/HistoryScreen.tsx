@@ -1,5 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { TabHeader } from '../../components/Header';
@@ -9,6 +10,7 @@ import { historyFilter, type HistoryChoices } from '../../services/entries/histo
 import { useEntryPages } from '../../store/useEntryPages';
 import { useSession } from '../../store/useSession';
 import { useWatched } from '../../store/useWatched';
+import { space } from '../../theme/sizes';
 import { useCheckInAction } from '../checkIn/useOpenCheckIn';
 import { EntriesByDay } from './EntriesByDay';
 import { SearchBar } from './SearchBar';
@@ -38,6 +40,7 @@ export function HistoryScreen(): ReactElement {
       look="plain"
       label={isEditing ? common('done') : t('edit')}
       onPress={() => setIsEditing(!isEditing)}
+      style={styles.edit}
     />
   );
   const header = (
@@ -64,3 +67,5 @@ export function HistoryScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ edit: { marginRight: -space.md } });

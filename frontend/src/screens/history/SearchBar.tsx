@@ -38,7 +38,9 @@ export function SearchBar({ choices, onChange }: ChoicesProps): ReactElement {
           <Icon of={Search} tone="muted" size={size.controlIcon} />
         </View>
         {choices.text !== '' && (
-          <IconButton bare icon={X} label={t('clearSearch')} onPress={() => search('')} />
+          <View style={styles.clear}>
+            <IconButton bare icon={X} label={t('clearSearch')} onPress={() => search('')} />
+          </View>
         )}
       </Row>
       {filterCount === 0 ? (
@@ -69,9 +71,11 @@ const useStyles = themedStyles(({ colours, font }) => ({
     minWidth: 0,
     minHeight: size.touch,
     paddingLeft: space.hero,
+    paddingRight: size.touch,
     paddingVertical: space.xs,
     borderRadius: radius.sheet,
     color: colours.ink,
   },
+  clear: { position: 'absolute', right: 0 },
   lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
 }));

@@ -33,7 +33,7 @@ export function Greeting(): ReactElement {
   });
 
   return (
-    <Column centred>
+    <Column centred style={styles.greeting}>
       <View style={[styles.wave, { height: size }]}>
         {!latest.isPending && <HeroWave mood={latest.data?.[0] ?? null} size={size} />}
       </View>
@@ -45,4 +45,7 @@ export function Greeting(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ wave: { marginTop: space.lg, marginBottom: space.lg } });
+const styles = StyleSheet.create({
+  greeting: { paddingVertical: space.xs },
+  wave: { marginBottom: space.lg },
+});

@@ -1,4 +1,4 @@
-import { WIDENED_DAYS, type HealthFigure } from '@pado/core/charts/report';
+import type { HealthFigure } from '@pado/core/charts/report';
 import { toDirection } from '@pado/core/coach/facts';
 import { MIN_PAIRED_DAYS } from '@pado/core/statistics/correlation';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -8,6 +8,7 @@ import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Stack';
 import { Caption, Text } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
+import { useTheme } from '../../theme/Theme';
 
 const ICONS = { steps: Footprints, sleep: Moon };
 
@@ -26,15 +27,14 @@ function useWords({ measure, r, isLink, pairedDays }: HealthFigure): [string, st
 }
 
 export function CorrelationRow({ figure }: { figure: HealthFigure }): ReactElement {
-  const t = useT('reports');
+  const { isTextLarge } = useTheme();
   const [finding, basis] = useWords(figure);
   return (
     <Row accessible gap="md" testID={`correlation-${figure.measure}`}>
-      <IconTile of={ICONS[figure.measure]} />
+      {!isTextLarge && <IconTile of={ICONS[figure.measure]} />}
       <Column grow>
         <Text weight="semibold">{finding}</Text>
         <Caption>{basis}</Caption>
-        {figure.isWidened && <Caption>{t('health.widened', { days: WIDENED_DAYS })}</Caption>}
       </Column>
     </Row>
   );

@@ -1,15 +1,19 @@
 import { MIN_ENTRIES_FOR_PATTERNS } from '@pado/core/analysis/trigger';
-import { lastDays } from '@pado/core/time/localTime';
+import { lastDays, type DateRange, type LocalDate } from '@pado/core/time/localTime';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { TabHeader } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
+import { Column } from '../../components/Stack';
 import { countEntriesUpTo, readHistorySpan } from '../../database/entries';
 import { useT } from '../../i18n/useT';
 import { useToday } from '../../store/useClock';
 import { useLocalQuery } from '../../store/useLocalQuery';
+import { space } from '../../theme/sizes';
+import { useTheme } from '../../theme/Theme';
+import { themedStyles } from '../../theme/themedStyles';
 import { CalendarSegment } from '../calendar/CalendarSegment';
 import { AdBanner } from '../premium/AdBanner';
 import { ReportsSegment } from '../reports/ReportsSegment';
@@ -29,6 +33,12 @@ const SEGMENTS: Record<InsightSegment, ComponentType<SegmentProps>> = {
   triggers: TriggersSegment,
 };
 
+/** A first fortnight would be squeezed against the edge of a month. */
+function fittingDays(history: DateRange, today: LocalDate): number {
+  const isNew = history.start >= lastDays(14, today).start;
+  return isNew && history.end >= lastDays(7, today).start ? 7 : 30;
+}
+
 export function InsightsScreen({
   route,
   navigation,
@@ -36,9 +46,11 @@ export function InsightsScreen({
   const t = useT('insights');
   const title = useT('common')('tabs.Insights');
   const today = useToday();
-  const { scroller, reveal } = useReveal();
+  const styles = useStyles();
+  const { isCramped } = useTheme();
   const [recentDays, setRecentDays] = useState<number>();
   const current = route.params?.segment ?? 'trend';
+  const { scroller, reveal } = useReveal(current);
   const Segment = SEGMENTS[current];
   const options = (Object.keys(SEGMENTS) as InsightSegment[]).map((value) => ({
     value,
@@ -54,22 +66,30 @@ export function InsightsScreen({
       })),
   });
 
+  const header = (
+    <Column gap="sm">
+      <TabHeader title={title} />
+      <Column style={styles.bar}>
+        <Segments
+          label={title}
+          options={options}
+          value={current}
+          onChange={(segment) => navigation.setParams({ segment, date: undefined })}
+        />
+      </Column>
+    </Column>
+  );
+
   return (
-    <Screen isTab scroller={scroller} header={<TabHeader title={title} />}>
-      <Segments
-        label={title}
-        options={options}
-        value={current}
-        onChange={(segment) => navigation.setParams({ segment, date: undefined })}
-      />
+    <Screen isTab scroller={scroller} header={!isCramped && header} banner={<AdBanner />}>
+      {isCramped && header}
       <Loaded query={logged}>
         {({ count, history }) =>
           history && count >= MIN_ENTRIES_FOR_PATTERNS ? (
             <Segment
               today={today}
               history={history}
-              // A first week would be a speck at the edge of a month.
-              recentDays={recentDays ?? (history.start < lastDays(7, today).start ? 30 : 7)}
+              recentDays={recentDays ?? fittingDays(history, today)}
               onRecentDays={setRecentDays}
               onReveal={reveal}
               calendarDate={route.params?.date}
@@ -80,7 +100,10 @@ export function InsightsScreen({
           )
         }
       </Loaded>
-      <AdBanner />
     </Screen>
   );
 }
+
+const useStyles = themedStyles(({ isNarrow }) => ({
+  bar: { marginBottom: space.xs, marginHorizontal: isNarrow ? -space.sm : 0 },
+}));

@@ -36,7 +36,7 @@ export function MoodTile({ label, pleasure, isToday }: MoodTileProps): ReactElem
 
 const useStyles = themedStyles(({ colours }) => ({
   tile: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
-  empty: { borderWidth: 1, borderStyle: 'dashed', borderColor: colours.hairline },
+  empty: { borderWidth: 1, borderStyle: 'dashed', borderColor: colours.pleasure[2] },
   today: {
     position: 'absolute',
     bottom: space.xs,

@@ -1,4 +1,4 @@
-import { useMemo, useRef, type ComponentPropsWithRef } from 'react';
+import { useEffect, useMemo, useRef, type ComponentPropsWithRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -8,15 +8,16 @@ interface Reveal {
   reveal: (depth: number) => void;
 }
 
-export function useReveal(): Reveal {
+/** Each new `subject` starts at the top. */
+export function useReveal(subject: string): Reveal {
   const ref = useRef<ScrollView>(null);
   const seen = useRef({ top: 0, height: Infinity });
   const animated = !useReducedMotion();
+  useEffect(() => ref.current?.scrollTo({ y: 0, animated: false }), [subject]);
   return useMemo(
     () => ({
       scroller: {
         ref,
-        scrollEventThrottle: 16,
         onScroll: ({ nativeEvent }) => (seen.current.top = nativeEvent.contentOffset.y),
         onLayout: ({ nativeEvent }) => (seen.current.height = nativeEvent.layout.height),
       },

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
+import { Press } from '../../components/Press';
 import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { useDevice } from '../../store/useApp';
 import { useTier } from '../../store/useSession';
-import { radius, space } from '../../theme/sizes';
+import { radius, size, space } from '../../theme/sizes';
 import { themedStyles } from '../../theme/themedStyles';
 import { useRouter } from '../routes';
 
+/** One line above the tab bar, at any text size. */
 export function AdBanner(): ReactElement | null {
   const t = useT('premium');
   const styles = useStyles();
@@ -16,29 +17,37 @@ export function AdBanner(): ReactElement | null {
   const { Banner } = useDevice().adSlot;
   if (useTier() === 'premium') return null;
   return (
-    <Row wrap role="complementary" aria-label={t('ad.name')} style={styles.frame}>
-      <Badge label={t('ad.badge')} />
-      <Column style={styles.slot}>
+    <Row role="complementary" aria-label={t('ad.name')} style={styles.strip}>
+      <Column style={styles.badge}>
+        <Text variant="micro" tone="muted" maxScale="picture">
+          {t('ad.badge')}
+        </Text>
+      </Column>
+      <Column grow>
         <Banner />
       </Column>
-      <Button
-        compact
-        look="plain"
-        label={t('ad.remove')}
-        onPress={() => router.navigate('Paywall')}
-      />
+      <Press onPress={() => router.navigate('Paywall')} style={styles.remove}>
+        <Text variant="caption" weight="semibold" tone="primary" maxScale="picture">
+          {t('ad.remove')}
+        </Text>
+      </Press>
     </Row>
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
-  frame: {
-    justifyContent: 'flex-end',
-    paddingLeft: space.lg,
-    paddingVertical: space.sm,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colours.hairline,
+const useStyles = themedStyles(({ colours, gutter }) => ({
+  strip: {
+    paddingHorizontal: gutter,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderTopColor: colours.hairline,
+    backgroundColor: colours.soft,
   },
-  slot: { flexGrow: 1 },
+  badge: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colours.card,
+  },
+  remove: { minHeight: size.touch, justifyContent: 'center' },
 }));

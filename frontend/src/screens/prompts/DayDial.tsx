@@ -13,9 +13,9 @@ import { useT } from '../../i18n/useT';
 import { size, space } from '../../theme/sizes';
 import { useTheme } from '../../theme/Theme';
 
-const DIAMETER = 152;
+const DIAMETER = 132;
 const CENTRE = DIAMETER / 2;
-const RING_WIDTH = 20;
+const RING_WIDTH = 18;
 const RING_RADIUS = CENTRE - RING_WIDTH / 2;
 const DOT_RADIUS = 4.5;
 

@@ -29,7 +29,9 @@ export function PromptsScreen(): ReactElement {
   return (
     <Screen header={<Header title={t('page.Prompts')} />}>
       <NotificationsOffNotice />
-      <Loaded query={query}>{(rule) => <WindowEditor rule={rule} onChange={save} />}</Loaded>
+      <Loaded query={query}>
+        {(rule) => <WindowEditor rule={rule} onChange={save} dialAt="top" />}
+      </Loaded>
       <RestOfTodayNotice />
     </Screen>
   );

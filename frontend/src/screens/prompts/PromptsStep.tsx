@@ -31,7 +31,7 @@ export function PromptsStep({ onBack, onDone }: PromptsStepProps): ReactElement 
       onContinue={() => rule && save(rule, () => void askAndMoveOn(rule))}
     >
       <Loaded query={{ ...query, data: rule }}>
-        {(loaded) => <WindowEditor rule={loaded} onChange={save} />}
+        {(loaded) => <WindowEditor rule={loaded} onChange={save} dialAt="bottom" />}
       </Loaded>
     </OnboardingStep>
   );

@@ -26,9 +26,10 @@ const COUNTS = Array.from({ length: MAX_PROMPTS_PER_DAY }, (_, index) => ({
 interface WindowEditorProps {
   rule: PromptRule;
   onChange: (rule: PromptRule) => void;
+  dialAt: 'top' | 'bottom';
 }
 
-export function WindowEditor({ rule, onChange }: WindowEditorProps): ReactElement {
+export function WindowEditor({ rule, onChange, dialAt }: WindowEditorProps): ReactElement {
   const t = useT('prompts');
   const { windows, perDay } = rule;
   const example = useMemo(() => exampleDay(rule), [rule]);
@@ -43,21 +44,15 @@ export function WindowEditor({ rule, onChange }: WindowEditorProps): ReactElemen
     onChange({ perDay, windows: windows.flatMap((each) => (each === old ? replacement : each)) });
   }
 
+  const dial = (
+    <Column gap="sm">
+      <DayDial windows={windows} prompts={example} />
+      <Caption centred>{t(count > 0 ? 'example' : 'allOff')}</Caption>
+    </Column>
+  );
   return (
     <>
-      <Column gap="sm">
-        <DayDial windows={windows} prompts={example} />
-        <Caption centred>{t(count > 0 ? 'example' : 'allOff')}</Caption>
-      </Column>
-      <Section label={t('perDay')}>
-        <Segments
-          label={t('perDay')}
-          options={COUNTS}
-          value={perDay}
-          onChange={(chosen) => onChange({ windows, perDay: chosen })}
-        />
-        {warning !== null && <Notice icon={TriangleAlert} text={warning} />}
-      </Section>
+      {dialAt === 'top' && dial}
       <ListGroup label={t('windows')}>
         {windows.map((window, index) => (
           <WindowRow
@@ -77,6 +72,16 @@ export function WindowEditor({ rule, onChange }: WindowEditorProps): ReactElemen
           />
         )}
       </ListGroup>
+      <Section label={t('perDay')}>
+        <Segments
+          label={t('perDay')}
+          options={COUNTS}
+          value={perDay}
+          onChange={(chosen) => onChange({ windows, perDay: chosen })}
+        />
+        {warning !== null && <Notice icon={TriangleAlert} text={warning} />}
+      </Section>
+      {dialAt === 'bottom' && dial}
     </>
   );
 }

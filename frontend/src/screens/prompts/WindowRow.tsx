@@ -11,7 +11,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
 import { useDevice } from '../../store/useApp';
-import { space } from '../../theme/sizes';
+import { useTheme } from '../../theme/Theme';
 
 interface WindowRowProps {
   window: PromptWindow;
@@ -31,6 +31,7 @@ function useLengthText(window: PromptWindow): string {
 export function WindowRow({ window, number, onChange, onRemove }: WindowRowProps): ReactElement {
   const t = useT('prompts');
   const { DateTimeField } = useDevice();
+  const { isNarrow } = useTheme();
   const middle = minutesOf(window.start) + windowLength(window) / 2;
 
   const field = (edge: 'start' | 'end'): ReactElement => (
@@ -52,8 +53,8 @@ export function WindowRow({ window, number, onChange, onRemove }: WindowRowProps
       isOn={window.enabled}
       onChange={(enabled) => onChange({ ...window, enabled })}
     >
-      <Row gap="xs" style={onRemove && styles.withRemove}>
-        <Row grow wrap gap="xs">
+      <Row gap="xs">
+        <Row grow wrap gap={isNarrow ? 'xs' : 'sm'}>
           {field('start')}
           <Text tone="muted">{t('window.to')}</Text>
           {field('end')}
@@ -61,6 +62,7 @@ export function WindowRow({ window, number, onChange, onRemove }: WindowRowProps
         {onRemove && (
           <IconButton
             bare
+            atEnd
             icon={Trash2}
             label={t('window.remove', { number })}
             onPress={onRemove}
@@ -71,8 +73,4 @@ export function WindowRow({ window, number, onChange, onRemove }: WindowRowProps
   );
 }
 
-const styles = StyleSheet.create({
-  field: { flexGrow: 1 },
-  // The button's own margin stands in for the row's, which keeps both times on one line.
-  withRemove: { marginRight: -space.md },
-});
+const styles = StyleSheet.create({ field: { flexGrow: 1 } });

@@ -60,7 +60,7 @@ export function ActionCard({ suggestion }: { suggestion: Suggestion }): ReactEle
   return (
     <Card>
       <Column gap="md" role="group" aria-label={name}>
-        <Row gap="md" style={styles.top}>
+        <Row gap="md">
           {!isTextLarge && <IconTile of={isDone ? Check : ACTION_ICONS[actionKey]} />}
           <Column grow>
             <Heading>{name}</Heading>
@@ -70,7 +70,7 @@ export function ActionCard({ suggestion }: { suggestion: Suggestion }): ReactEle
               </Text>
             )}
           </Column>
-          <IconButton bare {...corner} />
+          <IconButton bare atEnd {...corner} />
         </Row>
         {!isDone && (
           <>
@@ -93,6 +93,5 @@ export function ActionCard({ suggestion }: { suggestion: Suggestion }): ReactEle
 }
 
 const useStyles = themedStyles(({ isTextLarge }) => ({
-  top: { marginRight: -space.md },
   half: { flexGrow: 1, flexBasis: isTextLarge ? '100%' : 0 },
 }));

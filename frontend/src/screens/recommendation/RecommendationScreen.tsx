@@ -19,16 +19,22 @@ import { useAction } from '../shared/useAction';
 import { ActionCard } from './ActionCard';
 import { useOffer } from './useOffer';
 
-const WAVE_SHARE_OF_HEIGHT = 0.12;
+type Outcome = 'done' | 'shown' | 'dismissed';
 
-function Saved({ entry, suggestions }: Offer): ReactElement {
+/** With every card dismissed, the wave has the screen to itself. */
+const WAVE_SHARE_OF_HEIGHT: Record<Outcome, number> = { done: 0.12, shown: 0.12, dismissed: 0.22 };
+
+function outcomeOf({ suggestions }: Offer): Outcome {
+  const statuses = suggestions.map(({ status }) => status);
+  return (['done', 'shown'] as const).find((status) => statuses.includes(status)) ?? 'dismissed';
+}
+
+function Saved(offer: Offer): ReactElement {
+  const { entry } = offer;
+  const outcome = outcomeOf(offer);
   const t = useT('recommendation');
   const feeling = feelingName(useLocale(), entry);
-  const size = Math.round(useWindowDimensions().height * WAVE_SHARE_OF_HEIGHT);
-  const outcome =
-    (['done', 'shown'] as const).find((status) =>
-      suggestions.some((card) => card.status === status),
-    ) ?? 'dismissed';
+  const size = Math.round(useWindowDimensions().height * WAVE_SHARE_OF_HEIGHT[outcome]);
   return (
     <Column gap="md" style={styles.saved}>
       <HeroWave mood={entry} size={size} />
@@ -84,11 +90,11 @@ export function RecommendationScreen({
       <Loaded query={query}>
         {(offer) =>
           offer && (
-            <>
+            <Column gap="md" style={outcomeOf(offer) === 'dismissed' && styles.alone}>
               <Saved {...offer} />
               <LowMoodCard />
               <Cards {...offer} />
-            </>
+            </Column>
           )
         }
       </Loaded>
@@ -96,4 +102,7 @@ export function RecommendationScreen({
   );
 }
 
-const styles = StyleSheet.create({ saved: { paddingTop: space.xl, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  saved: { paddingTop: space.xl, paddingBottom: space.sm },
+  alone: { flexGrow: 1, justifyContent: 'center' },
+});

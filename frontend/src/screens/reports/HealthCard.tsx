@@ -1,4 +1,4 @@
-import type { Report } from '@pado/core/charts/report';
+import { WIDENED_DAYS, type Report } from '@pado/core/charts/report';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
@@ -15,6 +15,9 @@ export function HealthCard({ report: { health } }: { report: Report }): ReactEle
         {health.map((figure) => (
           <CorrelationRow key={figure.measure} figure={figure} />
         ))}
+        {health.some(({ isWidened }) => isWidened) && (
+          <Caption>{t('health.widened', { days: WIDENED_DAYS })}</Caption>
+        )}
         {health.some(({ r }) => r !== null) && <Caption>{t('health.caution')}</Caption>}
       </Card>
     </Section>

@@ -7,6 +7,7 @@ import { Segments } from '../../components/Segments';
 import { useT } from '../../i18n/useT';
 import { readReport } from '../../services/charts/readCharts';
 import { useLocalQuery } from '../../store/useLocalQuery';
+import { useTier } from '../../store/useSession';
 import { AiReportCard } from '../coach/AiReportCard';
 import { EmptyPeriod } from '../insights/EmptyPeriod';
 import { PeriodStepper } from '../insights/PeriodStepper';
@@ -24,6 +25,8 @@ const UNITS = { weekly: 'week', monthly: 'month' } as const;
 export function ReportsSegment({ today, history }: SegmentProps): ReactElement {
   const t = useT('insights');
   const nameOf = usePeriodName(today);
+  // The written report leads, but a pitch for it waits until after the figures.
+  const wordsLead = useTier() === 'premium';
   const [kind, setKind] = useState<Period['kind']>('weekly');
   const [date = today, setDate] = useState<LocalDate>();
   const period = periodAt(kind, date, today);
@@ -55,11 +58,12 @@ export function ReportsSegment({ today, history }: SegmentProps): ReactElement {
               <EmptyPeriod {...place} />
             ) : (
               <>
+                {wordsLead && <AiReportCard report={report} />}
                 <AxesCard report={report} />
                 <Highlights report={report} />
                 <DayPartsCard report={report} />
                 <HealthCard report={report} />
-                <AiReportCard report={report} />
+                {!wordsLead && <AiReportCard report={report} />}
               </>
             )}
           </>

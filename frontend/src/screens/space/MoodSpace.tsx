@@ -44,11 +44,11 @@ export function MoodSpace({ range, entries, children }: MoodSpaceProps): ReactEl
   return (
     <>
       <Card>
+        {children}
         <Takeaway
           sentence={t(`shape.${scatter.shape}`)}
           basis={[dates, common('checkIns', { count })]}
         />
-        {children}
         <SituationFilter situations={situations} chosen={situation} onChoose={setWanted} />
         <ScatterChart
           scatter={scatter}

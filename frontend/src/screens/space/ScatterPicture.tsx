@@ -1,5 +1,5 @@
 import { QUADRANTS, type Scatter } from '@pado/core/charts/scatter';
-import { Circle, Group, Path } from '@shopify/react-native-skia';
+import { Circle, Fill, Group, Path } from '@shopify/react-native-skia';
 import { scaleLinear } from 'd3-scale';
 import { Fragment, memo, type ReactElement } from 'react';
 import { Drawing } from '../../components/Drawing';
@@ -10,6 +10,8 @@ import type { ScatterScales } from './scatterScales';
 import { useDotWords } from './useDotWords';
 
 const CROSS = 'M-6 0H6M0 -6V6';
+/** Paler than the pad, because here the dots matter more than the ground. */
+const GROUND_FADE = 0.45;
 
 interface ScatterPictureProps {
   scatter: Scatter;
@@ -34,12 +36,13 @@ export const ScatterPicture = memo(function ScatterPicture({
   const { colours } = useTheme();
   const { side, place } = scales;
   const average = place(scatter.whole);
-  // The ramp's own middle would vanish into the ground, so dots reach its ends sooner.
-  const [lowest, , , , highest] = colours.pleasure;
-  const dotColour = scaleLinear([-0.3, 0, 0.3], [lowest, colours.muted, highest]).clamp(true);
+  // On the ramp's own scale a dot would vanish into the ground, so dots reach its ends sooner.
+  const [lowest, , middle, , highest] = colours.water;
+  const dotColour = scaleLinear([-0.3, 0, 0.3], [lowest, middle, highest]).clamp(true);
   return (
     <Drawing width={side} height={side} label={useScatterInWords(scatter)}>
       <PadGround width={side} height={side} colours={colours} />
+      <Fill color={colours.card} opacity={GROUND_FADE} />
       <Path
         path={`M0 ${side / 2}H${side}M${side / 2} 0V${side}`}
         style="stroke"

@@ -11,7 +11,7 @@ import { bookmark } from '../../services/sync/pull';
 import { useLocalValue } from '../../store/useLocalQuery';
 import { useSyncFact, useSyncStatus } from '../../store/useSync';
 import { useRouter } from '../routes';
-import { KeyReminder } from './KeyReminder';
+import { UnlockReminder } from './KeyReminder';
 
 /** What sync has to say on Home. While all is well, that is nothing. */
 export function SyncCards(): ReactElement {
@@ -24,7 +24,7 @@ export function SyncCards(): ReactElement {
       {failure && isWaiting && <Notice icon={CloudOff} text={t('willSyncLater')} />}
       {needsUpdate && <Notice text={t('needsUpdate')} />}
       <ConflictsRow />
-      <KeyReminder />
+      <UnlockReminder />
     </>
   );
 }

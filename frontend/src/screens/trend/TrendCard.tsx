@@ -32,8 +32,8 @@ export function TrendCard({ trend, axes, children }: TrendCardProps): ReactEleme
 
   return (
     <Card>
-      <Takeaway sentence={sentence} basis={[dates, common('checkIns', { count })]} />
       {children}
+      <Takeaway sentence={sentence} basis={[dates, common('checkIns', { count })]} />
       <Column>
         <DayReadout trend={trend} day={day} axes={axes} />
         <TrendChart

@@ -34,6 +34,8 @@ function AxisLine({
   const { line, fill, specks, marks } = axisShapes(trend, axis, scales);
   const { weight, dashes } = AXIS_LOOKS[axis];
   const [lowest, , , , highest] = theme.colours.pleasure;
+  // Over many days, three lines of equal strength are a tangle.
+  const isQuiet = axis !== axes[0] && trend.length > 7;
   return (
     <Group color={AXIS_COLOURS[theme.scheme][axis]}>
       {specks !== '' && (
@@ -56,7 +58,14 @@ function AxisLine({
         </Path>
       )}
       {line !== '' && (
-        <Path path={line} style="stroke" strokeWidth={weight} strokeCap="round" strokeJoin="round">
+        <Path
+          path={line}
+          style="stroke"
+          strokeWidth={weight}
+          strokeCap="round"
+          strokeJoin="round"
+          opacity={isQuiet ? 0.6 : 1}
+        >
           {dashes && <DashPathEffect intervals={dashes} />}
         </Path>
       )}

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { emptyDraft, withMood } from '@pado/core/mood/draft';
 import { HOUR_MS } from '@pado/core/time/localTime';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { anEntry } from '../../../../test/support/entries';
 import { openTestPhone } from '../../../../test/support/phone';
 import { listEntries } from '../../database/entries';
+import { offerActions } from '../coach/recommend';
 import { deleteEntry } from '../entries/deleteEntry';
 import { discardDraft, keepDraft, openDraft } from './drafts';
 import { checkInsLeft } from './limit';
@@ -27,6 +28,23 @@ async function leaveUnfinished({ session }, draft) {
   editing.setState(draft);
   await openDraft(session);
 }
+
+test('the way from Check-in to Recommendation reads no history, so it runs no analysis', async () => {
+  const phone = await openTestPhone({
+    time,
+    history: { days: 90, perDay: 3, endsYesterday: true },
+  });
+  const [database] = phone.sqlite.files.values();
+  const exec = vi.spyOn(database, 'exec');
+  const draft = aDraft();
+  await checkInsLeft(phone.session);
+  await openDraft(phone.session);
+  await save(phone, draft);
+  expect((await offerActions(phone.session, draft.id)).suggestions).not.toEqual([]);
+  const rowsRead = exec.mock.results.flatMap(({ value }) => value).length;
+  expect(rowsRead).toBeGreaterThan(0);
+  expect(rowsRead).toBeLessThan(20);
+});
 
 test('a double tap saves once', async () => {
   const phone = await openTestPhone({ time, rows: { entry: [anEntry(), anEntry()] } });
