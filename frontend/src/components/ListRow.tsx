@@ -113,6 +113,6 @@ const useStyles = themedStyles(({ colours, isTextLarge }) => ({
   },
   line: { rowGap: 0 },
   value: { maxWidth: '40%' },
-  underLabel: { paddingLeft: isTextLarge ? 0 : size.icon + space.md },
+  underLabel: { paddingTop: space.xs / 2, paddingLeft: isTextLarge ? 0 : size.icon + space.md },
   below: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));

@@ -10,7 +10,7 @@ export const insights = defineMessages({
       triggers: 'Triggers',
     },
     tooFewTitle: 'Log 5 check-ins to see patterns.',
-    tooFewBody: 'Your trend, calendar and triggers will appear here.',
+    tooFewBody: 'Your charts and triggers will appear here.',
     progress: '{{done}} of {{needed}} logged',
     period: 'Period',
     week: {

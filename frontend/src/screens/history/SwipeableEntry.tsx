@@ -96,9 +96,15 @@ export const SwipeableEntry = memo(function SwipeableEntry({
   );
 });
 
-const useStyles = themedStyles(({ colours }) => ({
-  row: { overflow: 'hidden', borderWidth: 1, borderTopWidth: 0, borderColor: colours.hairline },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+const useStyles = themedStyles(({ colours, surfaces }) => ({
+  // Padding stands in for the top line: the list misses a reused row's one-point change in height.
+  row: { ...surfaces.outlined, overflow: 'hidden', paddingTop: 1, borderTopWidth: 0 },
+  first: {
+    paddingTop: 0,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   face: {
     flexDirection: 'row',

@@ -47,5 +47,5 @@ export function Greeting(): ReactElement {
 
 const styles = StyleSheet.create({
   greeting: { paddingVertical: space.xs },
-  wave: { marginBottom: space.lg },
+  wave: { marginTop: space.sm, marginBottom: space.md },
 });

@@ -50,9 +50,21 @@ export function WindowEditor({ rule, onChange, dialAt }: WindowEditorProps): Rea
       <Caption centred>{t(count > 0 ? 'example' : 'allOff')}</Caption>
     </Column>
   );
+  const countPicker = (
+    <Section label={t('perDay')}>
+      <Segments
+        label={t('perDay')}
+        options={COUNTS}
+        value={perDay}
+        onChange={(chosen) => onChange({ windows, perDay: chosen })}
+      />
+      {warning !== null && <Notice icon={TriangleAlert} text={warning} />}
+    </Section>
+  );
   return (
     <>
       {dialAt === 'top' && dial}
+      {dialAt === 'top' && countPicker}
       <ListGroup label={t('windows')}>
         {windows.map((window, index) => (
           <WindowRow
@@ -72,15 +84,7 @@ export function WindowEditor({ rule, onChange, dialAt }: WindowEditorProps): Rea
           />
         )}
       </ListGroup>
-      <Section label={t('perDay')}>
-        <Segments
-          label={t('perDay')}
-          options={COUNTS}
-          value={perDay}
-          onChange={(chosen) => onChange({ windows, perDay: chosen })}
-        />
-        {warning !== null && <Notice icon={TriangleAlert} text={warning} />}
-      </Section>
+      {dialAt === 'bottom' && countPicker}
       {dialAt === 'bottom' && dial}
     </>
   );

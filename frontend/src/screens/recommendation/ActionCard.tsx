@@ -13,7 +13,6 @@ import type { Suggestion } from '../../database/recommendations';
 import { useLocale, useT } from '../../i18n/useT';
 import { markSuggestions, touchSuggestion } from '../../services/coach/recommend';
 import { useSession } from '../../store/useSession';
-import { space } from '../../theme/sizes';
 import { useTheme } from '../../theme/Theme';
 import { themedStyles } from '../../theme/themedStyles';
 import { ACTION_ICONS } from '../coach/actionIcons';

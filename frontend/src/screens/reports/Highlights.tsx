@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { situationIcon } from '../../components/moodIcons';
 import { useFormat, useT } from '../../i18n/useT';
 import { useSituationName } from '../../store/useSituationName';
+import { useTheme } from '../../theme/Theme';
 import { useOpenEntries } from '../insights/useOpenEntries';
 
 /** The commonest label, and the situations at either end. Each opens its entries. */
@@ -19,6 +20,7 @@ export function Highlights({
   const common = useT('common');
   const mood = useT('mood');
   const format = useFormat();
+  const { isNarrow } = useTheme();
   const nameOf = useSituationName();
   const openEntries = useOpenEntries();
   const { topLabel, bestSituation: best, worstSituation: worst } = statistics;
@@ -47,6 +49,7 @@ export function Highlights({
       {topLabel && (
         <ListRow
           icon={Repeat}
+          isDetailLong={isNarrow}
           label={mood(`feeling.${topLabel.label}`)}
           detail={`${t('topLabel')} · ${common('checkIns', { count: topLabel.count })}`}
           onPress={() =>
