@@ -24,7 +24,7 @@ test('triggers are graded, and each opens to its evidence', async ({ openPhone }
 
   await test.step('an overlap leads to its reason, and that to its entries', async () => {
     await phone.tap(/^Cafes Overlaps/);
-    const reason = phone.button(/^Meetings Stronger pattern/);
+    const reason = phone.button(/^Meetings .* Stronger pattern$/);
     await expect(reason).toContainText(`${tagged('cafe', 'meeting')} of these ${tagged('cafe')}`);
     await phone.expectAccessible();
     await reason.click();
