@@ -40,7 +40,8 @@ function readArguments(): { path: string; ratings: MoodRatings } {
 const { path, ratings } = readArguments();
 try {
   checkImportSize(statSync(path).size);
-  const file = readImport(readFileSync(path), (at) => 0 - new Date(at).getTimezoneOffset());
+  const zone = (at: number): number => 0 - new Date(at).getTimezoneOffset();
+  const file = readImport(readFileSync(path), { now: Date.now(), zone });
   const unrated = rateMoods(file.moods, ratings).filter(({ pleasure }) => pleasure === null);
   const result = {
     entries: exportEntries(rateEntries(file, ratings)),

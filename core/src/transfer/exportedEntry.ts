@@ -68,16 +68,21 @@ export function check<Value>(schema: z.ZodType<Value>, input: unknown, list = ''
 }
 
 /** Every format's rows pass through here, so whatever is imported is also valid to sync. */
-export function createEntryReader({
-  keyOf,
-}: SituationList): (input: unknown) => ArchivedEntry | Flaw {
+export function createEntryReader(
+  { keyOf }: SituationList,
+  now: number,
+): (input: unknown) => ArchivedEntry | Flaw {
   const ids = new Set<string>();
   return (input) => {
     const entry = check(exportedEntrySchema, input);
     if (entry instanceof Flaw) return entry;
+    const { createdAt, utcOffset } = entry.createdAt;
+    if (createdAt > now) {
+      const clockTime = writeTimestamp(createdAt, utcOffset).slice(0, 16).replace('T', ' ');
+      return new Flaw('future', 'createdAt', clockTime);
+    }
     if (ids.has(entry.id)) return new Flaw('repeatedId');
     ids.add(entry.id);
-    const { createdAt, utcOffset } = entry.createdAt;
     return {
       ...entry,
       note: entry.note || null,
@@ -85,7 +90,7 @@ export function createEntryReader({
       createdAt,
       utcOffset,
       localDate: localDateAt(createdAt, utcOffset),
-      updatedAt: entry.updatedAt?.createdAt ?? createdAt,
+      updatedAt: Math.min(entry.updatedAt?.createdAt ?? createdAt, now),
     };
   };
 }

@@ -3,7 +3,7 @@ import type { Archive, Reading } from './archive';
 import { createEntryReader, exportEntries } from './exportedEntry';
 import { Flaw } from './problems';
 import { createEntryIds, createSituationList } from './stableIds';
-import { createMomentReader, splitMoment, type MomentText, type Zone } from './table/moments';
+import { createMomentReader, splitMoment, type HereAndNow, type MomentText } from './table/moments';
 import { readRows, type Row, type Table } from './table/table';
 import { readNumber, readOptional } from './table/values';
 import { writeTimestamp } from './timestamp';
@@ -29,11 +29,11 @@ export function writePadoCsv(archive: Archive): string {
   return `${Papa.BYTE_ORDER_MARK}${text.trimEnd()}\r\n`;
 }
 
-export function readPadoCsv(table: Table, zone: Zone): Reading {
+export function readPadoCsv(table: Table, here: HereAndNow): Reading {
   table.require('pleasure', ...(table.has('createdAt') ? [] : ['date', 'time']));
-  const readMoment = createMomentReader(table.rows.map(createdText), zone);
+  const readMoment = createMomentReader(table.rows.map(createdText), here);
   const situationList = createSituationList();
-  const readEntry = createEntryReader(situationList);
+  const readEntry = createEntryReader(situationList, here.now);
   const nextId = createEntryIds('csv');
 
   const { kept, skipped } = readRows(table, (row) => {

@@ -16,6 +16,7 @@ export type SkipReason =
   | 'badValue'
   | 'badDate'
   | 'badTime'
+  | 'future'
   | 'extraCells'
   | 'unclosedQuote'
   | 'repeatedId';

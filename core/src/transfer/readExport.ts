@@ -26,13 +26,13 @@ const exportedSituationSchema = ownSituationSchema.extend({
 });
 
 /** Reads the text of a Pado JSON export. Throws `RefusedFile` if it is not one. */
-export function readExport(text: string): Reading {
+export function readExport(text: string, now = Infinity): Reading {
   const lists = openLists(parseJson(text));
   const own = readList(lists.situations, (row) =>
     check(exportedSituationSchema, row, 'situations'),
   );
   const situationList = createSituationList(own.kept);
-  const entries = readList(lists.entries, createEntryReader(situationList));
+  const entries = readList(lists.entries, createEntryReader(situationList, now));
   const days = readList(lists.healthDays, (row) => check(exportedDaySchema, row, 'healthDays'));
   const places = readList(lists.places, (row) => check(namedPlaceSchema, row, 'places'));
   return {

@@ -2,7 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { checkImportSize, readImport } from './readImport';
 
 const ID = 'a3bb189e-8bf9-4888-9912-ace4e6543002';
-const read = (...lines) => readImport(new TextEncoder().encode(lines.join('\n')), () => 540);
+const SEOUL = { now: Date.parse('2027-02-01T10:00+09:00'), zone: () => 540 };
+const read = (...lines) => readImport(new TextEncoder().encode(lines.join('\n')), SEOUL);
 const json = (fields) => read(JSON.stringify({ format: 'pado-export', version: 1, ...fields }));
 const refusal = (reason, value = '') => expect.objectContaining({ reason, value });
 
@@ -57,6 +58,30 @@ describe('a Pado CSV that has been through a spreadsheet', () => {
   });
 });
 
+describe('no entry is later than now', () => {
+  const readTimes = (...times) => read('createdAt,pleasure', ...times.map((time) => `${time},0.5`));
+
+  test('a time that has come nowhere yet is skipped', () => {
+    const file = readTimes('2027-02-01 10:00+09:00', '2027-02-01 10:01+09:00', '2027-02-01 15:01');
+    expect(file.entries).toHaveLength(1);
+    expect(file.skipped).toMatchObject([
+      { row: 3, reason: 'future', value: '2027-02-01 10:01' },
+      { row: 4, reason: 'future', value: '2027-02-01 15:01' },
+    ]);
+  });
+
+  test('a time without a zone may have been written further east', () => {
+    expect(readTimes('2027-02-01 11:30').entries).toMatchObject([
+      { createdAt: Date.parse('2027-02-01T11:30+11:00'), utcOffset: 660 },
+    ]);
+  });
+
+  test('an edit time in the future cannot outrank real edits', () => {
+    const file = read('createdAt,updatedAt,pleasure', '2027-01-07 9:00,2099-01-07 9:00,0.5');
+    expect(file.entries).toMatchObject([{ updatedAt: SEOUL.now }]);
+  });
+});
+
 describe('a refused file names its cause', () => {
   test.each([
     [' \n', refusal('empty')],
@@ -76,7 +101,7 @@ describe('a refused file names its cause', () => {
     ['EUC-KR', [...Buffer.from('full_date,time,mood\n2027-01-07,9:00,'), 0xc1, 0xc1, 0xc0, 0xbd]],
     ['UTF-16', [...Buffer.from('\ufefffull_date,time,mood', 'utf16le')]],
   ])('%s', (_, bytes) => {
-    expect(() => readImport(Uint8Array.from(bytes), () => 0)).toThrow(refusal('notUtf8'));
+    expect(() => readImport(Uint8Array.from(bytes), SEOUL)).toThrow(refusal('notUtf8'));
   });
 
   test('over 100 MB', () => {

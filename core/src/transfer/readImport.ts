@@ -5,7 +5,7 @@ import { readPadoCsv } from './padoCsv';
 import { RefusedFile } from './problems';
 import { readExport } from './readExport';
 import { foldName } from './stableIds';
-import type { Zone } from './table/moments';
+import type { HereAndNow } from './table/moments';
 import { openTable } from './table/table';
 
 const IMPORT_LIMIT_MB = 100;
@@ -25,16 +25,16 @@ export function checkImportSize(bytes: number): void {
 }
 
 /** Reads a Pado or Daylio export, told apart by content. Throws `RefusedFile` for anything else. */
-export function readImport(bytes: Uint8Array, zone: Zone): ImportFile {
+export function readImport(bytes: Uint8Array, here: HereAndNow): ImportFile {
   const text = decode(bytes);
   if (!/\S/.test(text)) throw new RefusedFile('empty');
-  if (/^\s*\{/.test(text)) return { ...readExport(text), origin: 'pado', moods: [] };
+  if (/^\s*\{/.test(text)) return { ...readExport(text, here.now), origin: 'pado', moods: [] };
 
   const table = openTable(text, ['pleasure', 'createdAt', 'mood', 'full_date']);
   if (table.has('pleasure') || table.has('createdAt')) {
-    return { ...readPadoCsv(table, zone), origin: 'pado', moods: [] };
+    return { ...readPadoCsv(table, here), origin: 'pado', moods: [] };
   }
-  const reading = readDaylio(table, zone);
+  const reading = readDaylio(table, here);
   const moods = listMoods(reading.entries.map(({ mood }) => mood));
   return { ...reading, origin: 'daylio', moods };
 }

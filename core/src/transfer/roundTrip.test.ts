@@ -60,7 +60,7 @@ const archiveOf = (entries, situations = []) => ({
 });
 
 function reopen(file) {
-  const read = readImport(new TextEncoder().encode(file), () => -300);
+  const read = readImport(new TextEncoder().encode(file), { now: Infinity, zone: () => -300 });
   expect(read.skipped).toEqual([]);
   return rateEntries(read, new Map());
 }

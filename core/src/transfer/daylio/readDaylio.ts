@@ -3,7 +3,7 @@ import type { Reading, UnratedEntry } from '../archive';
 import { createEntryReader } from '../exportedEntry';
 import { Flaw, RefusedFile } from '../problems';
 import { createEntryIds, createSituationList, foldName } from '../stableIds';
-import { createMomentReader, splitMoment, type MomentText, type Zone } from '../table/moments';
+import { createMomentReader, splitMoment, type HereAndNow, type MomentText } from '../table/moments';
 import { readRows, type Row, type Table } from '../table/table';
 import { writeTimestamp } from '../timestamp';
 import { plainNote } from './notes';
@@ -21,12 +21,12 @@ const BUILT_IN_NAMES = new Map<string, BuiltInSituation>([
   ['기타', 'other'],
 ]);
 
-export function readDaylio(table: Table, zone: Zone): Reading<UnratedEntry> {
+export function readDaylio(table: Table, here: HereAndNow): Reading<UnratedEntry> {
   const momentText = table.has('year') && !table.has('full_date') ? oldMomentText : newMomentText;
   table.require(momentText === oldMomentText ? 'date' : 'full_date', 'time', 'mood');
-  const readMoment = createMomentReader(table.rows.map(momentText), zone);
+  const readMoment = createMomentReader(table.rows.map(momentText), here);
   const situationList = createSituationList();
-  const readEntry = createEntryReader(situationList);
+  const readEntry = createEntryReader(situationList, here.now);
   const nextId = createEntryIds('daylio');
 
   // Daylio lists the newest first. Counting from the oldest keeps ids as they were in earlier files.

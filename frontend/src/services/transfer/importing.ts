@@ -31,7 +31,8 @@ export async function chooseImport(session: Session): Promise<ImportPreview | nu
 
 async function preview({ db, device }: Session, chosen: ChosenFile): Promise<ImportPreview> {
   checkImportSize(chosen.size);
-  const file = readImport(await chosen.read(), device.clock.utcOffsetAt);
+  const { clock } = device;
+  const file = readImport(await chosen.read(), { now: clock.now(), zone: clock.utcOffsetAt });
   const standing = await db.read((sql) => sortByStanding(sql, 'entry', file.entries));
   const health = await db.read((sql) => missingHealth(sql, file.healthDays));
   const counts = {

@@ -43,7 +43,7 @@ test.each(['json', 'csv'])('export as %s, then import twice: each entry once', a
 
 test('JSON also carries health days, own situations and place categories', async () => {
   const old = await openLivedInPhone();
-  const phone = await openTestPhone();
+  const phone = await openTestPhone({ time: '2027-02-01' });
   await importInto(phone, await exportFrom(old, 'json'));
   const { entries, ...rest } = await archiveOf(old);
   expect(Object.values(rest).map((list) => list.length > 0)).toEqual([true, true, true]);
