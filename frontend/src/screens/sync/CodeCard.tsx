@@ -9,6 +9,7 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useT } from '../../i18n/useT';
+import { shareFile } from '../../services/transfer/shareFile';
 import { useDevice } from '../../store/useApp';
 import { radius, space } from '../../theme/sizes';
 import { themedStyles } from '../../theme/themedStyles';
@@ -17,16 +18,12 @@ import { useAction } from '../shared/useAction';
 export function CodeCard({ code }: { code: string }): ReactElement {
   const t = useT('sync');
   const styles = useStyles();
-  const { clipboard, files } = useDevice();
+  const { clipboard } = useDevice();
   const groups = code.split('-');
   // Otherwise a screen reader tries to pronounce each group as a word.
   const spelledOut = groups.map((group) => [...group].join(' ')).join(', ');
-  const saveFile = useAction(() =>
-    files.share({
-      name: 'pado-recovery-code.txt',
-      mimeType: 'text/plain',
-      bytes: utf8.decode(t('code.file', { code })),
-    }),
+  const saveFile = useAction((session) =>
+    shareFile(session, 'recovery-code', 'txt', utf8.decode(t('code.file', { code }))),
   );
 
   function copy(): void {

@@ -2,6 +2,8 @@ import { setImmediate as settle } from 'node:timers/promises';
 import { MINUTE_MS } from '@pado/core/time/localTime';
 import { expect, test } from 'vitest';
 import { openTestPhone } from '../../../../test/support/phone';
+import { chooseImport } from '../transfer/importing';
+import { shareFile } from '../transfer/shareFile';
 import { appLockOf } from './appLock';
 
 const stateOf = (phone) => appLockOf(phone.session).getState();
@@ -71,6 +73,28 @@ test('a passcode screen that hides the app does not lock it again', async () => 
   await answer(phone, true);
   phone.device.visibility.setState('active');
   expect(stateOf(phone)).toBe('open');
+});
+
+const ERRANDS = {
+  'file picker': chooseImport,
+  'share sheet': (session) => shareFile(session, 'note', 'txt', new Uint8Array()),
+};
+
+test.each([
+  ['android', 0.5, 'file picker', 'open'],
+  ['android', 0.5, 'share sheet', 'open'],
+  ['android', 1, 'share sheet', 'locked'],
+  ['ios', 0.5, 'share sheet', 'locked'],
+])('on %s, %d minutes behind the %s leave it %s', async (platform, minutes, errand, expected) => {
+  const phone = await openGuardedPhone();
+  const { files, info } = phone.device;
+  phone.device.info = { ...info, platform };
+  files.choose = files.share = async () => leaveFor(phone, minutes);
+  await ERRANDS[errand](phone.session);
+  expect(stateOf(phone)).toBe(expected);
+
+  leaveFor(phone, 0);
+  expect(stateOf(phone)).toBe('locked');
 });
 
 test('only the owner can turn it off', async () => {

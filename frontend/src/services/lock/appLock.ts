@@ -6,6 +6,8 @@ import { perSession } from '../session/perSession';
 import type { Session } from '../session/Session';
 
 export const LOCK_DELAYS_MINUTES = [0, 1, 5];
+/** Short, because the user can leave in earnest from a picker, and the app is not told. */
+const ERRAND_MINUTES = 1;
 
 /** `covered` hides the app from the switcher, and lifts by itself. */
 export type LockState = 'open' | 'covered' | 'locked';
@@ -14,6 +16,8 @@ interface AppLock extends Watched<LockState> {
   unlock: () => Promise<void>;
   /** Null turns the lock off. Every change needs the owner. */
   setDelay: (minutes: number | null) => Promise<'changed' | 'declined' | 'needsPasscode'>;
+  /** Opens the file picker or share sheet, which on Android sends the app to the background. */
+  runErrand: <Result>(errand: () => Promise<Result>) => Promise<Result>;
 }
 
 export const appLockOf = perSession(({ device, preferences, onEnd }: Session): AppLock => {
@@ -22,6 +26,8 @@ export const appLockOf = perSession(({ device, preferences, onEnd }: Session): A
   const state = createStore<LockState>(() => 'open');
   let isLocked = false;
   let isAsking = false;
+  let isOnErrand = false;
+  let graceMinutes = 0;
   /** Null while the app is in use. A launch counts as a return after any length of time. */
   let leftAt: number | null = -Infinity;
 
@@ -32,9 +38,12 @@ export const appLockOf = perSession(({ device, preferences, onEnd }: Session): A
 
   function followVisibility(): void {
     // Android's passcode prompt sends the app to the background, which is not the user leaving.
-    if (visibility.getState() === 'background' && !isAsking) leftAt ??= clock.now();
+    if (visibility.getState() === 'background' && !isAsking && leftAt === null) {
+      leftAt = clock.now();
+      graceMinutes = isOnErrand ? ERRAND_MINUTES : 0;
+    }
     if (visibility.getState() === 'active' && leftAt !== null) {
-      isLocked ||= isTooLong(clock.now() - leftAt, delay());
+      isLocked ||= isTooLong(clock.now() - leftAt, delay(), graceMinutes);
       leftAt = null;
       if (isLocked) void unlock();
     }
@@ -68,13 +77,19 @@ export const appLockOf = perSession(({ device, preferences, onEnd }: Session): A
     return 'changed';
   };
 
+  const runErrand: AppLock['runErrand'] = (errand) => {
+    isOnErrand = device.info.platform === 'android';
+    return errand().finally(() => (isOnErrand = false));
+  };
+
   ownerCheck.hideFromRecents(delay() !== null);
   onEnd(visibility.subscribe(followVisibility));
   followVisibility();
-  return { ...state, unlock, setDelay };
+  return { ...state, unlock, setDelay, runErrand };
 });
 
 /** A clock that was set back counts as too long, so that it cannot stretch the delay. */
-function isTooLong(awayMs: number, delayMinutes: number | null): boolean {
-  return delayMinutes !== null && (awayMs < 0 || awayMs >= delayMinutes * MINUTE_MS);
+function isTooLong(awayMs: number, delayMinutes: number | null, graceMinutes: number): boolean {
+  if (delayMinutes === null) return false;
+  return awayMs < 0 || awayMs >= Math.max(delayMinutes, graceMinutes) * MINUTE_MS;
 }

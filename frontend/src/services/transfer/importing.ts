@@ -8,6 +8,7 @@ import type { Sql } from '../../database/Database';
 import { readStoredHealthDays } from '../../database/healthDays';
 import { putRows } from '../../database/rows';
 import type { ChosenFile } from '../../device/Files';
+import { appLockOf } from '../lock/appLock';
 import type { Session } from '../session/Session';
 import { adoptSituations } from './adoptSituations';
 
@@ -25,7 +26,7 @@ export interface ImportPreview {
 /** Lets the user choose a file, and reads it. Rejects with `RefusedFile` if it cannot be used. */
 export async function chooseImport(session: Session): Promise<ImportPreview | null> {
   const { files } = session.device;
-  const chosen = await files.choose();
+  const chosen = await appLockOf(session).runErrand(files.choose);
   return chosen && preview(session, chosen).finally(files.removeTemporary);
 }
 
