@@ -48,3 +48,14 @@ it('lets a note bring up a subject, but not a figure', () => {
   expect(check('en', 'You mentioned\n yoga.', notes)).toBe('You mentioned yoga.');
   expect(() => check('en', 'You did 45 minutes.', notes)).toThrow('figure_not_given');
 });
+
+it.each([
+  ['en', 'You tend to feel brighter after “Three good things”.', 'threeGoodThings'],
+  ['en', 'Five senses seems to settle you.', 'grounding'],
+  ['ko', '‘좋았던 일 세 가지’를 한 뒤에 기분이 나아지는 편이에요.', 'threeGoodThings'],
+])('takes the name of a given action for no figure, in %s: %s', (locale, text, action) => {
+  const grounds = { locale, facts: { action }, maxLength: 120 };
+  expect(checkWording(text, grounds)).toBe(text);
+  expect(() => checkWording(`${text} 3, 5.`, grounds)).toThrow('figure_not_given');
+  expect(() => check(locale, text)).toThrow('figure_not_given');
+});

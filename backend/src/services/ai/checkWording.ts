@@ -1,3 +1,4 @@
+import type { ActionKey } from '@pado/core/actions/catalogue';
 import type { Locale } from '@pado/core/model/settings';
 import { AiFailure } from './AiFailure';
 import { figuresIn } from './figuresIn';
@@ -30,6 +31,12 @@ const NAMES = [
   /"sat"|saturday|토요일/,
   /"sun"|sunday|일요일/,
 ];
+/** Actions with a number in their name, which is then no figure. */
+const NUMBERED_NAMES: Partial<Record<ActionKey, RegExp>> = {
+  grounding: /\b(?:five|5)[ -]senses|(?:다섯|\b5) ?가지 감각/g,
+  threeGoodThings:
+    /\b(?:three|3)[ -]good[ -]things|(?:좋았던|좋은) 일 (?:세|3) ?가지|(?:세|\b3) ?가지 (?:좋았던|좋은) 일/g,
+};
 const RATIO = /%|per ?cent|twice as|times (?:as|more|higher|lower)|퍼센트|(?:\d|두|세) ?배/;
 const CLINICAL =
   /depress(?:ion|ive)|disorder|bipolar|diagnos|medicat|우울증|조울|장애(?!물)|진단|복용/;
@@ -45,6 +52,12 @@ function isWrittenIn(locale: Locale, text: string): boolean {
   if (locale === 'ko') return letters(/\p{Script=Hangul}/gu) > 0.8 * all;
   const readsAsEnglish = text.split(' ').length <= FEW_WORDS || EVERYDAY_ENGLISH.test(text);
   return all > 0 && letters(/[a-z]|(?<=caf)é/g) === all && readsAsEnglish;
+}
+
+function withoutNumberedNames(text: string, facts: string): string {
+  return Object.entries(NUMBERED_NAMES)
+    .filter(([action]) => facts.includes(`"${action.toLowerCase()}"`))
+    .reduce((rest, [, name]) => rest.replace(name, ''), text);
 }
 
 function statesOnly(given: number[], text: string): boolean {
@@ -63,7 +76,9 @@ export function checkWording(wording: string, grounds: Grounds): string {
 
   if (line.length > grounds.maxLength) throw new AiFailure('too_long');
   if (!isWrittenIn(grounds.locale, text)) throw new AiFailure('wrong_language');
-  if (!statesOnly(figuresIn(facts).map(Number), text)) throw new AiFailure('figure_not_given');
+  if (!statesOnly(figuresIn(facts).map(Number), withoutNumberedNames(text, facts))) {
+    throw new AiFailure('figure_not_given');
+  }
   if (NAMES.some((name) => name.test(text) && !name.test(offered))) {
     throw new AiFailure('not_offered');
   }
