@@ -1,4 +1,5 @@
 import { checkIn, save, swipeAway } from '../browser/checkIn';
+import { receiveFile } from '../browser/files';
 import { expect, test } from '../browser/fixtures';
 import { backUp, editElsewhere } from '../browser/sync';
 import { anEntry } from '../support/entries';
@@ -53,6 +54,13 @@ test('acceptance 07: an entry saved in airplane mode shows as unsynced, syncs by
   const code = await first.device(({ clipboard }) => clipboard.text.getState());
 
   const second = await openPhone({ email: first.email });
+  await second.openSettings('Export');
+  await expect(second.text(/^1 note is still locked .* will be left out/)).toBeVisible();
+  const { content } = await receiveFile(second, 'Export JSON');
+  expect(JSON.parse(content.toString()).entries).toMatchObject([{ note: null }]);
+  await second.back();
+  await second.back();
+
   await second.tap(/^Exuberant/);
   await expect(second.role('heading', 'This note is locked')).toBeVisible();
   await second.tap('Enter recovery code');
@@ -67,7 +75,7 @@ test('acceptance 07: an entry saved in airplane mode shows as unsynced, syncs by
   await expect(second.role('heading', 'This note is locked')).toHaveCount(0);
 });
 
-test('an entry changed on two phones offers the other version', async ({ openPhone, server }) => {
+test('an entry changed on two phones offers the other version, and never disturbs typing', async ({ openPhone, server }) => {
   const entry = anEntry({ label: 'calm' });
   const phone = await openPhone({ rows: { entry: [entry] } });
   await backUp(phone);
@@ -87,4 +95,26 @@ test('an entry changed on two phones offers the other version', async ({ openPho
   await phone.back();
   await expect(phone.button(/^Calm.*Written offline/)).toBeVisible();
   await expect(phone.button(/to look over/)).toHaveCount(0);
+
+  await test.step('a sync that lands while typing leaves the text, focus and caret alone', async () => {
+    await expect(phone.role('img', 'Not synced yet')).toHaveCount(0);
+    await phone.tap(/^Calm/);
+    const note = phone.role('textbox', phone.t('checkIn:note.label'));
+    await note.press('Home');
+    await phone.page.keyboard.type('Half a');
+
+    await editElsewhere(server, phone.email, entry.id, { label: 'proud' });
+    const pulled = phone.page.waitForResponse(
+      async (response) => /sync\/pull/.test(response.url()) && /proud/.test(await response.text()),
+    );
+    await phone.setOnline(false);
+    await phone.setOnline(true);
+    await pulled;
+    await phone.settle();
+
+    await phone.page.keyboard.type(' thought. ');
+    await expect(note).toHaveValue('Half a thought. Written offline');
+    await save(phone);
+    await expect(phone.button(/^Proud.*Half a thought/)).toBeVisible();
+  });
 });
