@@ -20,6 +20,9 @@ tour('map', async ({ openPhone, shoot }) => {
     for (let step = 0; step < steps; step++) await phone.tap(phone.t('map:zoomOut'));
     await shoot(phone, `map-zoom-${name}`);
   }
+  await placeRow(phone, 'gym').last().click();
+  await phone.text(phone.t('map:place.latest')).waitFor();
+  await shoot(phone, 'map-place-away');
 });
 
 tour('map without places', async ({ openPhone, shoot }) => {

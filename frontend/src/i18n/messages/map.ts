@@ -14,16 +14,17 @@ export const map = defineMessages({
       },
       off: {
         title: 'See where you feel best',
-        body: 'With location on, each check-in becomes a pin in the colour of your mood. Pado looks only when you check in, and only you can see where.',
+        body: 'Each check-in becomes a pin in the colour of your mood. Location is read only when you check in, and only you can see it.',
         notice: 'Location is off, so new check-ins won’t appear on the map.',
         action: 'Turn on location',
       },
       denied: {
         title: 'Allow location to see your map',
-        body: 'Pado doesn’t have location permission. Allow it in your phone’s settings, and each check-in becomes a pin in the colour of your mood.',
+        body: 'Allow it in your phone’s settings, and each check-in becomes a pin in the colour of your mood.',
         notice: 'Pado doesn’t have location permission, so new check-ins won’t appear on the map.',
       },
     },
+    lockedTitle: 'Your map is locked',
     locked_one: 'The location of {{count}} check-in is locked on this phone.',
     locked_other: 'The locations of {{count, number}} check-ins are locked on this phone.',
     reach: { label: 'Check-ins on the map', latest: 'Latest {{limit, number}}', all: 'All time' },
@@ -36,6 +37,8 @@ export const map = defineMessages({
     recentre: 'Show all my places',
     metres: '{{length, number}} m',
     kilometres: '{{length, number}} km',
+    compass: { n: 'north', ne: 'north-east', e: 'east', se: 'south-east', s: 'south', sw: 'south-west', w: 'west', nw: 'north-west' },
+    pin: { andMore: '{{name}} and {{others, number}} more', places: '{{total, number}} places' },
     credit: '© OpenStreetMap · GeoNames',
     list: {
       title: 'From brightest to heaviest',
@@ -46,6 +49,7 @@ export const map = defineMessages({
       rough: 'Approximate area',
       roughNote:
         'Your phone gave only a rough position for these check-ins. Precise location lets Pado tell places apart.',
+      fromHome: '{{distance}} {{direction}} of home',
       mean: 'Average Pleasure {{value}}',
       brighter: 'Brighter than your other places.',
       heavier: 'Heavier than your other places.',
@@ -70,7 +74,7 @@ export const map = defineMessages({
       },
       off: {
         title: '어디에 있을 때 기분이 좋을까요?',
-        body: '위치를 켜면 기록한 곳이 기분 색으로 지도에 표시돼요. 위치는 기록할 때만 확인하고, 나만 볼 수 있어요.',
+        body: '기록한 곳이 기분 색으로 지도에 표시돼요. 위치는 기록할 때만 확인하고, 나만 볼 수 있어요.',
         notice: '위치가 꺼져 있어 새 기록은 지도에 표시되지 않아요.',
         action: '위치 켜기',
       },
@@ -80,6 +84,7 @@ export const map = defineMessages({
         notice: '위치 권한이 없어 새 기록은 지도에 표시되지 않아요.',
       },
     },
+    lockedTitle: '지도가 잠겨 있어요',
     locked_other: '기록 {{count, number}}개의 위치가 이 휴대폰에서 잠겨 있어요.',
     reach: { label: '지도에 표시할 기록', latest: '최근 {{limit, number}}개', all: '전체 기간' },
     described_other:
@@ -90,12 +95,15 @@ export const map = defineMessages({
     recentre: '내 장소 모두 보기',
     metres: '{{length, number}}m',
     kilometres: '{{length, number}}km',
+    compass: { n: '북', ne: '북동', e: '동', se: '남동', s: '남', sw: '남서', w: '서', nw: '북서' },
+    pin: { andMore: '{{name}} 외 {{others, number}}곳', places: '장소 {{total, number}}곳' },
     credit: '© OpenStreetMap · GeoNames',
     list: { title: '기분이 좋았던 곳부터', occasional: '가끔 들른 곳', more: '장소 더 보기' },
     place: {
       rough: '대략적인 위치',
       roughNote:
         '휴대폰이 대략적인 위치만 알려 준 기록이에요. 정확한 위치를 켜면 장소를 구분할 수 있어요.',
+      fromHome: '집에서 {{direction}}쪽으로 {{distance}}',
       mean: '평균 기분 {{value}}',
       brighter: '다른 곳보다 기분이 좋은 편이에요.',
       heavier: '다른 곳보다 기분이 가라앉는 편이에요.',

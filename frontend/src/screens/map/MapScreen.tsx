@@ -7,16 +7,28 @@ import { Segments } from '../../components/Segments';
 import { useT } from '../../i18n/useT';
 import { LATEST_ENTRIES, readMoodMap, type Reach } from '../../services/map/moodMap';
 import { useLocalQuery } from '../../store/useLocalQuery';
+import { useLockedCounts } from '../../store/useSync';
 import type { TabRoutes } from '../routes';
 import { LocationNotice, LocationPrompt } from './LocationPrompt';
-import { LockedPlacesNotice } from './LockedPlacesNotice';
+import { LockedPlaces } from './LockedPlaces';
 import { Places } from './Places';
 
 const REACHES: Reach[] = ['latest', 'all'];
 
+function NoPlaces({ locked }: { locked: number }): ReactElement {
+  if (locked === 0) return <LocationPrompt />;
+  return (
+    <>
+      <LockedPlaces isAll count={locked} />
+      <LocationNotice />
+    </>
+  );
+}
+
 export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>): ReactElement {
   const t = useT('map');
   const title = useT('common')('tabs.Map');
+  const locked = useLockedCounts()?.places ?? 0;
   const [reach, setReach] = useState<Reach>('latest');
   const query = useLocalQuery({
     key: ['moodMap', reach],
@@ -34,10 +46,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>): Re
       <Loaded query={query}>
         {(moodMap) =>
           moodMap.entryCount === 0 ? (
-            <>
-              <LockedPlacesNotice />
-              <LocationPrompt />
-            </>
+            <NoPlaces locked={locked} />
           ) : (
             <Places moodMap={moodMap} focus={route.params?.focus} isStale={query.isPlaceholderData}>
               {moodMap.hasOlder && (
@@ -49,7 +58,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>): Re
                 />
               )}
               <LocationNotice />
-              <LockedPlacesNotice />
+              {locked > 0 && <LockedPlaces count={locked} />}
             </Places>
           )
         }

@@ -23,7 +23,7 @@ import { MapControls } from './MapControls';
 import { ScaleBar } from './ScaleBar';
 
 /** Keeps the outermost pins and their names clear of the edges, the buttons and the scale bar. */
-const MARGIN = { x: 48, y: 76 };
+const MARGIN = { x: 60, y: 76 };
 const BUTTONS = { width: 148, height: 52 };
 const SMALL_PRINT_HEIGHT = 32;
 

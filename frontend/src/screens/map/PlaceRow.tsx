@@ -11,7 +11,7 @@ import { meanMoodOf, type MapPlace } from '../../services/map/moodMap';
 import { useToday } from '../../store/useClock';
 import { space } from '../../theme/sizes';
 import { useTheme } from '../../theme/Theme';
-import { placeName } from './placeName';
+import { placeName } from './mapWords';
 
 export function PlaceRow({
   place,

@@ -9,9 +9,10 @@ import { pleasureName } from '../../i18n/moodWords';
 import { useFormat, useLocale, useT } from '../../i18n/useT';
 import { meanMoodOf, type MapPlace, type MoodMap } from '../../services/map/moodMap';
 import { standingOf } from '../../services/map/standing';
-import { PlaceCategoryPicker } from './PlaceCategoryPicker';
+import { wayFromHome } from '../../services/map/wayFromHome';
+import { placeName } from './mapWords';
+import { PlaceFacts } from './PlaceFacts';
 import { PlaceEntries, useLatestEntries } from './PlaceEntries';
-import { placeName } from './placeName';
 
 const WAVE_SIZE = 72;
 
@@ -40,7 +41,7 @@ export function PlaceSheet({ place, moodMap, ...sheet }: PlaceSheetProps): React
       {place.isRough ? (
         <Notice text={t('place.roughNote')} />
       ) : (
-        <PlaceCategoryPicker place={place} />
+        <PlaceFacts place={place} way={wayFromHome(place, moodMap)} />
       )}
       <Loaded query={latest}>
         {(entries) => <PlaceEntries place={place} name={name} latest={entries} />}

@@ -4,22 +4,21 @@ import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useT } from '../../i18n/useT';
+import { useLocale } from '../../i18n/useT';
 import { space } from '../../theme/sizes';
 import { themedStyles } from '../../theme/themedStyles';
 import type { MapCamera } from './canvas/useCamera';
+import { distanceText } from './mapWords';
 
 export function ScaleBar({ camera: { anchor, live } }: { camera: MapCamera }): ReactElement {
-  const t = useT('map');
+  const locale = useLocale();
   const styles = useStyles();
   const { metres, span } = scaleBarFor(anchor);
   const length = useAnimatedStyle(() => ({ width: span * worldSize(live.get().zoom) }));
   return (
     <Column>
       <Text variant="micro" maxScale="picture">
-        {metres < 1000
-          ? t('metres', { length: metres })
-          : t('kilometres', { length: metres / 1000 })}
+        {distanceText(locale, metres)}
       </Text>
       <Animated.View style={[styles.bar, length]} />
     </Column>

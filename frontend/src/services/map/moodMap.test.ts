@@ -9,6 +9,7 @@ import { deleteRows } from '../../database/rows';
 import { hitTest } from './hitTest';
 import { findAgain, LATEST_ENTRIES, meanMoodOf, namePlace, readMoodMap } from './moodMap';
 import { standingOf } from './standing';
+import { wayFromHome } from './wayFromHome';
 
 const WORLD = { left: -1, top: -1, right: 2, bottom: 2 };
 const HOME = { lat: 37.5563, lng: 126.9046, situations: ['home'], placeName: 'home' };
@@ -28,6 +29,18 @@ test('entries without a position leave the map empty', async () => {
   const { moodMap } = await mapOf(anEntry());
   expect(moodMap).toMatchObject({ places: [], entryCount: 0, hasOlder: false });
   expect(moodMap.pins(WORLD, 3)).toEqual([]);
+});
+
+test('places of one kind are numbered, and say where they lie from home', async () => {
+  const corner = { ...CAFE, lat: HOME.lat - 0.003, lng: HOME.lng - 0.004 };
+  const { moodMap } = await mapOf(visits(HOME, 0, 0, 0), visits(corner, 0), visits(CAFE, 0, 0));
+  expect(
+    moodMap.places.map((place) => [place.category, place.ordinal, wayFromHome(place, moodMap)]),
+  ).toEqual([
+    ['home', 1, null],
+    ['cafe', 1, { metres: 6400, direction: 'e' }],
+    ['cafe', 2, { metres: 490, direction: 'sw' }],
+  ]);
 });
 
 test('at every zoom the pins hold each entry and each place once, with the right mean', async () => {

@@ -16,6 +16,8 @@ export type Reach = 'latest' | 'all';
 export interface MapPlace extends Place<LocatedEntry> {
   /** Made of fixes vaguer than a place is wide, so it has no halo and no category. */
   isRough: boolean;
+  /** Counts the places of one kind from 1, most visited first. */
+  ordinal: number;
 }
 
 export interface MoodMap {
@@ -36,16 +38,26 @@ export async function readMoodMap({ db }: Session, reach: Reach): Promise<MoodMa
   const vague = entries
     .filter(({ accuracy }) => accuracy !== null && accuracy > PLACE_RADIUS_METRES)
     .map((entry) => ({ ...entry, accuracy: null }));
-  const places = [
+  const places = numberByKind([
     ...clusterPlaces(entries, namedPlaces).map((place) => ({ ...place, isRough: false })),
     ...clusterPlaces(vague).map((place) => ({ ...place, isRough: true })),
-  ];
+  ]);
   return {
     places,
     pins: indexPins<MapPlace>(places),
     entryCount: entries.length,
     hasOlder: found.length > LATEST_ENTRIES,
   };
+}
+
+function numberByKind(places: Omit<MapPlace, 'ordinal'>[]): MapPlace[] {
+  const counts = new Map<string, number>();
+  return places.map((place) => {
+    const kind = place.isRough ? 'rough' : place.category;
+    const ordinal = (counts.get(kind) ?? 0) + 1;
+    counts.set(kind, ordinal);
+    return { ...place, ordinal };
+  });
 }
 
 export function meanMoodOf({ entries, meanPleasure }: MapPlace): Mood {

@@ -6,7 +6,7 @@ import type { Town } from '../../../services/map/decodeTile';
 import type { MapPlace } from '../../../services/map/moodMap';
 import type { Pin } from '../../../services/map/pins';
 import { space } from '../../../theme/sizes';
-import { placeName } from '../placeName';
+import { pinName } from '../mapWords';
 import { measure, type Look, type Words } from './words';
 
 /** For a whole scene, which covers about six views. */
@@ -33,9 +33,9 @@ const NO_SHIFT = { x: 0, y: 0 };
 const belowAboveOrBeside = (x: number, y: number): Point[] =>
   [{ x: 0, y }, { x: 0, y: -y }, { x, y: 0 }, { x: -x, y: 0 }];
 
-function forPlace({ at, place, middles, clearance }: DrawnPin, look: Look): Wanted {
-  const name = placeName(look.locale, place) + (middles > 1 ? ` +${middles - 1}` : '');
-  const words = measure(name, look.fonts.large, look.colours.ink);
+function forPlace(pin: DrawnPin, look: Look): Wanted {
+  const { at, clearance } = pin;
+  const words = measure(pinName(look.locale, pin), look.fonts.large, look.colours.ink);
   const size = { width: words.size.width + space.sm, height: words.size.height + space.xs };
   const gap = clearance + 1;
   return {

@@ -21,6 +21,8 @@ const COUNT_PADDING = 5;
 const GLOW = 7;
 /** A smaller halo would be hidden by its own pin. */
 const SMALLEST_HALO = 20;
+/** A larger halo has room for its name inside it. */
+const LARGEST_HALO_CLEARED = 44;
 const GRID_FROM_ZOOM = 9;
 const NO_GRID = { xs: [], ys: [] };
 
@@ -81,7 +83,9 @@ export function buildScene(
     const halo = haloFor(pin.place, anchor.zoom, look);
     if (halo) halos.set(pin.place, halo);
     const marker = markerFor(pin, halo ? 0 : GLOW, look);
-    return { ...pin, marker, clearance: marker.radius + GLOW };
+    const haloRadius = (halo?.radius ?? 0) * worldSize(anchor.zoom);
+    const ring = haloRadius <= LARGEST_HALO_CLEARED ? haloRadius : 0;
+    return { ...pin, marker, clearance: Math.max(marker.radius + GLOW, ring) };
   });
   const towns = ground?.flatMap((tile) => tile.towns.filter(({ at }) => contains(bounds, at)));
 

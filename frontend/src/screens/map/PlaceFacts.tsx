@@ -1,15 +1,28 @@
 import { PLACE_CATEGORIES, type PlaceCategory } from '@pado/core/model/place';
+import Compass from 'lucide-react-native/icons/compass';
 import { useState, type ReactElement } from 'react';
 import { Chip } from '../../components/Chip';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PLACE_ICONS } from '../../components/moodIcons';
 import { Row } from '../../components/Stack';
-import { useT } from '../../i18n/useT';
+import { useLocale, useT } from '../../i18n/useT';
 import { namePlace, type MapPlace } from '../../services/map/moodMap';
+import type { Way } from '../../services/map/wayFromHome';
 import { useAction } from '../shared/useAction';
+import { wayText } from './mapWords';
 
-export function PlaceCategoryPicker({ place }: { place: MapPlace }): ReactElement {
+export function PlaceFacts({ place, way }: { place: MapPlace; way: Way | null }): ReactElement {
+  const locale = useLocale();
+  return (
+    <ListGroup>
+      {way && <ListRow icon={Compass} label={wayText(locale, way)} />}
+      <CategoryRow place={place} />
+    </ListGroup>
+  );
+}
+
+function CategoryRow({ place }: { place: MapPlace }): ReactElement {
   const t = useT('map');
   const mood = useT('mood');
   const [isChoosing, setIsChoosing] = useState(false);
@@ -18,7 +31,6 @@ export function PlaceCategoryPicker({ place }: { place: MapPlace }): ReactElemen
     setIsChoosing(false);
   });
   return (
-    <ListGroup>
       <ListRow
         icon={PLACE_ICONS[place.category]}
         label={t('place.category')}
@@ -42,6 +54,5 @@ export function PlaceCategoryPicker({ place }: { place: MapPlace }): ReactElemen
           </Row>
         )}
       </ListRow>
-    </ListGroup>
   );
 }
