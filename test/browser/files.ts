@@ -17,3 +17,9 @@ export async function receiveFile(phone: BrowserPhone, button: string) {
   const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(button)]);
   return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
 }
+
+/** Taps a button that opens the file picker, and closes the picker again. */
+export async function cancelChoosing(phone: BrowserPhone, button: string) {
+  const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), phone.tap(button)]);
+  await chooser.element().dispatchEvent('cancel');
+}

@@ -1,5 +1,5 @@
 import { extractText } from 'unpdf';
-import { chooseFile, receiveFile } from '../browser/files';
+import { cancelChoosing, chooseFile, receiveFile } from '../browser/files';
 import { expect, test } from '../browser/fixtures';
 import { DAYLIO_CSV } from '../support/importFiles';
 
@@ -23,6 +23,14 @@ test('offline and for free, a Daylio diary comes in, and leaves as CSV, JSON and
     await expect(phone.button('Rate 1 more mood')).toBeDisabled();
     await phone.role('radiogroup', 'frazzled').locator(phone.role('radio', 'Unpleasant')).click();
     await phone.expectAccessible();
+  });
+
+  await test.step('the preview and its ratings outlast a closed picker and a wrong file', async () => {
+    await cancelChoosing(phone, 'Choose another file');
+    await chooseFile(phone, 'Choose another file', 'blank.csv', ' ');
+    await expect(phone.role('alert')).toHaveText('This file is empty.');
+    await cancelChoosing(phone, 'Choose another file');
+    await expect(phone.button('Import 3 check-ins')).toBeEnabled();
   });
 
   await test.step('a failed save keeps the ratings for another try', async () => {

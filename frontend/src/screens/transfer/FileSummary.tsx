@@ -15,7 +15,10 @@ export function FileSummary(props: FileSummaryProps): ReactElement {
   const { name, file, span, counts, isRestoring, onRestore } = props;
   const t = useT('importing');
   const format = useFormat();
-  const kinds = (['new', 'present', 'healthDays'] as const).filter((kind) => counts[kind] > 0);
+  const isAllNew = counts.new === file.entries.length;
+  const kinds = (['new', 'present', 'healthDays'] as const).filter(
+    (kind) => counts[kind] > 0 && !(kind === 'new' && isAllNew),
+  );
   return (
     <>
       <HistoryCard count={file.entries.length} span={span} />

@@ -8,17 +8,17 @@ import { useT } from '../../i18n/useT';
 import { saveImport, type ImportPreview } from '../../services/transfer/importing';
 import { useSession } from '../../store/useSession';
 import { FileSummary } from './FileSummary';
-import { ImportPage } from './ImportPage';
+import { ImportPage, type FilePicker } from './ImportPage';
 import { ImportDone, ImportProgress } from './ImportProgress';
 import { MoodMapping } from './MoodMapping';
 import { SkippedRows } from './SkippedRows';
 
 interface ImportReviewProps {
   preview: ImportPreview;
-  onChooseAnother: () => void;
+  picker: FilePicker;
 }
 
-export function ImportReview({ preview, onChooseAnother }: ImportReviewProps): ReactElement {
+export function ImportReview({ preview, picker }: ImportReviewProps): ReactElement {
   const { file, counts } = preview;
   const t = useT('importing');
   const session = useSession();
@@ -40,20 +40,28 @@ export function ImportReview({ preview, onChooseAnother }: ImportReviewProps): R
   const hasNews = count + counts.healthDays > 0;
   const unrated = rateMoods(file.moods, ratings).filter(({ pleasure }) => pleasure === null).length;
   const label = count > 0 ? t('importEntries', { count }) : t('import');
-  const another = { label: t('chooseAnother'), onPress: onChooseAnother };
+  const another = { label: t('chooseAnother'), busy: picker.isBusy, onPress: picker.open };
   const save = {
     label: unrated > 0 ? t('toRate', { count: unrated }) : label,
-    disabled: unrated > 0,
+    disabled: unrated > 0 || picker.isBusy,
     onPress: saving.mutate,
   };
+  const footer = (
+    <>
+      {picker.refusal}
+      <Button {...(hasNews ? save : another)} />
+    </>
+  );
+  const mapping = { moods: hasNews ? file.moods : [], ratings, onChange: setRatings };
 
   return (
-    <ImportPage footer={<Button {...(hasNews ? save : another)} />}>
+    <ImportPage footer={footer}>
       {saving.isError && <Notice isError text={t('failed')} />}
       <FileSummary {...preview} isRestoring={restoreDeleted} onRestore={setRestoreDeleted} />
       {!hasNews && <Notice text={t('nothingNew')} />}
+      <MoodMapping of="ownMoods" {...mapping} />
       <SkippedRows rows={file.skipped} />
-      {hasNews && <MoodMapping moods={file.moods} ratings={ratings} onChange={setRatings} />}
+      <MoodMapping of="knownMoods" {...mapping} />
       {hasNews && <Button {...another} look="plain" compact />}
     </ImportPage>
   );

@@ -1,49 +1,33 @@
 import { useMutation } from '@tanstack/react-query';
-import Download from 'lucide-react-native/icons/download';
-import FileBraces from 'lucide-react-native/icons/file-braces';
-import Table from 'lucide-react-native/icons/table';
-import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { useState, type ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { refusalText } from '../../i18n/importWords';
-import { useLocale, useT } from '../../i18n/useT';
-import { chooseImport } from '../../services/transfer/importing';
+import { useLocale } from '../../i18n/useT';
+import { chooseImport, type ImportPreview } from '../../services/transfer/importing';
 import { useSession } from '../../store/useSession';
-import { ImportPage } from './ImportPage';
+import { ImportIntroduction } from './ImportIntroduction';
 import { ImportReview } from './ImportReview';
 
-const ORIGINS = [
-  { origin: 'pado', icon: FileBraces },
-  { origin: 'daylio', icon: Table },
-] as const;
-
 export function ImportScreen(): ReactElement {
-  const t = useT('importing');
   const locale = useLocale();
   const session = useSession();
-  const choosing = useMutation({ mutationFn: () => chooseImport(session), gcTime: 0 });
-  const { data: preview, error, isPending, mutate: choose } = choosing;
-  if (preview) return <ImportReview preview={preview} onChooseAnother={choose} />;
+  // A preview, and the ratings made in it, stay until another file has been read.
+  const [opened, setOpened] = useState<{ preview: ImportPreview; turn: number }>();
+  const { error, isPending, mutate } = useMutation({
+    mutationFn: async () => {
+      const preview = await chooseImport(session);
+      if (preview) setOpened((last) => ({ preview, turn: (last?.turn ?? 0) + 1 }));
+    },
+  });
+  const picker = {
+    open: () => mutate(),
+    isBusy: isPending,
+    refusal: error && <Notice isError text={refusalText(locale, error)} />,
+  };
 
-  return (
-    <ImportPage footer={<Button label={t('choose')} busy={isPending} onPress={choose} />}>
-      {error && <Notice isError text={refusalText(locale, error)} />}
-      {!error && <EmptyState icon={Download} title={t('introTitle')} body={t('introBody')} />}
-      <ListGroup>
-        {ORIGINS.map(({ origin, icon }) => (
-          <ListRow
-            key={origin}
-            icon={icon}
-            label={t(`origin.${origin}`)}
-            detail={t(`how.${origin}`)}
-            disabled={isPending}
-            onPress={choose}
-          />
-        ))}
-      </ListGroup>
-    </ImportPage>
+  return opened ? (
+    <ImportReview key={opened.turn} preview={opened.preview} picker={picker} />
+  ) : (
+    <ImportIntroduction picker={picker} />
   );
 }

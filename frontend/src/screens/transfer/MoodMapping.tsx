@@ -13,21 +13,22 @@ import { themedStyles } from '../../theme/themedStyles';
 import { PagedRows } from './PagedRows';
 
 interface MoodMappingProps {
+  /** Only the user's own moods need an answer. */
+  of: 'ownMoods' | 'knownMoods';
   moods: NamedMood[];
   ratings: MoodRatings;
   onChange: (ratings: MoodRatings) => void;
 }
 
-/** The user's own moods come first, since only they need an answer. */
-export function MoodMapping({ moods, ratings, onChange }: MoodMappingProps): ReactElement[] {
+export function MoodMapping({ of, moods, ratings, onChange }: MoodMappingProps): ReactElement | null {
   const t = useT('importing');
-  const groups = [
-    { label: t('ownMoods'), items: moods.filter(({ pleasure }) => pleasure === null) },
-    { label: t('knownMoods'), items: moods.filter(({ pleasure }) => pleasure !== null) },
-  ].filter(({ items }) => items.length > 0);
+  const own = moods.filter(({ pleasure }) => pleasure === null);
+  const items = of === 'ownMoods' ? own : moods.filter(({ pleasure }) => pleasure !== null);
+  const isFirstGroup = of === 'ownMoods' || own.length === 0;
+  if (items.length === 0) return null;
 
-  return groups.map(({ label, items }, index) => (
-    <ListGroup key={label} label={label} footnote={index === 0 ? t('moodsNote') : undefined}>
+  return (
+    <ListGroup label={t(of)} footnote={isFirstGroup ? t('moodsNote') : undefined}>
       <PagedRows items={items}>
         {(mood) => (
           <MoodRow
@@ -39,7 +40,7 @@ export function MoodMapping({ moods, ratings, onChange }: MoodMappingProps): Rea
         )}
       </PagedRows>
     </ListGroup>
-  ));
+  );
 }
 
 interface MoodRowProps extends NamedMood {
