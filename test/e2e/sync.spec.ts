@@ -75,7 +75,10 @@ test('acceptance 07: an entry saved in airplane mode shows as unsynced, syncs by
   await expect(second.role('heading', 'This note is locked')).toHaveCount(0);
 });
 
-test('an entry changed on two phones offers the other version, and never disturbs typing', async ({ openPhone, server }) => {
+test('an entry changed on two phones offers the other version, and never disturbs typing', async ({
+  openPhone,
+  server,
+}) => {
   const entry = anEntry({ label: 'calm' });
   const phone = await openPhone({ rows: { entry: [entry] } });
   await backUp(phone);

@@ -5,7 +5,8 @@ import { rateEntries, readImport } from '../readImport';
 const HEADER = 'full_date,date,weekday,time,mood,activities,scales,note_title,note';
 const seoul = () => 540;
 
-const open = (lines, zone = seoul) => readImport(new TextEncoder().encode(lines.join('\n')), { now: Infinity, zone });
+const open = (lines, zone = seoul) =>
+  readImport(new TextEncoder().encode(lines.join('\n')), { now: Infinity, zone });
 const entriesOf = (file, ratings = {}) =>
   exportEntries(rateEntries(file, new Map(Object.entries(ratings))));
 const row = ({ day = '2026-03-08', date = '', time = '20:00', mood = 'good', ...text } = {}) =>

@@ -3,7 +3,12 @@ import type { Reading, UnratedEntry } from '../archive';
 import { createEntryReader } from '../exportedEntry';
 import { Flaw, RefusedFile } from '../problems';
 import { createEntryIds, createSituationList, foldName } from '../stableIds';
-import { createMomentReader, splitMoment, type HereAndNow, type MomentText } from '../table/moments';
+import {
+  createMomentReader,
+  splitMoment,
+  type HereAndNow,
+  type MomentText,
+} from '../table/moments';
 import { readRows, type Row, type Table } from '../table/table';
 import { writeTimestamp } from '../timestamp';
 import { plainNote } from './notes';

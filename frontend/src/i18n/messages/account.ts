@@ -11,7 +11,7 @@ export const account = defineMessages({
     email: {
       label: 'E-mail',
       add: 'Add an e-mail address',
-      addBody: 'A second way in, in case you lose your passkey.',
+      addBody: 'A second way in, if you lose your passkey',
       change: 'Change your e-mail',
       changeBody:
         'We’ll send a code to the new address. After that, the old one no longer signs you in.',
@@ -20,7 +20,7 @@ export const account = defineMessages({
     passkey: {
       label: 'Passkey',
       add: 'Add a passkey',
-      addBody: 'Sign in with your face, fingerprint or screen lock.',
+      addBody: 'Use your face, fingerprint or screen lock',
       added: 'Your passkey is ready.',
       remove: 'Remove the passkey from {{phone}}',
       removeTitle: 'Remove this passkey?',
@@ -52,7 +52,7 @@ export const account = defineMessages({
       body: 'Every check-in, note and insight is erased from the server and this phone, and from your other phones when they next connect. This can’t be undone.',
       subscription:
         'This doesn’t end a subscription. Cancel that separately in the App Store or Google Play.',
-      exportFirst: 'Export my data first',
+      exportFirst: 'Export first',
       confirm: 'Delete everything',
     },
   },
@@ -66,7 +66,7 @@ export const account = defineMessages({
     email: {
       label: '이메일',
       add: '이메일 추가',
-      addBody: '패스키를 잃어버려도 로그인할 수 있어요.',
+      addBody: '패스키를 잃어버려도 로그인할 수 있어요',
       change: '이메일 변경',
       changeBody: '새 주소로 인증 코드를 보내 드려요. 변경하면 이전 주소로는 로그인할 수 없어요.',
       saved: '이메일 주소를 저장했어요.',
@@ -74,7 +74,7 @@ export const account = defineMessages({
     passkey: {
       label: '패스키',
       add: '패스키 추가',
-      addBody: '얼굴, 지문 또는 화면 잠금으로 로그인해요.',
+      addBody: '얼굴, 지문 또는 화면 잠금으로 로그인해요',
       added: '패스키를 추가했어요.',
       remove: '{{phone}}에서 만든 패스키 연결 해제',
       removeTitle: '패스키 연결을 해제할까요?',

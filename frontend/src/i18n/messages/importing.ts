@@ -8,7 +8,7 @@ export const importing = defineMessages({
     introNote: 'Importing is free, and doesn’t use up your check-ins for the day.',
     origin: { pado: 'From Pado', daylio: 'From Daylio' },
     how: {
-      pado: 'A JSON or CSV file from Export check-ins.',
+      pado: 'A JSON or CSV file that you exported.',
       daylio: 'In Daylio, open More, then Export Entries, and choose CSV.',
     },
     choose: 'Choose a file',

@@ -6,7 +6,7 @@ export const sharedReport = defineMessages({
     screen: {
       about: 'For a counsellor, a doctor or a friend',
       contents:
-        'One or two pages with your trend, calendar, statistics and triggers. It is made on this phone and doesn’t carry your name.',
+        'Your trend, calendar, statistics and triggers on a page or two. Made on this phone, without your name.',
       period: 'Period',
       everything: 'All',
       start: 'From',

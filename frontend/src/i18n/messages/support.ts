@@ -2,7 +2,8 @@ import { defineMessages } from '../defineMessages';
 
 export const support = defineMessages({
   en: {
-    intro: 'A question, a problem or an idea? Tell us, in English or Korean.',
+    title: 'How can we help?',
+    intro: 'Send a question, a problem or an idea, in English or Korean.',
     priority: 'Priority support',
     field: { subject: 'Subject', message: 'Message', replyTo: 'E-mail for the reply' },
     missing: {
@@ -18,9 +19,10 @@ export const support = defineMessages({
     notSent: '{{reason}} Your message is kept here.',
     tooMany: 'That’s all the messages for today. Please write again tomorrow.',
     sent: 'Message sent',
-    sentBody: 'We’ll reply to {{email}}. Your reference is {{reference}}.',
+    sentBody: 'We’ll reply to {{email}}.\nReference: {{reference}}',
   },
   ko: {
+    title: '무엇을 도와드릴까요?',
     intro: '궁금한 점, 불편한 점, 제안을 한국어나 영어로 보내 주세요.',
     priority: '문의 우선 처리',
     field: { subject: '제목', message: '내용', replyTo: '답장 받을 이메일' },

@@ -22,9 +22,9 @@ export const sync = defineMessages({
     },
     code: {
       title: 'Recovery code',
-      state: { saved: 'Saved', unsaved: 'Not saved yet' },
+      state: { saved: 'Saved', unsaved: 'Not saved' },
       heading: 'The key to your notes',
-      body: 'Keep it somewhere other than this phone, such as a password manager or on paper.',
+      body: 'Keep it off this phone: in a password manager, or on paper.',
       copy: 'Copy',
       copied: 'Code copied',
       saveFile: 'Save as file',
@@ -68,7 +68,7 @@ export const sync = defineMessages({
       },
       lostTitle: 'Lost the code?',
       lostBody:
-        'Your moods and charts still work, and you can write new notes. The locked ones are kept in case you find it. Nobody can open them without it, not even us.',
+        'Everything else still works. What is locked stays safe until you find it. Not even we can open it.',
     },
     locked: {
       note: 'This note is locked',
@@ -79,7 +79,7 @@ export const sync = defineMessages({
     conflict: {
       review_one: '{{count}} check-in to look over',
       review_other: '{{count, number}} check-ins to look over',
-      edited: 'The later version is shown below. This is the other one:',
+      edited: 'The later edit was kept. This is the other one:',
       deleted: 'It was deleted on one phone and edited later on another, so it is still here.',
       noNote: 'No note',
       keep: 'Keep',
@@ -162,7 +162,7 @@ export const sync = defineMessages({
       },
       lostTitle: '코드를 잃어버렸나요?',
       lostBody:
-        '기분 기록과 차트는 그대로 볼 수 있고 새 메모도 쓸 수 있어요. 잠긴 내용은 코드를 찾을 때까지 보관해요. 코드 없이는 파도도 열 수 없어요.',
+        '다른 기능은 그대로 쓸 수 있어요. 잠긴 내용은 파도도 열 수 없고, 코드를 찾을 때까지 보관해요.',
     },
     locked: {
       note: '메모가 잠겨 있어요',

@@ -7,7 +7,7 @@ export const terms = defineMessages({
       body: 'Pado is a tool for noticing your own moods. It does not diagnose or treat anything, and nobody watches your check-ins. In a crisis, call a help line or your local emergency number.',
     },
     account: {
-      title: 'Your account and your check-ins',
+      title: 'Your account and your data',
       body: 'By using Pado you accept these terms. You must be at least 14, or older where local law asks for it.\nWhat you record is yours. You allow us to store and process it only to run Pado for you, as the privacy policy describes. Keep your recovery code safe: without it or a signed-in phone, nobody can restore your notes and places.',
     },
     insights: {

@@ -1,15 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { Heading, Text } from '../../components/Text';
+import { SectionLabel } from '../../components/Section';
+import { Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
-import { space } from '../../theme/sizes';
+import { radius, space } from '../../theme/sizes';
+import { themedStyles } from '../../theme/themedStyles';
 import { useOpenLink } from '../shared/useOpenLink';
 import { type Credit, CREDITS } from './credits';
+
+const isCredit = (index: number): boolean => typeof CREDITS[index] === 'object';
 
 function Licence({ licence, credit, text }: Credit): ReactElement {
   const t = useT('about');
@@ -33,6 +37,7 @@ function Licence({ licence, credit, text }: Credit): ReactElement {
 
 export function LicencesScreen(): ReactElement {
   const t = useT('about');
+  const styles = useStyles();
   const [opened, setOpened] = useState<Credit>();
   return (
     <Screen isFixed header={<Header title={t('licences')} />}>
@@ -41,18 +46,28 @@ export function LicencesScreen(): ReactElement {
         extraData={opened}
         getItemType={(item) => typeof item}
         contentContainerStyle={styles.list}
-        renderItem={({ item }) =>
+        renderItem={({ item, index }) =>
           typeof item === 'string' ? (
-            <Heading style={styles.group}>{t(`group.${item}`)}</Heading>
+            <View style={styles.group}>
+              <SectionLabel>{t(`group.${item}`)}</SectionLabel>
+            </View>
           ) : (
-            <ListRow
-              label={item.name}
-              detail={item.licence}
-              isExpanded={item === opened}
-              onPress={() => setOpened(item === opened ? undefined : item)}
+            <View
+              style={[
+                styles.slice,
+                !isCredit(index - 1) && styles.first,
+                !isCredit(index + 1) && styles.last,
+              ]}
             >
-              {item === opened && <Licence {...item} />}
-            </ListRow>
+              <ListRow
+                label={item.name}
+                detail={item.licence}
+                isExpanded={item === opened}
+                onPress={() => setOpened(item === opened ? undefined : item)}
+              >
+                {item === opened && <Licence {...item} />}
+              </ListRow>
+            </View>
           )
         }
       />
@@ -60,7 +75,16 @@ export function LicencesScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.xs },
-  group: { paddingHorizontal: space.lg, paddingTop: space.xl, paddingBottom: space.sm },
-});
+// The list is too long for `ListGroup`, so each row draws its own slice of the card.
+const useStyles = themedStyles(({ surfaces, gutter }) => ({
+  list: { paddingHorizontal: gutter },
+  group: { paddingVertical: space.sm },
+  slice: { ...surfaces.outlined, overflow: 'hidden', borderTopWidth: 0, borderBottomWidth: 0 },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: {
+    marginBottom: space.xs,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+}));

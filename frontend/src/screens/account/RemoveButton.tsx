@@ -29,7 +29,7 @@ export function RemoveButton({
   });
   return (
     <>
-      <IconButton bare icon={X} label={label} onPress={() => setIsAsking(true)} />
+      <IconButton bare atEnd icon={X} label={label} onPress={() => setIsAsking(true)} />
       <ConfirmSheet
         {...question}
         isDestructive

@@ -31,28 +31,28 @@ function CategoryRow({ place }: { place: MapPlace }): ReactElement {
     setIsChoosing(false);
   });
   return (
-      <ListRow
-        icon={PLACE_ICONS[place.category]}
-        label={t('place.category')}
-        value={mood(`place.${place.category}`)}
-        detail={place.namedPlaceId === null ? t('place.suggested') : undefined}
-        isExpanded={isChoosing}
-        onPress={() => setIsChoosing(!isChoosing)}
-      >
-        {isChoosing && (
-          <Row wrap role="radiogroup" aria-label={t('place.category')}>
-            {PLACE_CATEGORIES.map((category) => (
-              <Chip
-                key={category}
-                exclusive
-                icon={PLACE_ICONS[category]}
-                label={mood(`place.${category}`)}
-                selected={category === place.category}
-                onPress={() => choose.mutate(category)}
-              />
-            ))}
-          </Row>
-        )}
-      </ListRow>
+    <ListRow
+      icon={PLACE_ICONS[place.category]}
+      label={t('place.category')}
+      value={mood(`place.${place.category}`)}
+      detail={place.namedPlaceId === null ? t('place.suggested') : undefined}
+      isExpanded={isChoosing}
+      onPress={() => setIsChoosing(!isChoosing)}
+    >
+      {isChoosing && (
+        <Row wrap role="radiogroup" aria-label={t('place.category')}>
+          {PLACE_CATEGORIES.map((category) => (
+            <Chip
+              key={category}
+              exclusive
+              icon={PLACE_ICONS[category]}
+              label={mood(`place.${category}`)}
+              selected={category === place.category}
+              onPress={() => choose.mutate(category)}
+            />
+          ))}
+        </Row>
+      )}
+    </ListRow>
   );
 }

@@ -10,6 +10,7 @@ import { useFormat, useLocale, useT } from '../../i18n/useT';
 import { meanMoodOf, type MapPlace, type MoodMap } from '../../services/map/moodMap';
 import { standingOf } from '../../services/map/standing';
 import { wayFromHome } from '../../services/map/wayFromHome';
+import { useTheme } from '../../theme/Theme';
 import { placeName } from './mapWords';
 import { PlaceFacts } from './PlaceFacts';
 import { PlaceEntries, useLatestEntries } from './PlaceEntries';
@@ -24,6 +25,7 @@ interface PlaceSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
 export function PlaceSheet({ place, moodMap, ...sheet }: PlaceSheetProps): ReactElement {
   const t = useT('map');
   const locale = useLocale();
+  const { isTextLarge } = useTheme();
   const value = useFormat().signed(place.meanPleasure);
   const standing = standingOf(place, moodMap);
   const name = placeName(locale, place);
@@ -31,7 +33,7 @@ export function PlaceSheet({ place, moodMap, ...sheet }: PlaceSheetProps): React
   return (
     <Sheet {...sheet} title={name}>
       <Row gap="lg">
-        <WaveGlyph mood={meanMoodOf(place)} size={WAVE_SIZE} />
+        {!isTextLarge && <WaveGlyph mood={meanMoodOf(place)} size={WAVE_SIZE} />}
         <Column grow>
           <Text variant="figure">{pleasureName(locale, place.meanPleasure)}</Text>
           <Text weight="medium">{t('place.mean', { value })}</Text>

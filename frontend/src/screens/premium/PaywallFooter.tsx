@@ -1,27 +1,21 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Column, Row } from '../../components/Stack';
 import { useT } from '../../i18n/useT';
 import { confirmPurchase, restorePurchases } from '../../services/billing/checkout';
 import { space } from '../../theme/sizes';
-import { themedStyles } from '../../theme/themedStyles';
 import { useRouter } from '../routes';
 import { Offers } from './Offers';
 import type { Checkout } from './useCheckout';
 
-interface PaywallFooterProps {
-  checkout: Checkout;
-  isPinned: boolean;
-}
-
-export function PaywallFooter({ checkout, isPinned }: PaywallFooterProps): ReactElement {
+export function PaywallFooter({ checkout }: { checkout: Checkout }): ReactElement {
   const t = useT('premium');
-  const styles = useStyles();
   const router = useRouter();
   const { notice, outcome, isBusy, run } = checkout;
   return (
-    <Column gap="sm" style={isPinned && styles.ruledOff}>
+    <Column gap="sm">
       {notice && <Notice {...notice} />}
       {outcome === 'unconfirmed' ? (
         <Button label={t('confirm')} busy={isBusy} onPress={() => run(confirmPurchase)} />
@@ -50,14 +44,6 @@ export function PaywallFooter({ checkout, isPinned }: PaywallFooterProps): React
   );
 }
 
-const useStyles = themedStyles(({ colours, gutter }) => ({
-  ruledOff: {
-    marginTop: -space.sm,
-    marginHorizontal: -gutter,
-    paddingTop: space.md,
-    paddingHorizontal: gutter,
-    borderTopWidth: 1,
-    borderTopColor: colours.hairline,
-  },
+const styles = StyleSheet.create({
   links: { justifyContent: 'center', gap: 0, marginVertical: -space.sm },
-}));
+});

@@ -46,10 +46,10 @@ function useLeaveOncePremium({ navigation, route }: ScreenProps<'Paywall'>): voi
 export function PaywallScreen(props: ScreenProps<'Paywall'>): ReactElement {
   const t = useT('premium');
   const common = useT('common');
-  const { isTextLarge } = useTheme();
+  const { isTextLarge, isNarrow } = useTheme();
   const isPinned = useWindowDimensions().height >= PINNING_HEIGHT && !isTextLarge;
   const isAtLimit = props.route.params !== undefined;
-  const footer = <PaywallFooter checkout={useCheckout()} isPinned={isPinned} />;
+  const footer = <PaywallFooter checkout={useCheckout()} />;
   const close = (
     <IconButton icon={X} label={common('close')} onPress={() => props.navigation.goBack()} />
   );
@@ -57,9 +57,9 @@ export function PaywallScreen(props: ScreenProps<'Paywall'>): ReactElement {
 
   return (
     <Screen header={<Header title={t('name')} left={close} />} footer={isPinned && footer}>
-      <WaveSpectrum />
+      {(isPinned || !isAtLimit) && <WaveSpectrum />}
       <Column gap="xs">
-        <Heading variant="title" centred>
+        <Heading variant={isNarrow ? 'figure' : 'title'} centred>
           {t(isAtLimit ? 'limit.title' : 'pitch')}
         </Heading>
         {isAtLimit && (
@@ -71,7 +71,7 @@ export function PaywallScreen(props: ScreenProps<'Paywall'>): ReactElement {
       {isAtLimit && <FreeHelp />}
       <Column gap="sm" tabIndex={0}>
         {isAtLimit && <SectionLabel>{t('withPremium')}</SectionLabel>}
-        <Benefits isBrief={isAtLimit} />
+        <Benefits isBrief={isAtLimit || !isPinned} />
       </Column>
       {!isPinned && footer}
     </Screen>

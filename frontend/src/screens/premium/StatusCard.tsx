@@ -1,14 +1,10 @@
 import type { Subscription } from '@pado/core/model/subscription';
 import type { ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
-import { WaveGlyph } from '../../components/wave/WaveGlyph';
 import { useFormat, useT } from '../../i18n/useT';
 import { dateAt } from '../../services/time';
 import { useDevice } from '../../store/useApp';
 import { useProfile, useTier } from '../../store/useSession';
-import { size } from '../../theme/sizes';
+import { WaveCard } from '../shared/WaveCard';
 
 export function StatusCard({ subscription }: { subscription: Subscription | null }): ReactElement {
   const t = useT('premium');
@@ -27,14 +23,10 @@ export function StatusCard({ subscription }: { subscription: Subscription | null
   }
 
   return (
-    <Card look={isPremium ? 'tinted' : 'plain'}>
-      <Row gap="lg">
-        <WaveGlyph mood={null} size={size.button} />
-        <Column grow>
-          <Text variant="figure">{t(isPremium ? 'name' : 'status.free')}</Text>
-          <Text tone="muted">{standing()}</Text>
-        </Column>
-      </Row>
-    </Card>
+    <WaveCard
+      look={isPremium ? 'tinted' : 'plain'}
+      title={t(isPremium ? 'name' : 'status.free')}
+      detail={standing()}
+    />
   );
 }

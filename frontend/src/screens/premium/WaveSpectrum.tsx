@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Stack';
 import { HeroWave } from '../../components/wave/HeroWave';
 import { WaveGlyph } from '../../components/wave/WaveGlyph';
+import { space } from '../../theme/sizes';
 
 const SIZES = { outer: 32, inner: 48, centre: 76 };
 
@@ -19,4 +20,4 @@ export function WaveSpectrum(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ centred: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ centred: { justifyContent: 'center', marginTop: space.md } });

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
+import { Introduction } from '../../components/Introduction';
 import { Screen } from '../../components/Screen';
-import { Heading, Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useT } from '../../i18n/useT';
 import { SignInFailure } from './SignInFailure';
@@ -33,8 +33,7 @@ export function AddressStep({ title, body, email, onSend }: AddressStepProps): R
       header={<Header />}
       footer={<Button label={t('email.send')} busy={send.isPending} onPress={submit} />}
     >
-      <Heading variant="title">{title}</Heading>
-      <Text tone="muted">{body}</Text>
+      <Introduction title={title} body={body} />
       <TextField
         label={t('email.label')}
         error={fieldState.error && t('email.invalid')}

@@ -1,6 +1,7 @@
 import { EMAIL_CODE_DIGITS, EMAIL_CODE_MINUTES } from '@pado/core/api/auth';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { BackButton, Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
@@ -9,6 +10,7 @@ import { Caption, Heading, Text } from '../../components/Text';
 import { useHardwareBack } from '../../components/useHardwareBack';
 import { useT } from '../../i18n/useT';
 import { failureCodeOf } from '../../services/api/ApiError';
+import { space } from '../../theme/sizes';
 import { CodeField } from './CodeField';
 import { ResendButton, type ResendButtonProps } from './ResendButton';
 import { SignInFailure } from './SignInFailure';
@@ -47,17 +49,23 @@ export function CodeStep({ email, onSubmit, onBack, ...resend }: CodeStepProps):
   );
   return (
     <Screen header={<Header left={<BackButton onPress={onBack} />} />} footer={footer}>
-      <Heading variant="title">{t('code.title')}</Heading>
-      <Column>
-        <Text tone="muted">{t('code.body', { digits: EMAIL_CODE_DIGITS })}</Text>
-        <Text weight="semibold" maxScale="roomy">
-          {email}
-        </Text>
+      <Column gap="sm" style={styles.introduction}>
+        <Heading variant="title">{t('code.title')}</Heading>
+        <Column>
+          <Text tone="muted">{t('code.body', { digits: EMAIL_CODE_DIGITS })}</Text>
+          <Text weight="semibold" maxScale="roomy">
+            {email}
+          </Text>
+        </Column>
       </Column>
       <CodeField label={t('code.label')} code={code} onChange={enter} />
       <SignInFailure error={verify.error} />
-      <Caption>{t('code.hint', { minutes: EMAIL_CODE_MINUTES })}</Caption>
       <ResendButton {...resend} />
+      {!verify.error && (
+        <Caption centred>{t('code.hint', { minutes: EMAIL_CODE_MINUTES })}</Caption>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ introduction: { paddingVertical: space.sm } });

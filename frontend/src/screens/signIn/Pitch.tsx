@@ -12,7 +12,6 @@ import { space } from '../../theme/sizes';
 import { useTheme } from '../../theme/Theme';
 import { WaveCircle } from './WaveCircle';
 
-const SHORT_SCREEN = 700;
 const POINTS = [
   { name: 'checkIn', icon: Pointer },
   { name: 'patterns', icon: Sparkles },
@@ -22,10 +21,10 @@ const POINTS = [
 export function Pitch(): ReactElement {
   const t = useT('signIn');
   const { height } = useWindowDimensions();
-  const isCramped = useTheme().isTextLarge || height < SHORT_SCREEN;
+  const { isCramped } = useTheme();
   return (
-    <Arrive style={styles.pitch}>
-      <WaveCircle size={Math.round(height / (isCramped ? 6 : 5))} />
+    <Arrive style={[styles.pitch, isCramped && styles.close]}>
+      <WaveCircle size={Math.round(height / (isCramped ? 7 : 5))} />
       <Column gap="sm">
         <Heading variant="title" centred>
           {t('title')}
@@ -50,5 +49,6 @@ export function Pitch(): ReactElement {
 
 const styles = StyleSheet.create({
   pitch: { flexGrow: 1, justifyContent: 'center', gap: space.xxl },
+  close: { gap: space.md },
   points: { alignSelf: 'center', maxWidth: '100%' },
 });

@@ -37,16 +37,16 @@ function WelcomeHeader(): ReactElement {
 
 export function WelcomeScreen(): ReactElement {
   const { isTextLarge } = useTheme();
-  const footer = (
+  const waysIn = (
     <>
       <SignInChoices />
-      {!isTextLarge && <LegalLinks />}
+      <LegalLinks />
     </>
   );
   return (
-    <Screen header={<WelcomeHeader />} footer={footer}>
+    <Screen header={<WelcomeHeader />} footer={!isTextLarge && waysIn}>
       <Pitch />
-      {isTextLarge && <LegalLinks />}
+      {isTextLarge && waysIn}
     </Screen>
   );
 }

@@ -7,10 +7,10 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
+import { Introduction } from '../../components/Introduction';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { type SentTicket, ticketDraft } from '../../services/support/tickets';
 import { useSession, useTier } from '../../store/useSession';
@@ -39,8 +39,8 @@ function Writing({ onSent }: { onSent: (sent: SentTicket) => void }): ReactEleme
   });
   return (
     <>
+      <Introduction title={t('title')} body={t('intro')} />
       {isPremium && <PriorityBadge />}
-      <Text tone="muted">{t('intro')}</Text>
       <Loaded query={savedDraft}>{(draft) => <TicketForm draft={draft} onSent={onSent} />}</Loaded>
       <Button
         compact

@@ -5,10 +5,12 @@ import { TextField } from '../../components/TextField';
 import { useT } from '../../i18n/useT';
 import type { TicketDraft } from '../../services/support/tickets';
 
+const COUNTED_FROM = 0.75;
+
 interface TicketFieldProps extends Omit<ComponentProps<typeof TextField>, 'label'> {
   control: Control<TicketDraft>;
   name: keyof TicketDraft;
-  /** Shows a counter. */
+  /** A counter appears as the text nears it. */
   limit?: number;
 }
 
@@ -16,6 +18,7 @@ export function TicketField({ control, name, limit, ...input }: TicketFieldProps
   const t = useT('support');
   const { field, fieldState } = useController({ control, name });
   const problem = fieldState.error?.type;
+  const length = countCharacters(field.value);
   return (
     <TextField
       {...input}
@@ -23,7 +26,7 @@ export function TicketField({ control, name, limit, ...input }: TicketFieldProps
       value={field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
-      counter={limit ? `${countCharacters(field.value)} / ${limit}` : undefined}
+      counter={limit && length > COUNTED_FROM * limit ? `${length} / ${limit}` : undefined}
       error={problem && (problem === 'too_big' ? t('tooLong') : t(`missing.${name}`))}
     />
   );

@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { Column } from '../../components/Stack';
 import { Caption } from '../../components/Text';
 import { useLocale, useT } from '../../i18n/useT';
 import { failureCodeOf } from '../../services/api/ApiError';
@@ -57,7 +58,7 @@ export function TicketForm({ draft, onSent }: TicketFormProps): ReactElement {
   );
 
   return (
-    <>
+    <Column gap="lg">
       <TicketField control={control} name="subject" limit={SUBJECT_LIMIT} />
       <TicketField control={control} name="message" limit={MESSAGE_LIMIT} multiline />
       <TicketField
@@ -71,6 +72,6 @@ export function TicketForm({ draft, onSent }: TicketFormProps): ReactElement {
       <Caption>{t('whatIsSent')}</Caption>
       {send.error && <NotSent error={send.error} />}
       <Button label={t('send')} busy={send.isPending} onPress={() => void submit()} />
-    </>
+    </Column>
   );
 }

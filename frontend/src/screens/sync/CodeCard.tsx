@@ -63,16 +63,16 @@ export function CodeCard({ code }: { code: string }): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colours, gutter, textScale }) => ({
+const useStyles = themedStyles(({ colours, textScale, isNarrow, isCramped }) => ({
   code: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    rowGap: space.lg,
-    paddingVertical: space.xxl,
+    rowGap: isCramped ? space.sm : space.lg,
+    paddingVertical: isCramped ? space.lg : space.xxl,
     paddingHorizontal: space.xs,
     borderRadius: radius.control,
     backgroundColor: colours.primaryTint,
   },
-  group: { minWidth: textScale > 1 || gutter < space.xl ? '50%' : '25%', letterSpacing: 1 },
+  group: { minWidth: textScale > 1 || isNarrow ? '50%' : '25%', letterSpacing: 1 },
   button: { flexGrow: 1 },
 }));

@@ -69,7 +69,7 @@ function OtherVersion({
   const router = useRouter();
   const figures = AXES.flatMap((axis) => {
     const value = entry[axis];
-    return value === null ? [] : `${mood(`axis.${axis}.name`)}\u00a0${format.signed(value)}`;
+    return value === null ? [] : `${mood(`axis.${axis}.name`)} ${format.signed(value)}`;
   });
   return (
     <Card look="soft" style={styles.other}>
@@ -77,7 +77,11 @@ function OtherVersion({
         <EntrySummary
           entry={{ ...entry, note: null, updatedAt: 0, syncState: 'synced', isLocked: false }}
         />
-        <Caption>{figures.join(' · ')}</Caption>
+        <Row wrap style={styles.figures}>
+          {figures.map((figure) => (
+            <Caption key={figure}>{figure}</Caption>
+          ))}
+        </Row>
       </Column>
       {isNoteLocked ? (
         <Button
@@ -98,5 +102,6 @@ function OtherVersion({
 
 const styles = StyleSheet.create({
   other: { paddingTop: space.sm },
+  figures: { gap: 0, columnGap: space.md },
   choice: { flexGrow: 1, minWidth: '40%' },
 });

@@ -16,21 +16,23 @@ import { syncNow } from '../../services/sync/syncNow';
 import { useLocalValue } from '../../store/useLocalQuery';
 import { useSession } from '../../store/useSession';
 import { useSyncStatus } from '../../store/useSync';
+import { useTheme } from '../../theme/Theme';
 import { useAction } from '../shared/useAction';
 
-const WAVE_SIZE = 148;
+const WAVE_SIZE = { usual: 148, cramped: 104 };
 
 /** Shown while a new phone makes its first pull. The water rises as the history arrives. */
 export function RestoringScreen(): ReactElement {
   const t = useT('sync');
   const locale = useLocale();
+  const { isCramped } = useTheme();
   const { failure, isSyncing } = useSyncStatus();
   const { entries = 0, fraction = 0 } = useLocalValue(restoreProgress).data ?? {};
   const water = { pleasure: 0.7, arousal: failure ? -1 : 0, dominance: 2.6 * fraction - 1 };
   return (
     <Screen footer={failure && <WaysOn isRetrying={isSyncing} />}>
       <Column gap="xxl" style={styles.middle}>
-        <HeroWave mood={water} size={WAVE_SIZE} />
+        <HeroWave mood={water} size={WAVE_SIZE[isCramped ? 'cramped' : 'usual']} />
         <Column gap="sm">
           <Heading variant="title" centred>
             {t('restoring.title')}

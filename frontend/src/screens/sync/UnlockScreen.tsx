@@ -29,7 +29,6 @@ export function UnlockScreen(): ReactElement {
       footer={<Button label={t('unlock.action')} busy={isBusy} onPress={submit} />}
     >
       <Introduction title={t('unlock.heading')} body={t('unlock.body')} />
-      <WhatIsLocked />
       <TextField
         {...field}
         label={t('code.title')}
@@ -44,11 +43,12 @@ export function UnlockScreen(): ReactElement {
         onSubmitEditing={submit}
         style={useStyles().code}
       />
-      <Card look="soft">
+      <Card>
         <Column gap="xs">
           <Text weight="semibold">{t('unlock.lostTitle')}</Text>
           <Caption>{t('unlock.lostBody')}</Caption>
         </Column>
+        <WhatIsLocked />
       </Card>
     </Screen>
   );

@@ -1,11 +1,7 @@
 import type { DateRange } from '@pado/core/time/localTime';
 import type { ReactElement } from 'react';
-import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/Stack';
-import { Caption, Text } from '../../components/Text';
-import { WaveGlyph } from '../../components/wave/WaveGlyph';
 import { useFormat, useT } from '../../i18n/useT';
-import { size } from '../../theme/sizes';
+import { WaveCard } from '../shared/WaveCard';
 
 interface HistoryCardProps {
   count: number;
@@ -16,15 +12,7 @@ interface HistoryCardProps {
 export function HistoryCard({ count, span }: HistoryCardProps): ReactElement {
   const t = useT('common');
   const format = useFormat();
-  return (
-    <Card look="tinted">
-      <Row gap="lg">
-        <WaveGlyph mood={null} size={size.button} />
-        <Column grow>
-          <Text variant="figure">{t('checkIns', { count })}</Text>
-          {span && <Caption>{format.range(span, 'dayWithYear')}</Caption>}
-        </Column>
-      </Row>
-    </Card>
-  );
+  // A line may break after the dash, but not inside a date.
+  const dates = span && format.range(span, 'dayWithYear').replace(/([^–~]) /g, '$1\u00a0');
+  return <WaveCard title={t('checkIns', { count })} detail={dates ?? undefined} />;
 }

@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -29,8 +28,13 @@ export function ImportDone({ count }: { count: number }): ReactElement {
   const openHistory = (): void => router.popTo('Tabs', { screen: 'History' });
   useAnnouncement(outcome);
   return (
-    <ImportPage footer={<Button label={t('openHistory')} onPress={openHistory} />}>
-      <EmptyState icon={Check} title={t('doneTitle')} body={outcome} />
+    <ImportPage>
+      <EmptyState
+        icon={Check}
+        title={t('doneTitle')}
+        body={outcome}
+        action={{ label: t('openHistory'), onPress: openHistory }}
+      />
     </ImportPage>
   );
 }

@@ -20,7 +20,12 @@ interface MoodMappingProps {
   onChange: (ratings: MoodRatings) => void;
 }
 
-export function MoodMapping({ of, moods, ratings, onChange }: MoodMappingProps): ReactElement | null {
+export function MoodMapping({
+  of,
+  moods,
+  ratings,
+  onChange,
+}: MoodMappingProps): ReactElement | null {
   const t = useT('importing');
   const own = moods.filter(({ pleasure }) => pleasure === null);
   const items = of === 'ownMoods' ? own : moods.filter(({ pleasure }) => pleasure !== null);

@@ -1,7 +1,12 @@
 import { appLockOf } from '../lock/appLock';
 import type { Session } from '../session/Session';
 
-const MIME_TYPES = { json: 'application/json', csv: 'text/csv', pdf: 'application/pdf', txt: 'text/plain' };
+const MIME_TYPES = {
+  json: 'application/json',
+  csv: 'text/csv',
+  pdf: 'application/pdf',
+  txt: 'text/plain',
+};
 
 /** Hands `pado-<name>.<type>` to the share sheet. False when the user closes it instead. */
 export function shareFile(
