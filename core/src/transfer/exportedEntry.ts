@@ -5,6 +5,7 @@ import { instantSchema, localDateAt, utcOffsetSchema } from '../time/localTime';
 import type { Archive, ArchivedEntry } from './archive';
 import { Flaw } from './problems';
 import type { SituationList } from './stableIds';
+import { foldKey } from './table/values';
 import { readTimestamp, writeTimestamp } from './timestamp';
 
 const { shape } = entrySchema;
@@ -18,6 +19,17 @@ const timestampSchema = z
 
 const situationNameSchema = z.string().trim().pipe(ownSituationSchema.shape.name.unwrap());
 
+/** Also takes a key as a person would type it: `At ease` for `atEase`. */
+function typedKey<Keys extends Record<string, string>>(
+  schema: z.ZodEnum<Keys>,
+): z.ZodType<Keys[keyof Keys], string> {
+  const keys = new Map<string, string>(schema.options.map((key) => [foldKey(key), key]));
+  return z.preprocess(
+    (text: string) => (typeof text === 'string' && keys.get(foldKey(text))) || text,
+    schema,
+  );
+}
+
 /** An entry as files hold it: times carry their offset, and own situations go by name. */
 const exportedEntrySchema = z.object({
   createdAt: timestampSchema,
@@ -25,14 +37,14 @@ const exportedEntrySchema = z.object({
   pleasure: shape.pleasure,
   arousal: shape.arousal.default(null),
   dominance: shape.dominance.default(null),
-  label: shape.label.default(null),
+  label: typedKey(shape.label.unwrap()).nullable().default(null),
   situations: z.array(situationNameSchema).max(SITUATIONS_PER_ENTRY_LIMIT).default([]),
   note: shape.note.default(null),
   lat: shape.lat.default(null),
   lng: shape.lng.default(null),
   accuracy: shape.accuracy.default(null),
-  placeName: shape.placeName.default(null),
-  source: shape.source.default('import'),
+  placeName: typedKey(shape.placeName.unwrap()).nullable().default(null),
+  source: typedKey(shape.source).default('import'),
   updatedAt: timestampSchema.nullish(),
 });
 export type ExportedEntry = Required<z.input<typeof exportedEntrySchema>>;

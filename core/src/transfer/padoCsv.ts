@@ -50,11 +50,11 @@ export function readPadoCsv(table: Table, here: HereAndNow): Reading {
       label: readOptional(row.text('label')),
       situations: readNames(unguard(row.text('situations'))),
       note: unguard(row.untrimmed('note')),
-      placeName: readOptional(row.text('placeName').toLowerCase()),
+      placeName: readOptional(row.text('placeName')),
       lat: readNumber(row.text('lat')),
       lng: readNumber(row.text('lng')),
       accuracy: readNumber(row.text('accuracy')),
-      source: readOptional(row.text('source').toLowerCase()),
+      source: readOptional(row.text('source')),
       createdAt: writeTimestamp(created.createdAt, created.utcOffset),
       updatedAt: writeTimestamp(updated.createdAt, updated.utcOffset),
     });

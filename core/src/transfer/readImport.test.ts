@@ -49,6 +49,11 @@ describe('a Pado CSV that has been through a spreadsheet', () => {
     expect(read(file)).toMatchObject({ entries: clean, skipped: [] });
   });
 
+  test('reads a feeling or a kind of place as a person would type it', () => {
+    const { entries } = read('createdAt,pleasure,label,placeName', '2027-01-07 9:00,1,At ease,GYM');
+    expect(entries).toMatchObject([{ label: 'atEase', placeName: 'gym' }]);
+  });
+
   test('never takes an empty or wordy cell for 0', () => {
     const { skipped } = read('date,time,pleasure', '2027-01-07,9:00,', '', '2027-01-07,9:00,fine');
     expect(skipped).toMatchObject([
@@ -86,6 +91,7 @@ describe('a refused file names its cause', () => {
   test.each([
     [' \n', refusal('empty')],
     ['{"format":"pado-export","version":1,"entries":[{"id"', refusal('damagedJson')],
+    ['// Mine\n{"format":"pado-export","version":1,"entries":[]}', refusal('damagedJson')],
     ['{"format":"pado-export","version":2}', refusal('newerVersion')],
     ['{"name":"pado"}', refusal('unknownFormat')],
     ['Date,Payee,Amount\n2027-01-07,Cafe,4', refusal('unknownFormat')],

@@ -9,6 +9,7 @@ import type { HereAndNow } from './table/moments';
 import { openTable } from './table/table';
 
 const IMPORT_LIMIT_MB = 100;
+const JSON_AFTER_OTHER_TEXT = /^[^{]{1,1000}\{\s*"format"\s*:/;
 
 export interface ImportFile extends Reading<ArchivedEntry | UnratedEntry> {
   origin: 'pado' | 'daylio';
@@ -29,6 +30,7 @@ export function readImport(bytes: Uint8Array, here: HereAndNow): ImportFile {
   const text = decode(bytes);
   if (!/\S/.test(text)) throw new RefusedFile('empty');
   if (/^\s*\{/.test(text)) return { ...readExport(text, here.now), origin: 'pado', moods: [] };
+  if (JSON_AFTER_OTHER_TEXT.test(text)) throw new RefusedFile('damagedJson');
 
   const table = openTable(text, ['pleasure', 'createdAt', 'mood', 'full_date']);
   if (table.has('pleasure') || table.has('createdAt')) {

@@ -1,6 +1,7 @@
 import { min } from 'd3-array';
 import { Flaw, RefusedFile, sift, type Attempt } from '../problems';
 import { parseLine, parseRecords, type Dialect } from './records';
+import { foldKey } from './values';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** How far into a file its header is looked for, past titles and empty rows. */
@@ -23,9 +24,6 @@ export interface Table {
   /** Rows whose cells cannot be matched with the columns. */
   broken: Attempt<never>[];
 }
-
-/** `Full Date`, `full_date` and `fullDate` are one column. */
-const foldHeading = (heading: string): string => heading.toLowerCase().replace(/[^a-z\d]/g, '');
 
 /** Opens CSV text whose header is the first line with one of `landmarks` among its headings. */
 export function openTable(text: string, landmarks: string[]): Table {
@@ -81,9 +79,9 @@ function findHeader(text: string, landmarks: string[]): Header {
   for (const [index, match] of lines.entries()) {
     const [whole, line = '', ending] = match;
     for (const delimiter of DELIMITERS) {
-      const headings = parseLine(line, delimiter)?.map(foldHeading) ?? [];
+      const headings = parseLine(line, delimiter)?.map(foldKey) ?? [];
       if (headings.filter(Boolean).length < 2) continue;
-      if (!landmarks.some((landmark) => headings.includes(foldHeading(landmark)))) continue;
+      if (!landmarks.some((landmark) => headings.includes(foldKey(landmark)))) continue;
       const dialect: Dialect = { delimiter, newline: ending === '\r' ? '\r' : '\n' };
       const isPadded = line.includes(`${delimiter} `);
       return { headings, dialect, isPadded, rowNumber: index + 1, end: match.index + whole.length };
@@ -95,8 +93,8 @@ function findHeader(text: string, landmarks: string[]): Header {
 function createColumnFinder(headings: string[]): (column: string) => number {
   const found: Record<string, number> = {};
   const find = (column: string): number => {
-    const index = headings.indexOf(foldHeading(column));
-    if (index === headings.lastIndexOf(foldHeading(column))) return index;
+    const index = headings.indexOf(foldKey(column));
+    if (index === headings.lastIndexOf(foldKey(column))) return index;
     throw new RefusedFile('repeatedColumn', column);
   };
   return (column) => (found[column] ??= find(column));
@@ -105,4 +103,4 @@ function createColumnFinder(headings: string[]): (column: string) => number {
 const isBlank = (cell: string): boolean => cell.trim() === '';
 
 const repeats = (headings: string[], cells: string[]): boolean =>
-  headings.every((heading, index) => heading === foldHeading(cells[index] ?? ''));
+  headings.every((heading, index) => heading === foldKey(cells[index] ?? ''));

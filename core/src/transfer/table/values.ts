@@ -1,6 +1,9 @@
 const NO_VALUE = /^(?:|-|#?n\/?a|nan|null|none)$/i;
 const NUMBER = /^[+-]?(?:\d+|\d*\.\d+)(?:e[+-]?\d+)?$/i;
 
+/** `Full Date`, `full_date` and `fullDate` are one key. */
+export const foldKey = (text: string): string => text.toLowerCase().replace(/[^a-z\d]/g, '');
+
 export function readOptional(text: string): string | undefined {
   return NO_VALUE.test(text) ? undefined : text;
 }

@@ -50,7 +50,8 @@ export const importing = defineMessages({
         'This looks like an Excel workbook, a ZIP file or a Daylio backup. Save or export it as CSV and choose that.',
       notUtf8:
         'This file is not UTF-8 text, so its notes would be garbled. Choose the original export, or save it as “CSV UTF-8”.',
-      damagedJson: 'This JSON file is damaged or cut short. Export it again.',
+      damagedJson:
+        'This file isn’t valid JSON. It is cut short, or has a stray comma, comment or other text. Choose the original export.',
       newerVersion: 'This file comes from a newer Pado. Update the app and try again.',
       unknownFormat:
         'This is not a Pado or Daylio export. A CSV file needs its header row, with a “pleasure” or “mood” column.',
@@ -113,7 +114,8 @@ export const importing = defineMessages({
       zipped: '엑셀 문서나 ZIP 파일, Daylio 백업 같아요. CSV로 저장하거나 내보낸 뒤 선택해 주세요.',
       notUtf8:
         'UTF-8 파일이 아니라서 메모가 깨질 수 있어요. 원본 파일을 선택하거나 ‘CSV UTF-8’로 저장해 주세요.',
-      damagedJson: 'JSON 파일이 손상됐거나 중간에 잘렸어요. 다시 내보내 주세요.',
+      damagedJson:
+        'JSON 형식에 맞지 않아요. 중간에 잘렸거나 불필요한 쉼표, 주석, 글자가 들어 있어요. 원본 파일을 선택해 주세요.',
       newerVersion: '새 버전의 파도에서 만든 파일이에요. 앱을 업데이트해 주세요.',
       unknownFormat:
         '파도나 Daylio에서 내보낸 파일이 아니에요. CSV에는 ‘pleasure’나 ‘mood’ 열이 있는 머리글 행이 필요해요.',
