@@ -48,7 +48,7 @@ async function spreadFingers(phone: BrowserPhone, { x, y }) {
       touchPoints: reach ? [-reach, reach].map((shift) => ({ x, y: y + shift })) : [],
     });
   await send('touchStart', 10);
-  for (const reach of [20, 30, 50, 80, 130]) await send('touchMove', reach);
+  for (const reach of [20, 30, 50, 80, 130, 180]) await send('touchMove', reach);
   await send('touchEnd', 0);
 }
 
