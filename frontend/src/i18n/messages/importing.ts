@@ -5,7 +5,7 @@ export const importing = defineMessages({
     introTitle: 'Bring your history along',
     introBody:
       'You’ll see what’s in the file before anything is added. Nothing in Pado is overwritten.',
-    introNote: 'Importing is free, and doesn’t use up your check-ins for the day.',
+    introNote: 'Imports don’t count towards your daily check-ins.',
     origin: { pado: 'From Pado', daylio: 'From Daylio' },
     how: {
       pado: 'A JSON or CSV file that you exported.',
@@ -76,7 +76,7 @@ export const importing = defineMessages({
   ko: {
     introTitle: '지난 기록을 가져와 볼까요?',
     introBody: '추가하기 전에 파일 내용을 먼저 보여 드려요. 지금 있는 기록은 바뀌지 않아요.',
-    introNote: '가져오기는 무료이고, 하루 기록 횟수도 줄지 않아요.',
+    introNote: '가져온 기록은 하루 기록 횟수에 들어가지 않아요.',
     origin: { pado: '파도 파일', daylio: 'Daylio 파일' },
     how: {
       pado: '기록 내보내기로 만든 JSON이나 CSV 파일이에요.',

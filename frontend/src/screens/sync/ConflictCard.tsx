@@ -3,7 +3,7 @@ import { AXES } from '@pado/core/mood/draft';
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Stack';
@@ -77,11 +77,11 @@ function OtherVersion({
         <EntrySummary
           entry={{ ...entry, note: null, updatedAt: 0, syncState: 'synced', isLocked: false }}
         />
-        <Row wrap style={styles.figures}>
+        <View style={styles.figures}>
           {figures.map((figure) => (
             <Caption key={figure}>{figure}</Caption>
           ))}
-        </Row>
+        </View>
       </Column>
       {isNoteLocked ? (
         <Button
@@ -102,6 +102,6 @@ function OtherVersion({
 
 const styles = StyleSheet.create({
   other: { paddingTop: space.sm },
-  figures: { gap: 0, columnGap: space.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   choice: { flexGrow: 1, minWidth: '40%' },
 });
