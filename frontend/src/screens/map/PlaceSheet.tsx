@@ -12,8 +12,8 @@ import { standingOf } from '../../services/map/standing';
 import { wayFromHome } from '../../services/map/wayFromHome';
 import { useTheme } from '../../theme/Theme';
 import { placeName } from './mapWords';
-import { PlaceFacts } from './PlaceFacts';
 import { PlaceEntries, useLatestEntries } from './PlaceEntries';
+import { PlaceFacts } from './PlaceFacts';
 
 const WAVE_SIZE = 72;
 
