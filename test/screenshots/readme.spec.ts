@@ -18,7 +18,12 @@ test('the strip at the top of the README', async ({ openPhone, browser }) => {
   await english.text('Written by AI').waitFor();
   await shoot(english);
   await english.tap('Check in');
-  await describeMood(english, { pleasure: -0.6, arousal: 0.6, dominance: -0.4, situations: ['work', 'meeting'] });
+  await describeMood(english, {
+    pleasure: -0.6,
+    arousal: 0.6,
+    dominance: -0.4,
+    situations: ['work', 'meeting'],
+  });
   await shoot(english);
   await english.tap('Cancel');
   await english.openInsights('triggers');
@@ -30,7 +35,10 @@ test('the strip at the top of the README', async ({ openPhone, browser }) => {
     await shoot(korean);
   }
 
-  const page = await browser.newPage({ viewport: { width: 1700, height: 800 }, deviceScaleFactor: 1.5 });
+  const page = await browser.newPage({
+    viewport: { width: 1700, height: 800 },
+    deviceScaleFactor: 1.5,
+  });
   await page.setContent(`<div style="${STRIP}">${pictures.join('')}</div>`);
   await page.locator('div').screenshot({ path: 'screenshots/screens.jpg', quality: 88 });
   await page.close();

@@ -3,7 +3,7 @@ import { nearestName } from '@pado/core/places/clusterPlaces';
 import { applyEdit } from '@pado/core/sync/applyEdit';
 import type { DateRange } from '@pado/core/time/localTime';
 import type { Archive, ArchivedEntry } from '@pado/core/transfer/archive';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { isOneOf, readRows } from './content';
 import { storeCopies } from './copies';
 import type { Sql, Writer } from './Database';
@@ -12,8 +12,13 @@ import { readStoredHealthDays } from './healthDays';
 import { entries } from './tables/content';
 import { rowVersions } from './tables/rowVersions';
 
-export function countEntries(sql: Sql, range?: DateRange): Promise<number> {
-  return sql.$count(entries, and(isShown, range && isWithin(range)));
+export function countEntries(sql: Sql, range: DateRange): Promise<number> {
+  return sql.$count(entries, and(isShown, isWithin(range)));
+}
+
+/** Both counts come from an index. Asking for the shown ones would read every row. */
+export async function countAllEntries(sql: Sql): Promise<number> {
+  return (await sql.$count(entries)) - (await sql.$count(entries, isNotNull(entries.hiddenAt)));
 }
 
 /** Everything this phone can read, oldest first. Names and places that are locked stay behind. */

@@ -31,5 +31,5 @@ for (const particle of ['이/가', '을/를', '은/는', '와/과', '으로/로'
 }
 
 export function translatorFor<Name extends Namespace>(locale: Locale, name: Name): Translate<Name> {
-  return i18next.getFixedT(locale, name) as Translate<Name>;
+  return i18next.getFixedT(locale, name);
 }

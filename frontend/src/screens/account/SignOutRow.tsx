@@ -11,12 +11,19 @@ import { useProfile } from '../../store/useSession';
 import { useUnsentCount } from '../../store/useSync';
 import { useAction } from '../shared/useAction';
 
+function UnsentWarning(): ReactElement | null {
+  const t = useT('account');
+  const count = useUnsentCount();
+  return count > 0 ? (
+    <Notice isError icon={CloudOff} text={t('signOut.unsent', { count })} />
+  ) : null;
+}
+
 export function SignOutRow(): ReactElement {
   const t = useT('account');
   const { email } = useProfile();
   const [isAsking, setIsAsking] = useState(false);
   const signOut = useAction(leaveAccount);
-  const count = useUnsentCount();
   return (
     <>
       <ListRow icon={LogOut} label={t('signOut.label')} onPress={() => setIsAsking(true)} />
@@ -28,7 +35,7 @@ export function SignOutRow(): ReactElement {
         confirm={{ label: t('signOut.label'), onPress: signOut.mutate }}
         onClose={() => setIsAsking(false)}
       >
-        {count > 0 && <Notice isError icon={CloudOff} text={t('signOut.unsent', { count })} />}
+        <UnsentWarning />
         {email === null && <Notice icon={KeyRound} text={t('signOut.passkeyOnly')} />}
       </ConfirmSheet>
     </>

@@ -1,3 +1,4 @@
+import type { DateRange } from '@pado/core/time/localTime';
 import FileBraces from 'lucide-react-native/icons/file-braces';
 import Table from 'lucide-react-native/icons/table';
 import Upload from 'lucide-react-native/icons/upload';
@@ -8,13 +9,15 @@ import { Header } from '../../components/Header';
 import { ListGroup } from '../../components/ListGroup';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { countAllEntries } from '../../database/archive';
 import { useT } from '../../i18n/useT';
-import { shareExport, summariseExport, type ExportFormat } from '../../services/transfer/exporting';
+import { shareExport, type ExportFormat } from '../../services/transfer/exporting';
 import { useLocalQuery } from '../../store/useLocalQuery';
 import { useCheckInAction } from '../checkIn/useOpenCheckIn';
 import { HistoryCard } from './HistoryCard';
 import { LockedNotice } from './LockedNotice';
 import { ShareButton } from './ShareButton';
+import { useHistorySpan } from './useHistorySpan';
 
 const FORMATS = [
   { format: 'json', icon: FileBraces },
@@ -26,9 +29,9 @@ export function ExportScreen(): ReactElement {
   const title = useT('settings')('page.Export');
   const checkIn = useCheckInAction();
   const [chosen, choose] = useState<ExportFormat>('json');
-  const summary = useLocalQuery({ key: ['export'], topics: ['entry'], read: summariseExport });
+  const history = useHistorySpan();
 
-  const footer = summary.data?.span && (
+  const footer = history.data && (
     <ShareButton
       label={t('export', { type: chosen.toUpperCase() })}
       doneText={t('exported')}
@@ -37,11 +40,11 @@ export function ExportScreen(): ReactElement {
   );
   return (
     <Screen header={<Header title={title} />} footer={footer}>
-      <Loaded query={summary}>
-        {({ count, span }) =>
+      <Loaded query={history}>
+        {(span) =>
           span ? (
             <>
-              <HistoryCard count={count} span={span} />
+              <WholeHistory span={span} />
               <LockedNotice />
               <FormatChoice chosen={chosen} onChoose={choose} />
             </>
@@ -57,6 +60,16 @@ export function ExportScreen(): ReactElement {
       </Loaded>
     </Screen>
   );
+}
+
+/** The screen does not wait for the count, which takes longer as the history grows. */
+function WholeHistory({ span }: { span: DateRange }): ReactElement {
+  const count = useLocalQuery({
+    key: ['entryCount'],
+    topics: ['entry'],
+    read: ({ db }) => db.read(countAllEntries),
+  });
+  return <HistoryCard count={count.data} span={span} />;
 }
 
 interface FormatChoiceProps {

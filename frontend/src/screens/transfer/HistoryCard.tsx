@@ -4,7 +4,8 @@ import { useFormat, useT } from '../../i18n/useT';
 import { WaveCard } from '../shared/WaveCard';
 
 interface HistoryCardProps {
-  count: number;
+  /** Undefined while it is being counted. */
+  count: number | undefined;
   span: DateRange | null;
 }
 
@@ -14,5 +15,10 @@ export function HistoryCard({ count, span }: HistoryCardProps): ReactElement {
   const format = useFormat();
   // A line may break after the dash, but not inside a date.
   const dates = span && format.range(span, 'dayWithYear').replace(/([^–~]) /g, '$1\u00a0');
-  return <WaveCard title={t('checkIns', { count })} detail={dates ?? undefined} />;
+  return (
+    <WaveCard
+      title={count === undefined ? t('loading') : t('checkIns', { count })}
+      detail={dates ?? undefined}
+    />
+  );
 }

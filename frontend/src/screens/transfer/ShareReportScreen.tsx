@@ -4,21 +4,16 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { readHistorySpan } from '../../database/entries';
 import { useT } from '../../i18n/useT';
-import { useLocalQuery } from '../../store/useLocalQuery';
 import { useCheckInAction } from '../checkIn/useOpenCheckIn';
 import { ReportForm } from './ReportForm';
+import { useHistorySpan } from './useHistorySpan';
 
 export function ShareReportScreen(): ReactElement {
   const t = useT('sharedReport');
   const header = <Header title={useT('settings')('page.ShareReport')} />;
   const checkIn = useCheckInAction();
-  const span = useLocalQuery({
-    key: ['historySpan'],
-    topics: ['entry'],
-    read: ({ db }) => db.read(readHistorySpan),
-  });
+  const span = useHistorySpan();
   if (span.data) return <ReportForm header={header} span={span.data} />;
 
   return (
