@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import type { Entry } from '../model/entry';
 import type { Tier } from '../model/profile';
 import { dayPartAt } from '../time/localTime';
@@ -18,5 +19,7 @@ export function candidateActions(entry: Entry, tier: Tier): ActionKey[] {
     default: !suiting.some((key) => ACTIONS[key].group === 'rule'),
     premium: tier === 'premium',
   };
-  return suiting.filter((key) => isOffered[ACTIONS[key].group]);
+  const offered = suiting.filter((key) => isOffered[ACTIONS[key].group]);
+  // Going outside should not be the first thing that someone low hears at night.
+  return sort(offered, (key) => key === 'walk' && moment.dayPart === 'night');
 }

@@ -5,6 +5,7 @@ import { findTriggers } from '../analysis/findTriggers';
 import { addDays } from '../time/localTime';
 import { chooseFinding } from './chooseFinding';
 import { observationSchema } from './observation';
+import { commonFeeling } from './observers';
 
 const TODAY = '2027-01-07';
 const OWN = '7b0c2f0e-52a3-4a6c-9d0e-0d6f1b1f7a11';
@@ -38,6 +39,17 @@ it('reflects a first check-in back, and does not say it again the next day', () 
   const { topic, observation } = chooseFinding(lifeOf(entries), []);
   expect(observation).toMatchObject({ weekday: 'thu', dayPart: 'afternoon', feeling: 'happy' });
   expect(chooseFinding(lifeOf(entries, addDays(TODAY, 1)), [{ topic, date: TODAY }])).toBeNull();
+});
+
+it('counts the small hours as the night before', () => {
+  const { observation } = chooseFinding(lifeOf([entryOn(0, '01')]), []);
+  expect(observation).toMatchObject({ weekday: 'wed', dayPart: 'night' });
+});
+
+it('calls no feeling the commonest while another is as common', () => {
+  const entries = range(7).map((day) => entryOn(day, 12, { label: day % 2 ? 'calm' : 'sad' }));
+  expect(commonFeeling(lifeOf(entries))).toMatchObject([{ observation: { feeling: 'sad' } }]);
+  expect(commonFeeling(lifeOf(entries.slice(1)))).toEqual([]);
 });
 
 it('leads with a strong pattern, and how often it held', () => {

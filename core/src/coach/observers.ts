@@ -5,7 +5,7 @@ import { changeOf } from '../charts/change';
 import type { HealthDay } from '../model/health';
 import { isBuiltInSituation, type SituationKey } from '../model/situation';
 import { periodStatistics, type CountedEntry } from '../statistics/periodStatistics';
-import { addDays, countDays, dayPartAt, weekdayOf, type LocalDate } from '../time/localTime';
+import { addDays, countDays, DAY_MINUTES, dayPartAt, minuteOfDayAt, weekdayOf, type LocalDate } from '../time/localTime';
 import { isInRange } from '../time/periods';
 import { toDirection, toFigure, toSituation, toSubject } from './facts';
 import { healthLinks } from './healthLinks';
@@ -33,8 +33,11 @@ function daysAgo({ today, entries }: RecentLife, from: number, to = 0) {
   return entries.filter(({ localDate }) => isInRange(localDate, range));
 }
 
+/** To the person who was up then, 01:00 on a Friday is Thursday night. */
 function timeOf({ localDate, createdAt, utcOffset }: CountedEntry) {
-  return { weekday: weekdayOf(localDate), dayPart: dayPartAt(createdAt, utcOffset) };
+  const dayPart = dayPartAt(createdAt, utcOffset);
+  const isSmallHours = dayPart === 'night' && minuteOfDayAt(createdAt, utcOffset) < DAY_MINUTES / 2;
+  return { weekday: weekdayOf(addDays(localDate, isSmallHours ? -1 : 0)), dayPart };
 }
 
 export const patterns =
@@ -110,8 +113,11 @@ export const energyRhythm: Observer = (life) => {
 };
 
 export const commonFeeling: Observer = (life) => {
-  const { topLabel, count: checkIns } = periodStatistics(daysAgo(life, 6));
+  const week = daysAgo(life, 6);
+  const { topLabel, count: checkIns } = periodStatistics(week);
   if (!topLabel || topLabel.count < 3) return [];
+  const runnerUp = periodStatistics(week.filter(({ label }) => label !== topLabel.label)).topLabel;
+  if (runnerUp?.count === topLabel.count) return [];
   return found({ kind: 'commonFeeling', feeling: topLabel.label, times: topLabel.count, checkIns });
 };
 

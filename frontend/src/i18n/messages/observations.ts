@@ -46,7 +46,7 @@ export const observations = defineMessages({
       higher:
         'Yesterday was brighter than your usual: {{now}} against {{before}}. What was different?',
       lower:
-        'Yesterday was heavier than your usual: {{now}} against {{before}}. One day isn’t a pattern.',
+        'Yesterday was heavier than your usual: {{now}} against {{before}}. It’s fine to take today slowly.',
     },
     energyRhythm: 'Lately your energy has been highest {{liveliest}} and lowest {{stillest}}.',
     commonFeeling:
@@ -55,7 +55,7 @@ export const observations = defineMessages({
     brightestMomentIn: 'Your brightest check-in of the past week came {{on}}, with “{{name}}”.',
     recentMoment: 'You logged “{{feeling}}” {{on}}. More check-ins will show what goes with it.',
     progress:
-      'Your {{checkIns}} check-ins on {{days}} days this past month are starting to draw a picture.',
+      'You made {{checkIns}} check-ins on {{days}} days this past month. Each one sharpens the picture.',
   },
   ko: {
     when: {
@@ -93,7 +93,7 @@ export const observations = defineMessages({
     },
     yesterday: {
       higher: '어제({{now}})는 평소({{before}})보다 기분이 좋았어요. 무엇이 달랐을까요?',
-      lower: '어제({{now}})는 평소({{before}})보다 가라앉았어요. 그런 날도 있어요.',
+      lower: '어제({{now}})는 평소({{before}})보다 가라앉았어요. 오늘은 천천히 가도 괜찮아요.',
     },
     energyRhythm: '요즘 에너지는 {{liveliest}} 가장 높고 {{stillest}} 가장 낮아요.',
     commonFeeling:
@@ -102,6 +102,6 @@ export const observations = defineMessages({
     brightestMomentIn: '최근 일주일 중 {{on}} 기분이 가장 좋았어요. ‘{{name}}’ 상황이었어요.',
     recentMoment: '{{on}} ‘{{feeling}}’ 기록을 남겼어요. 기록이 쌓이면 어떤 때 그런지 보일 거예요.',
     progress:
-      '최근 한 달 동안 {{days}}일에 걸쳐 기록 {{checkIns}}개를 남겼어요. 조금씩 흐름이 보일 거예요.',
+      '최근 한 달 동안 {{days}}일에 걸쳐 기록 {{checkIns}}개를 남겼어요. 기록이 쌓일수록 흐름이 또렷해져요.',
   },
 });
