@@ -1,5 +1,6 @@
 import type { Entry, ListedEntry } from '@pado/core/model/entry';
-import type { DateRange, LocalDate } from '@pado/core/time/localTime';
+import { addDays, type DateRange, type LocalDate } from '@pado/core/time/localTime';
+import { sort } from 'd3-array';
 import {
   and,
   asc,
@@ -7,6 +8,7 @@ import {
   desc,
   eq,
   getTableColumns,
+  gte,
   isNull,
   ne,
   sql as fragment,
@@ -52,6 +54,14 @@ export function listEntries(sql: Sql, where: SQL | undefined, limit = -1): Promi
     .where(and(eq(rowVersions.kind, 'entry'), eq(rowVersions.id, entries.id), isShown, where))
     .orderBy(desc(entries.localDate), desc(entries.createdAt), desc(entries.id))
     .limit(limit);
+}
+
+/** The last ones made. After a flight west, they can be dated up to two days before older ones. */
+export async function listLatestEntries(sql: Sql, count: number, where?: SQL): Promise<ListedEntry[]> {
+  const last = (await listEntries(sql, where, count)).at(-1);
+  if (!last) return [];
+  const near = await listEntries(sql, and(where, gte(entries.localDate, addDays(last.localDate, -2))));
+  return sort(near, ({ createdAt }) => -createdAt).slice(0, count);
 }
 
 export function listEntriesOn(sql: Sql, date: LocalDate): Promise<ListedEntry[]> {

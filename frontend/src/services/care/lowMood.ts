@@ -1,5 +1,5 @@
 import { ne } from 'drizzle-orm';
-import { listEntries } from '../../database/entries';
+import { listLatestEntries } from '../../database/entries';
 import { defineLocalValue } from '../../database/localValue';
 import { entries } from '../../database/tables/content';
 import type { Session } from '../session/Session';
@@ -13,7 +13,7 @@ export const careDismissedAt = defineLocalValue('careDismissedAt', 0);
 export function isInLowRun({ db }: Session): Promise<boolean> {
   return db.read(async (sql) => {
     const since = await careDismissedAt.read(sql);
-    const latest = await listEntries(sql, ne(entries.source, 'import'), RUN_LENGTH);
+    const latest = await listLatestEntries(sql, RUN_LENGTH, ne(entries.source, 'import'));
     const low = latest.filter(
       ({ pleasure, createdAt }) => pleasure <= LOW_PLEASURE && createdAt > since,
     );

@@ -1,7 +1,7 @@
 import type { chooseActions, wordInsight, writeReport } from '@pado/core/api/ai';
 import type { RequestOf } from '@pado/core/api/contract';
 import { lastDays } from '@pado/core/time/localTime';
-import { listEntries } from '../../database/entries';
+import { listLatestEntries } from '../../database/entries';
 import type { Session } from '../session/Session';
 import { today } from '../time';
 import { chooseDailyInsight, readDailyInsight } from './dailyInsight';
@@ -21,7 +21,7 @@ export async function nextRequest(session: Session, kind: RequestKind): Promise<
       return choice.finding && (await insightRequest(session, choice.finding)).request;
     }
     case 'actions': {
-      const [latest] = await session.db.read((sql) => listEntries(sql, undefined, 1));
+      const [latest] = await session.db.read((sql) => listLatestEntries(sql, 1));
       return latest ? actionsRequest(session, latest) : null;
     }
     case 'report': {
