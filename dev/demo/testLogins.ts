@@ -28,12 +28,14 @@ export const freeUser = (): TestLogin => ({
   rows,
 });
 
+export const PREMIUM_HISTORY = { days: 90, perDay: 4, withActions: true };
+
 export const premiumUser = (): TestLogin => ({
   email: 'premium@pado.example',
   recoveryCode: 'FSES-998F-E83A-D50Q-K8D8-59NZ-KD1A-90K1',
   premium: true,
   sensors: true,
   settings: { onboarded: true, aiConsent: true, promptsPerDay: 4 },
-  history: { days: 90, perDay: 4, withActions: true },
+  history: PREMIUM_HISTORY,
   rows,
 });

@@ -4,6 +4,8 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { users } from '../../backend/src/database/tables/account';
 import type { Dependencies } from '../../backend/src/dependencies';
+import { jobs } from '../../backend/src/jobs';
+import { runJobs } from '../../backend/src/scheduler';
 import { hashEmail } from '../../backend/src/services/account/storedEmail';
 import type { FakeClock } from '../../test/fakes/clock';
 import type { Mailbox } from '../../test/fakes/mailbox';
@@ -28,8 +30,9 @@ export function serverControls(
     .get('/mailbox', (_request, response) => {
       response.json(mailbox.messages);
     })
-    .post('/clock', (request, response) => {
+    .post('/clock', async (request, response) => {
       clock.state.setState(clockSchema.parse(request.body));
+      await runJobs(dependencies, jobs);
       response.json({ now: clock.now() });
     })
     .post('/premium', async (request, response) => {

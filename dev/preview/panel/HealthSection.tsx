@@ -1,28 +1,36 @@
 import { datesIn, lastDays } from '@pado/core/time/localTime';
+import { max } from 'd3-array';
 import { randomInt } from 'd3-random';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { HEALTH_HISTORY_DAYS } from '../../../frontend/src/services/health/refreshHealth';
-import { today } from '../../../frontend/src/services/time';
+import { dateAt, today } from '../../../frontend/src/services/time';
 import type { FakeDevice } from '../../../test/fakes/device';
+import { liveInSeoul } from '../../demo/liveInSeoul';
+import { PREMIUM_HISTORY } from '../../demo/testLogins';
 import { Choice, Section, type SectionProps } from './controls';
 import { outsideTheApp, PermissionChoice } from './PermissionChoice';
 
 const someSteps = randomInt(3000, 12_000);
 const someMinutesAsleep = randomInt(330, 520);
 
-/** A real phone has been counting since long before the app was installed. */
-function fillEmptyStore({ health, clock }: FakeDevice): void {
-  if (health.state.getState().walks.length > 0) return;
-  const dates = datesIn(lastDays(HEALTH_HISTORY_DAYS, today(clock)));
+/** The store starts with the Premium login's days, and counts on as the clock moves. */
+function countUntilToday({ health, clock }: FakeDevice): void {
+  const lastWalk = max(health.state.getState().walks, ({ at }) => at);
+  if (!lastWalk) return health.record(liveInSeoul(PREMIUM_HISTORY, clock.now(), 'en').health);
   health.record(
-    dates.map((date) => ({ date, steps: someSteps(), sleepHours: someMinutesAsleep() / 60 })),
+    datesIn(lastDays(HEALTH_HISTORY_DAYS, today(clock)))
+      .filter((date) => date > dateAt(clock, lastWalk))
+      .map((date) => ({ date, steps: someSteps(), sleepHours: someMinutesAsleep() / 60 })),
   );
 }
 
 export function HealthSection({ phone }: SectionProps): ReactElement {
   const { health, clock } = phone;
-  useEffect(() => fillEmptyStore(phone), [phone]);
+  useEffect(() => {
+    countUntilToday(phone);
+    return phone.clock.state.subscribe(() => countUntilToday(phone));
+  }, [phone]);
 
   const recordToday = (steps: number | null, sleepHours: number | null) => () =>
     outsideTheApp(phone, () => health.record([{ date: today(clock), steps, sleepHours }]));

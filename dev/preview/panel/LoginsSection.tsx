@@ -14,6 +14,7 @@ export function LoginsSection({ phone, restart }: SectionProps): ReactElement {
 
   function signIn(login: TestLogin): void {
     phone.online.setState(true);
+    phone.sql.condition.setState('working');
     localStorage.setItem(storageKeys.login, JSON.stringify(login));
     restart();
   }

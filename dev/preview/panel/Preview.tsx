@@ -1,6 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import type { FakeDevice } from '../../../test/fakes/device';
-import { devApi } from '../devApi';
 import mark from '../mark.svg';
 import { phoneNumber } from '../phone/thisPhone';
 import { SCREENS } from '../screenSizes';
@@ -23,17 +22,16 @@ const FRAME_MARGIN = 60;
 function useStartedPhone(): FakeDevice | null {
   const [phone, setPhone] = useState<FakeDevice | null>(null);
   useEffect(() => {
-    function adopt(event: Event): void {
-      const started = (event as CustomEvent<FakeDevice>).detail;
-      const { skewMs } = started.clock.state.getState();
-      // A restarted server has forgotten that the clock was moved.
-      if (skewMs !== 0) void devApi.post('/clock', { skewMs });
-      setPhone(started);
-    }
+    const adopt = (event: Event) => setPhone((event as CustomEvent<FakeDevice>).detail);
     window.addEventListener('phone-started', adopt);
     return () => window.removeEventListener('phone-started', adopt);
   }, []);
   return phone;
+}
+
+function onResize(listener: () => void): () => void {
+  window.addEventListener('resize', listener);
+  return () => window.removeEventListener('resize', listener);
 }
 
 export function Preview(): ReactElement {
@@ -41,7 +39,8 @@ export function Preview(): ReactElement {
   const [launches, setLaunches] = useState(0);
   const phone = useStartedPhone();
   const section: SectionProps | null = phone && { phone, restart: () => setLaunches(launches + 1) };
-  const zoom = Math.min(1, (window.innerHeight - FRAME_MARGIN) / screen.height);
+  const windowHeight = useSyncExternalStore(onResize, () => window.innerHeight);
+  const zoom = Math.min(1, (windowHeight - FRAME_MARGIN) / screen.height);
 
   return (
     <>

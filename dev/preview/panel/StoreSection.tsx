@@ -13,7 +13,7 @@ const EVENTS: Record<string, StoreEvent> = {
 };
 
 export function StoreSection({ phone: { billing, info } }: SectionProps): ReactElement {
-  const { sheet, reachable } = useStore(billing.state);
+  const { sheet, reachable, shopper } = useStore(billing.state);
   return (
     <Section title={info.platform === 'ios' ? 'App Store' : 'Google Play'}>
       <Toggle
@@ -29,11 +29,12 @@ export function StoreSection({ phone: { billing, info } }: SectionProps): ReactE
       />
       <div className="buttons" role="group" aria-label="The subscription">
         {Object.entries(EVENTS).map(([label, event]) => (
-          <button key={event} onClick={() => void billing.happen(event)}>
+          <button key={event} disabled={!shopper} onClick={() => void billing.happen(event)}>
             {label}
           </button>
         ))}
       </div>
+      {!shopper && <small>These act on a plan bought through the Paywall.</small>}
     </Section>
   );
 }

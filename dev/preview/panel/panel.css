@@ -34,6 +34,11 @@ main {
   padding: 0 24px;
 }
 
+main > p {
+  grid-column: 1 / -1;
+  place-self: center;
+}
+
 aside {
   display: flex;
   flex-direction: column;

@@ -15,6 +15,12 @@ main {
   user-select: none;
 }
 
+main:empty::after {
+  content: 'Starting…';
+  margin: auto;
+  color: gray;
+}
+
 * {
   scrollbar-width: none;
 }
