@@ -7,12 +7,13 @@ import {
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, View, type Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../i18n/useT';
 import { motion, radius, space } from '../theme/sizes';
 import { themedStyles } from '../theme/themedStyles';
 import { IconButton } from './IconButton';
+import { moveFocusTo, useFocusReturn } from './screenReaderFocus';
 import { useCoverScreens } from './SheetHost';
 import { Row } from './Stack';
 import { Heading } from './Text';
@@ -50,11 +51,13 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
+  const heading = useRef<Text>(null);
   const isPresented = useRef(false);
   const isShown = useIsFocused() && isOpen;
 
   useHardwareBack(isShown ? onClose : null);
   useCoverScreens(isShown);
+  useFocusReturn(isOpen);
   useEffect(() => {
     if (isShown) {
       // A sheet rises only for its own fields, so it would open behind the screen's keyboard.
@@ -74,6 +77,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
     <BottomSheetModal
       ref={modal}
       {...UNLABELLED}
+      onChange={(index) => index >= 0 && moveFocusTo(heading.current)}
       onDismiss={noticeDismissal}
       stackBehavior="push"
       topInset={insets.top + space.sm}

@@ -1,11 +1,16 @@
-import type { ReactElement } from 'react';
-import { Text as PlainText, type TextProps as PlainTextProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import {
+  Text as PlainText,
+ 
+  type TextProps as PlainTextProps,
+} from 'react-native';
 import { useTheme } from '../theme/Theme';
 import type { ScaleLimit, TextVariant, Weight } from '../theme/typography';
 
 export type Tone = 'ink' | 'muted' | 'primary' | 'onPrimary' | 'danger';
 
 interface TextProps extends PlainTextProps {
+  ref?: Ref<PlainText>;
   variant?: TextVariant;
   weight?: Weight;
   tone?: Tone;

@@ -5,6 +5,7 @@ import { BackButton, Header } from '../../components/Header';
 import { Introduction } from '../../components/Introduction';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useHardwareBack } from '../../components/useHardwareBack';
 import { useT } from '../../i18n/useT';
 
@@ -32,6 +33,7 @@ export function OnboardingStep({
   const position = t('step', { step: number, steps: STEPS.length });
   const label = number === STEPS.length ? t('finish') : common('continue');
   useHardwareBack(onBack ?? null);
+  useAnnouncement(`${position}. ${t(`${step}.title`)}`);
 
   const header = (
     <>
