@@ -40,7 +40,12 @@ describe('the rule table', () => {
   });
 
   it('puts the walk last at night', () => {
-    const entry = anEntry({ at: '2027-01-07T02:00:00+09:00', pleasure: -0.8, arousal: 0, dominance: -0.5 });
+    const entry = anEntry({
+      at: '2027-01-07T02:00:00+09:00',
+      pleasure: -0.8,
+      arousal: 0,
+      dominance: -0.5,
+    });
     expect(shown(entry, 'free')).toEqual(['meditation', 'walk']);
   });
 

@@ -5,7 +5,15 @@ import { changeOf } from '../charts/change';
 import type { HealthDay } from '../model/health';
 import { isBuiltInSituation, type SituationKey } from '../model/situation';
 import { periodStatistics, type CountedEntry } from '../statistics/periodStatistics';
-import { addDays, countDays, DAY_MINUTES, dayPartAt, minuteOfDayAt, weekdayOf, type LocalDate } from '../time/localTime';
+import {
+  addDays,
+  countDays,
+  DAY_MINUTES,
+  dayPartAt,
+  minuteOfDayAt,
+  weekdayOf,
+  type LocalDate,
+} from '../time/localTime';
 import { isInRange } from '../time/periods';
 import { toDirection, toFigure, toSituation, toSubject } from './facts';
 import { healthLinks } from './healthLinks';

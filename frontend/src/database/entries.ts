@@ -57,10 +57,17 @@ export function listEntries(sql: Sql, where: SQL | undefined, limit = -1): Promi
 }
 
 /** The last ones made. After a flight west, they can be dated up to two days before older ones. */
-export async function listLatestEntries(sql: Sql, count: number, where?: SQL): Promise<ListedEntry[]> {
+export async function listLatestEntries(
+  sql: Sql,
+  count: number,
+  where?: SQL,
+): Promise<ListedEntry[]> {
   const last = (await listEntries(sql, where, count)).at(-1);
   if (!last) return [];
-  const near = await listEntries(sql, and(where, gte(entries.localDate, addDays(last.localDate, -2))));
+  const near = await listEntries(
+    sql,
+    and(where, gte(entries.localDate, addDays(last.localDate, -2))),
+  );
   return sort(near, ({ createdAt }) => -createdAt).slice(0, count);
 }
 

@@ -13,6 +13,7 @@ export const coach = defineMessages({
     },
     insight: {
       title: 'Today’s insight',
+      asOf: 'As of {{time}}',
       looking: 'Looking over your recent days…',
       empty: 'Once you check in, what Pado notices about your days will appear here.',
     },
@@ -62,6 +63,7 @@ export const coach = defineMessages({
     },
     insight: {
       title: '오늘의 인사이트',
+      asOf: '{{time}} 기준',
       looking: '최근 기록을 살펴보고 있어요…',
       empty: '기분을 기록하면 파도가 발견한 점을 여기에서 알려 드려요.',
     },

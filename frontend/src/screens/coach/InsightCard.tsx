@@ -9,10 +9,11 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Stack';
-import { Heading, Text } from '../../components/Text';
-import { useT } from '../../i18n/useT';
+import { Caption, Heading, Text } from '../../components/Text';
+import { useFormat, useT } from '../../i18n/useT';
 import { failureCodeOf, type FailureCode } from '../../services/api/ApiError';
 import { wordDailyInsight, wordingStatusOf } from '../../services/coach/wordDailyInsight';
+import { momentAt } from '../../services/time';
 import { useSession, useSettings } from '../../store/useSession';
 import { useWatched } from '../../store/useWatched';
 import { size, space } from '../../theme/sizes';
@@ -59,10 +60,9 @@ function LocalWording({ finding }: { finding: Finding }): ReactElement {
   );
 }
 
-function Insight(): ReactElement {
+function Insight({ data, isError, refetch }: ReturnType<typeof useDailyInsight>): ReactElement {
   const t = useT('coach');
   const errors = useT('errors');
-  const { data, isError, refetch } = useDailyInsight();
 
   if (isError) return <Notice text={errors('readTitle')} onRetry={refetch} />;
   if (!data) return <InsightPlaceholder />;
@@ -76,22 +76,32 @@ function Insight(): ReactElement {
   );
 }
 
+/** An insight stands all day, so later check-ins can overtake what it says. */
+function AsOf({ instant }: { instant: number }): ReactElement {
+  const time = useFormat().time(momentAt(useSession().device.clock, instant));
+  return <Caption style={styles.asOf}>{useT('coach')('insight.asOf', { time })}</Caption>;
+}
+
 export function InsightCard(): ReactElement {
   const t = useT('coach');
+  const insight = useDailyInsight();
+  const asOf = insight.data?.choice.asOf;
   return (
     <Card look="tinted" style={styles.card}>
-      <Row gap="xs">
+      <Row wrap gap="xs">
         <Icon of={Lightbulb} tone="primary" size={size.smallIcon} />
         <Heading variant="caption" weight="semibold" tone="primary" style={styles.title}>
           {t('insight.title')}
         </Heading>
+        {asOf ? <AsOf instant={asOf} /> : null}
       </Row>
-      <Insight />
+      <Insight {...insight} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  asOf: { marginLeft: 'auto' },
   card: { gap: space.sm },
   title: { textTransform: 'uppercase' },
 });

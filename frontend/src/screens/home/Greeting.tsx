@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column } from '../../components/Stack';
 import { Caption, Heading } from '../../components/Text';
 import { HeroWave } from '../../components/wave/HeroWave';
-import { listEntries } from '../../database/entries';
+import { listLatestEntries } from '../../database/entries';
 import { useFormat, useT } from '../../i18n/useT';
 import { currentMoment } from '../../services/time';
 import { useClockReading, useToday } from '../../store/useClock';
@@ -29,7 +29,7 @@ export function Greeting(): ReactElement {
   const latest = useLocalQuery({
     key: ['latestEntry'],
     topics: ['entry'],
-    read: ({ db }) => db.read((sql) => listEntries(sql, undefined, 1)),
+    read: ({ db }) => db.read((sql) => listLatestEntries(sql, 1)),
   });
 
   return (

@@ -19,6 +19,7 @@ export function StatusCard({ subscription }: { subscription: Subscription | null
     const renewal = subscription?.renewal;
     if (isPremium)
       return t(renewal === 'automatic' ? 'status.renews' : 'status.runsUntil', { date });
+    if (renewal === 'automatic') return t('status.due', { date });
     return t(renewal === 'refunded' ? 'status.refunded' : 'status.ended', { date });
   }
 

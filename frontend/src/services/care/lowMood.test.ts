@@ -38,7 +38,9 @@ test('once dismissed, the card waits for three more low check-ins', async () => 
 test('a flight west does not hide a low run behind a check-in with a later date', async () => {
   const entry = [
     anEntry({ at: '2027-03-12T00:30:00+09:00', pleasure: 0.5 }),
-    ...[19, 21, 23].map((hour) => anEntry({ at: `2027-03-11T${hour}:00:00-08:00`, utcOffset: -480, pleasure: -1 })),
+    ...[19, 21, 23].map((hour) =>
+      anEntry({ at: `2027-03-11T${hour}:00:00-08:00`, utcOffset: -480, pleasure: -1 }),
+    ),
   ];
   const phone = await openTestPhone({ rows: { entry } });
   expect(await isInLowRun(phone.session)).toBe(true);
