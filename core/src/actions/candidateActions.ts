@@ -1,4 +1,3 @@
-import { sort } from 'd3-array';
 import type { Entry } from '../model/entry';
 import type { Tier } from '../model/profile';
 import { dayPartAt } from '../time/localTime';
@@ -19,7 +18,5 @@ export function candidateActions(entry: Entry, tier: Tier): ActionKey[] {
     default: !suiting.some((key) => ACTIONS[key].group === 'rule'),
     premium: tier === 'premium',
   };
-  const offered = suiting.filter((key) => isOffered[ACTIONS[key].group]);
-  // Going outside should not be the first thing that someone low hears at night.
-  return sort(offered, (key) => key === 'walk' && moment.dayPart === 'night');
+  return suiting.filter((key) => isOffered[ACTIONS[key].group]);
 }

@@ -1,4 +1,5 @@
 import { sort, sum } from 'd3-array';
+import { dayPartAt, type LocalMoment } from '../time/localTime';
 import { ACTIONS, type ActionKey } from './catalogue';
 import { MIN_TIMES_EACH, type ActionRecord } from './whatHelps';
 
@@ -37,6 +38,15 @@ export function rankActions(candidates: ActionKey[], scores: ActionScores): Acti
 export function actionsToShow(ranked: ActionKey[]): ActionKey[] {
   const [, runnerUp] = ranked.filter((action) => action === 'meditation' || action === 'music');
   return ranked.filter((action) => action !== runnerUp).slice(0, MAX_ACTIONS_SHOWN);
+}
+
+/** Going outside should not be the first thing that someone low hears at night. */
+export function orderForHour(
+  actions: ActionKey[],
+  { createdAt, utcOffset }: LocalMoment,
+): ActionKey[] {
+  const isNight = dayPartAt(createdAt, utcOffset) === 'night';
+  return sort(actions, (action) => isNight && action === 'walk');
 }
 
 /** The cards after a new ranking. Each one that the user has touched keeps its place. */

@@ -63,6 +63,16 @@ it('leads with a strong pattern, and how often it held', () => {
   });
 });
 
+it('speaks of a hard day before any pattern, even if the day before was bright', () => {
+  const life = lifeOf(historyWith('meeting'));
+  const yesterday = addDays(TODAY, -1);
+  const entries = life.entries.map((entry) =>
+    entry.localDate === yesterday ? { ...entry, pleasure: -0.8 } : entry,
+  );
+  const told = [{ topic: 'yesterday:higher', date: yesterday }];
+  expect(chooseFinding({ ...life, entries }, told).topic).toBe('yesterday:lower');
+});
+
 it('keeps an own situation out of the observation', () => {
   expect(chooseFinding(lifeOf(historyWith(OWN)), [])).toMatchObject({
     observation: { subject: { situation: 'other' } },

@@ -8,6 +8,7 @@ export const TOPIC_REST_DAYS = 10;
 
 /** How much each kind of observation is worth hearing. */
 const INTEREST: [number, observe.Observer][] = [
+  [12, observe.hardYesterday],
   [10, observe.patterns('strong')],
   [9, observe.helpfulActions],
   [8, observe.health],

@@ -33,7 +33,14 @@ export type Observer = (life: RecentLife) => Finding[];
 const MIN_ENTRIES = 4;
 const MIN_GAP = 0.2;
 
-const found = (observation: Observation): Finding[] => [{ topic: observation.kind, observation }];
+const HARD_DAY_PLEASURE = -0.5;
+
+/** A turn for the worse is news even just after one for the better. */
+function found(observation: Observation): Finding[] {
+  const direction = 'direction' in observation ? `:${observation.direction}` : '';
+  return [{ topic: observation.kind + direction, observation }];
+}
+
 const ownId = (key?: SituationKey) => (key && !isBuiltInSituation(key) ? key : undefined);
 
 function daysAgo({ today, entries }: RecentLife, from: number, to = 0) {
@@ -108,6 +115,12 @@ export const yesterday: Observer = (life) => {
     earlierPleasure: toFigure(usual.mean),
   });
 };
+
+export const hardYesterday: Observer = (life) =>
+  yesterday(life).filter(
+    ({ observation: seen }) =>
+      seen.kind === 'yesterday' && seen.direction === 'lower' && seen.pleasure <= HARD_DAY_PLEASURE,
+  );
 
 export const energyRhythm: Observer = (life) => {
   const rated = daysAgo(life, 29).filter(({ arousal }) => arousal !== null);

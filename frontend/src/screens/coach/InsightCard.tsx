@@ -13,7 +13,7 @@ import { Caption, Heading, Text } from '../../components/Text';
 import { useFormat, useT } from '../../i18n/useT';
 import { failureCodeOf, type FailureCode } from '../../services/api/ApiError';
 import { wordDailyInsight, wordingStatusOf } from '../../services/coach/wordDailyInsight';
-import { momentAt } from '../../services/time';
+import { dateAt, momentAt, today } from '../../services/time';
 import { useSession, useSettings } from '../../store/useSession';
 import { useWatched } from '../../store/useWatched';
 import { size, space } from '../../theme/sizes';
@@ -77,9 +77,12 @@ function Insight({ data, isError, refetch }: ReturnType<typeof useDailyInsight>)
 }
 
 /** An insight stands all day, so later check-ins can overtake what it says. */
-function AsOf({ instant }: { instant: number }): ReactElement {
-  const time = useFormat().time(momentAt(useSession().device.clock, instant));
-  return <Caption style={styles.asOf}>{useT('coach')('insight.asOf', { time })}</Caption>;
+function AsOf({ instant }: { instant: number }): ReactElement | null {
+  const t = useT('coach');
+  const { clock } = useSession().device;
+  const time = useFormat().time(momentAt(clock, instant));
+  if (dateAt(clock, instant) !== today(clock)) return null; // After a flight.
+  return <Caption style={styles.asOf}>{t('insight.asOf', { time })}</Caption>;
 }
 
 export function InsightCard(): ReactElement {

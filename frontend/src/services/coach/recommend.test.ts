@@ -39,6 +39,17 @@ async function afterAnxiousCheckIn({
   };
 }
 
+it('puts the walk last at night', async () => {
+  const entry = anEntry({ at: '2027-01-07T02:00:00+09:00', pleasure: -0.8, arousal: 0 });
+  const { session } = await openTestPhone({ time, premium: true, rows: { entry: [entry] } });
+  const { suggestions } = await offerActions(session, entry.id);
+  expect(suggestions.map(({ actionKey }) => actionKey)).toEqual([
+    'selfKindness',
+    'windDown',
+    'walk',
+  ]);
+});
+
 it("replaces the rules' order and reasons with the AI's", async () => {
   const { cards, actions, refine } = await afterAnxiousCheckIn();
   expect(await actions()).toEqual(RULES);

@@ -2,6 +2,7 @@ import { candidateActions } from '@pado/core/actions/candidateActions';
 import { ACTIONS, type ActionKey } from '@pado/core/actions/catalogue';
 import {
   actionsToShow,
+  orderForHour,
   rankActions,
   rearrange,
   scoreActions,
@@ -49,7 +50,8 @@ export function offerActions(session: Session, entryId: string): Promise<Offer |
 
     const candidates = candidateActions(entry, currentTier(session));
     const ranked = rankActions(candidates, await learntScores.read(writer.sql));
-    const suggestions = actionsToShow(ranked).map((action, rank) => suggest(entry, action, rank));
+    const shown = orderForHour(actionsToShow(ranked), entry);
+    const suggestions = shown.map((action, rank) => suggest(entry, action, rank));
     await putRows(writer, 'recommendation', suggestions);
     return { entry, suggestions };
   });
@@ -76,7 +78,9 @@ export async function actionsRequest(
 ): Promise<RequestOf<typeof chooseActions>> {
   const records = await currentTrackRecords(session);
   const ranked = rankActions(candidateActions(entry, 'premium'), scoreActions(records));
-  const candidates = ranked.map((action) => describeCandidate(action, records));
+  const candidates = orderForHour(ranked, entry).map((action) =>
+    describeCandidate(action, records),
+  );
   return { moment: describeMoment(entry), candidates, ...askerOf(session) };
 }
 
