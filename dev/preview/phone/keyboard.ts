@@ -22,10 +22,19 @@ function skipCovered(): void {
   setTimeout(() => covered.forEach((element) => (element.inert = false)));
 }
 
-function tabAround(dialog: HTMLElement, event: KeyboardEvent): void {
-  const stops = allOf('*', dialog).filter(
+function stopsIn(within: ParentNode): HTMLElement[] {
+  return allOf('*', within).filter(
     (element) => element.tabIndex >= 0 && !element.matches(':disabled') && isInFront(element),
   );
+}
+
+/** Focus that comes in from outside the phone follows no key that was pressed here. */
+export function leadFocusIn({ target }: FocusEvent): void {
+  if ((target as HTMLElement).closest(COVERED)) stopsIn(topDialog() ?? document)[0]?.focus();
+}
+
+function tabAround(dialog: HTMLElement, event: KeyboardEvent): void {
+  const stops = stopsIn(dialog);
   if (event.shiftKey) stops.reverse();
   event.preventDefault();
   stops[(stops.indexOf(event.target as HTMLElement) + 1) % stops.length]?.focus();

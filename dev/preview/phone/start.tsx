@@ -3,7 +3,7 @@ import { AccessibilityInfo, TextInput } from 'react-native';
 import type { SqlDriver } from '../../../frontend/src/device/Sql';
 import type { FakeDevice } from '../../../test/fakes/device';
 import type { TestLogin } from '../../demo/testLogins';
-import { answerKey, moveFocus } from './keyboard';
+import { answerKey, leadFocusIn, moveFocus } from './keyboard';
 import { Phone } from './Phone';
 import { createPreviewDevice } from './previewDevice';
 import { signInAs } from './signInAs';
@@ -29,6 +29,7 @@ export async function start(sqlite: SqlDriver): Promise<void> {
 
   window.phone = device;
   window.addEventListener('keydown', answerKey, { capture: true });
+  document.addEventListener('focusin', leadFocusIn);
   window.parent.dispatchEvent(new CustomEvent('phone-started', { detail: device }));
   createRoot(document.querySelector('main') as HTMLElement).render(<Phone device={device} />);
 }
