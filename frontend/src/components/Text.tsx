@@ -1,9 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import {
-  Text as PlainText,
- 
-  type TextProps as PlainTextProps,
-} from 'react-native';
+import { Text as PlainText, type TextProps as PlainTextProps } from 'react-native';
 import { useTheme } from '../theme/Theme';
 import type { ScaleLimit, TextVariant, Weight } from '../theme/typography';
 

@@ -22,6 +22,8 @@ export const reports = defineMessages({
     situation: {
       best: 'Brightest situation',
       worst: 'Heaviest situation',
+      leastHeavy: 'Least heavy situation',
+      leastBright: 'Least bright situation',
       commonest: 'Most frequent situation',
     },
     dayParts: {
@@ -73,6 +75,8 @@ export const reports = defineMessages({
     situation: {
       best: '기분이 가장 좋았던 상황',
       worst: '기분이 가장 안 좋았던 상황',
+      leastHeavy: '그나마 나았던 상황',
+      leastBright: '그중 덜 좋았던 상황',
       commonest: '가장 자주 기록한 상황',
     },
     dayParts: {

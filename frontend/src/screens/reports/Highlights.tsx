@@ -27,7 +27,7 @@ export function Highlights({
   if (!topLabel && !best) return null;
 
   const situationRow = (
-    rank: 'best' | 'worst' | 'commonest',
+    rank: 'best' | 'leastHeavy' | 'worst' | 'leastBright' | 'commonest',
     { key, mean, count }: SituationMood,
   ) => (
     <ListRow
@@ -61,8 +61,9 @@ export function Highlights({
         />
       )}
       {/* With one situation, or all of them level, none is the brightest. */}
-      {best && situationRow(best === worst ? 'commonest' : 'best', best)}
-      {worst && worst !== best && situationRow('worst', worst)}
+      {best && best === worst && situationRow('commonest', best)}
+      {best && best !== worst && situationRow(best.mean < 0 ? 'leastHeavy' : 'best', best)}
+      {worst && worst !== best && situationRow(worst.mean > 0 ? 'leastBright' : 'worst', worst)}
     </ListGroup>
   );
 }
