@@ -40,7 +40,13 @@ export function Preview(): ReactElement {
   const phone = useStartedPhone();
   const section: SectionProps | null = phone && { phone, restart: () => setLaunches(launches + 1) };
   const windowHeight = useSyncExternalStore(onResize, () => window.innerHeight);
-  const zoom = Math.min(1, (windowHeight - FRAME_MARGIN) / screen.height);
+  const scale = Math.min(1, (windowHeight - FRAME_MARGIN) / screen.height);
+  // Not `zoom`, inside which browser automation clicks in the wrong place.
+  const fitted = {
+    transform: `scale(${scale})`,
+    marginBlock: ((scale - 1) * screen.height) / 2,
+    marginInline: ((scale - 1) * screen.width) / 2,
+  };
 
   return (
     <>
@@ -63,7 +69,7 @@ export function Preview(): ReactElement {
           </>
         )}
       </aside>
-      <div className={screen === SCREENS.small ? 'frame small' : 'frame'} style={{ zoom }}>
+      <div className={screen === SCREENS.small ? 'frame small' : 'frame'} style={fitted}>
         <iframe key={launches} title="Pado" src={`phone.html?phone=${phoneNumber}`} {...screen} />
       </div>
       {section && (
