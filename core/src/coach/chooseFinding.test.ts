@@ -5,7 +5,7 @@ import { findTriggers } from '../analysis/findTriggers';
 import { addDays } from '../time/localTime';
 import { chooseFinding } from './chooseFinding';
 import { observationSchema } from './observation';
-import { commonFeeling } from './observers';
+import { commonFeeling, weekShift } from './observers';
 
 const TODAY = '2027-01-07';
 const OWN = '7b0c2f0e-52a3-4a6c-9d0e-0d6f1b1f7a11';
@@ -88,6 +88,11 @@ it('compares this week with the last', () => {
     pleasure: 0.46,
     earlierPleasure: 0.1,
   });
+});
+
+it("does not let today's first check-in decide how the week went", () => {
+  const entries = [0, 1, 2, 7, 8, 9].map((day) => entryOn(day, 12, { pleasure: day < 7 ? 0 : 1 }));
+  expect(weekShift(lifeOf(entries))).toEqual([]);
 });
 
 it("never repeats yesterday's topic over a month, and moves through several", () => {

@@ -92,9 +92,13 @@ export const health: Observer = (life) =>
 
 /** By the test that Reports uses, so that the two never disagree. */
 export const weekShift: Observer = (life) => {
-  const week = periodStatistics(daysAgo(life, 6));
-  const change = changeOf('pleasure', week, periodStatistics(daysAgo(life, 13, 7)));
+  const before = periodStatistics(daysAgo(life, 13, 7));
+  const changeUntil = (last: number) =>
+    changeOf('pleasure', periodStatistics(daysAgo(life, 6, last)), before);
+  const change = changeUntil(0);
   if (change?.verdict !== 'higher' && change?.verdict !== 'lower') return [];
+  // A verdict that hangs on today's first check-ins may be gone from Reports by the evening.
+  if (changeUntil(1)?.verdict !== change.verdict) return [];
   return found({
     kind: 'weekShift',
     direction: change.verdict,
