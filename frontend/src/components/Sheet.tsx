@@ -98,7 +98,9 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
         >
           <View style={styles.handle} />
           <Row spread>
-            <Heading variant="heading">{title}</Heading>
+            <Heading ref={heading} variant="heading">
+              {title}
+            </Heading>
             <IconButton bare atEnd icon={X} label={t('close')} onPress={onClose} />
           </Row>
           {children}
