@@ -189,5 +189,10 @@ button.lines {
     grid-template-columns: minmax(0, 460px);
     gap: 0;
     height: auto;
+    padding-top: 20px;
+  }
+
+  .frame {
+    order: -1;
   }
 }
