@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { grantPremium } from '../../dev/server/controls';
 import { checkIn, describeMood, save } from '../browser/checkIn';
 import { expect, test } from '../browser/fixtures';
 import { simulatePerson } from '../support/simulation/simulatePerson';
@@ -63,6 +64,14 @@ test('the AI hears nothing until it is on, and then no note, position or name', 
     await phone.tap('Back to Home');
     await expect(aiMark).toBeVisible();
     expect(tasks()).toEqual(['insight', 'report', 'recommend']);
+  });
+
+  await test.step('the report outlasts the subscription', async () => {
+    await grantPremium(server.dependencies, { email: phone.email, until: null });
+    await phone.restart();
+    await phone.openInsights('reports');
+    await expect(phone.button('Remove ads')).toBeVisible();
+    await expect(phone.text('What stood out')).toBeVisible();
   });
 
   const sent = JSON.stringify([openAi.received, calls.map((call) => call.postData())]);

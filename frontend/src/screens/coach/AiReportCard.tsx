@@ -6,7 +6,6 @@ import { Row } from '../../components/Stack';
 import { Heading } from '../../components/Text';
 import { useT } from '../../i18n/useT';
 import { useTier } from '../../store/useSession';
-import { ReportPitch } from './ReportPitch';
 import { ReportWording } from './ReportWording';
 
 export function AiReportCard({ report }: { report: Report }): ReactElement {
@@ -19,7 +18,7 @@ export function AiReportCard({ report }: { report: Report }): ReactElement {
         <Heading>{t(`report.title.${kind}`)}</Heading>
         {!isPremium && <Badge tone="primary" label={t('report.premium')} />}
       </Row>
-      {isPremium ? <ReportWording key={kind + range.start} report={report} /> : <ReportPitch />}
+      <ReportWording key={kind + range.start} report={report} />
     </Card>
   );
 }

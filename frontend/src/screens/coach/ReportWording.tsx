@@ -11,12 +11,13 @@ import { Text } from '../../components/Text';
 import { useFormat, useLocale, useT } from '../../i18n/useT';
 import { readAiReport, writeAiReport, type AiReport } from '../../services/coach/report';
 import { useLocalQuery } from '../../store/useLocalQuery';
-import { useSession, useSettings } from '../../store/useSession';
+import { useSession, useSettings, useTier } from '../../store/useSession';
 import { useSituationName } from '../../store/useSituationName';
 import { size } from '../../theme/sizes';
 import { AiMark } from './AiMark';
 import { LocalMark } from './LocalMark';
 import { OfferAiButton } from './OfferAiButton';
+import { ReportPitch } from './ReportPitch';
 import { REPORT_SECTIONS } from './reportSections';
 
 function WrittenReport({ report }: { report: AiReport }): ReactElement {
@@ -61,6 +62,7 @@ export function ReportWording({ report }: { report: Report }): ReactElement {
   const t = useT('coach');
   const session = useSession();
   const { aiConsent } = useSettings();
+  const isFree = useTier() === 'free';
   // One at a time, so that leaving and asking again finds the first report and pays for no second.
   const write = useMutation({
     mutationFn: () => writeAiReport(session, report),
@@ -83,6 +85,8 @@ export function ReportWording({ report }: { report: Report }): ReactElement {
     />
   );
 
+  // A report stays readable after the subscription has lapsed.
+  if (isFree) return query.data ? <WrittenReport report={query.data} /> : <ReportPitch />;
   return (
     <Loaded query={query}>
       {(written) => {
