@@ -10,7 +10,7 @@ const therapy = { id: randomUUID(), name: 'Therapy with Dr Han', hidden: false }
 const entries = simulatePerson({
   seed: 1,
   days: 40,
-  lastDate: '2027-01-06',
+  lastDate: '2027-01-05', // A hard day yesterday would be told before any trigger.
   effects: { meeting: -0.9 },
 }).map((entry) => ({
   ...entry,
