@@ -1,4 +1,5 @@
 import { checkIn } from '../browser/checkIn';
+import { expect } from '../browser/fixtures';
 import { anEntry } from '../support/entries';
 import { tour } from './tour';
 
@@ -9,7 +10,8 @@ tour('premium', async ({ openPhone, shoot, server }) => {
   async function buyAndShoot(sheet, name, role = 'status') {
     await phone.device((device, answer) => device.billing.state.setState({ sheet: answer }), sheet);
     await phone.tap(t('subscribe'));
-    await phone.role(role).scrollIntoViewIfNeeded();
+    await expect(phone.page.locator('button[aria-busy=true]')).toHaveCount(0);
+    await expect(() => phone.role(role).scrollIntoViewIfNeeded()).toPass();
     await shoot(phone, `premium-${name}`);
   }
 

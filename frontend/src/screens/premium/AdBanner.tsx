@@ -38,7 +38,7 @@ export function AdBanner(): ReactElement | null {
 const useStyles = themedStyles(({ colours, gutter }) => ({
   strip: {
     paddingHorizontal: gutter,
-    paddingVertical: space.xs,
+    paddingBottom: space.md, // Clear of the tab bar's raised button.
     borderTopWidth: 1,
     borderTopColor: colours.hairline,
     backgroundColor: colours.soft,
