@@ -27,16 +27,22 @@ export function useDailyInsight(): {
     topics: ['entry', 'insight', dailyChoices.topic],
     read: readDailyInsight,
   });
-  const { mutate: choose, isError } = useMutation({
+  const {
+    mutate: choose,
+    isPending,
+    isError,
+  } = useMutation({
     mutationFn: () => chooseDailyInsight(session),
   });
 
-  const isDue = useIsFocused() && query.data === null;
+  // An answer that is being read again, or worked out, must not start a second analysis.
+  const isMissing = query.data === null && !query.isFetching;
+  const isDue = useIsFocused() && isMissing && !isPending && !isError;
   useEffect(() => {
     if (!isDue) return;
     const timer = setTimeout(() => choose(), FIRST_DRAW_MS);
     return () => clearTimeout(timer);
-  }, [isDue, choose, query.dataUpdatedAt]);
+  }, [isDue, choose]);
 
   return { data: query.data ?? undefined, isError: isError || query.isError, refetch: choose };
 }
