@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { HeroWave } from '../../components/wave/HeroWave';
+import { WaveGlyph } from '../../components/wave/WaveGlyph';
 import { useT } from '../../i18n/useT';
 import { useDevice } from '../../store/useApp';
 import { space } from '../../theme/sizes';
@@ -25,7 +25,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
   return (
     <Screen header={<Header title={settings('page.About')} />}>
       <Column gap="lg" style={styles.hero}>
-        <HeroWave mood={null} size={WAVE_SIZE} />
+        <WaveGlyph mood={null} size={WAVE_SIZE} />
         <Column centred>
           <Text variant="title">{common('appName')}</Text>
           <Text tone="muted" selectable>
