@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './test/browser/chromium';
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/browser/buildPreview.ts',
   fullyParallel: true,
-  workers: '75%',
+  workers: Math.min(3, availableParallelism()),
   forbidOnly: true,
   reporter: 'list',
   timeout: 180_000,
