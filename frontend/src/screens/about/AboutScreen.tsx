@@ -24,7 +24,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
   const { appVersion } = useDevice().info;
   return (
     <Screen header={<Header title={settings('page.About')} />}>
-      <Column gap="lg" style={styles.hero}>
+      <Column centred gap="lg" style={styles.hero}>
         <WaveGlyph mood={null} size={WAVE_SIZE} />
         <Column centred>
           <Text variant="title">{common('appName')}</Text>
