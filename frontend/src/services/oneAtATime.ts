@@ -1,16 +1,17 @@
+import { createQueue } from '../database/createQueue';
+
 /**
  * Runs never overlap, and all who ask during one share the next. A failure rejects for those who
  * await it and is otherwise dropped.
  */
 export function oneAtATime(work: () => Promise<void>): () => Promise<void> {
-  let settled: Promise<unknown> = Promise.resolve();
+  const enqueue = createQueue();
   let waiting: Promise<void> | null = null;
   return () => {
-    waiting ??= settled.then(() => {
+    waiting ??= enqueue(() => {
       waiting = null;
       return work();
     });
-    settled = waiting.catch(() => undefined);
     return waiting;
   };
 }
