@@ -27,3 +27,8 @@ export const ownSituationSchema = z.object({
   hidden: z.boolean(),
 });
 export type OwnSituation = z.infer<typeof ownSituationSchema>;
+
+/** The eight, then the user's own, hidden ones included. */
+export function allSituationKeys(own: OwnSituation[]): SituationKey[] {
+  return [...BUILT_IN_SITUATIONS, ...own.map(({ id }) => id)];
+}

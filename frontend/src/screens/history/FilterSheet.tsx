@@ -1,4 +1,4 @@
-import { BUILT_IN_SITUATIONS } from '@pado/core/model/situation';
+import { allSituationKeys } from '@pado/core/model/situation';
 import { OCTANTS } from '@pado/core/mood/feelings';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
@@ -28,7 +28,7 @@ export function FilterSheet({ choices, onChange, ...sheet }: FilterSheetProps): 
   const t = useT('history');
   const mood = useT('mood');
   const nameOf = useSituationName();
-  const own = useWatched(useSession().situations).map(({ id }) => id);
+  const own = useWatched(useSession().situations);
   const { feelings, situations } = choices;
 
   return (
@@ -46,7 +46,7 @@ export function FilterSheet({ choices, onChange, ...sheet }: FilterSheetProps): 
       </Row>
       <SectionLabel>{t('bySituation')}</SectionLabel>
       <Row wrap>
-        {[...BUILT_IN_SITUATIONS, ...own].map((key) => (
+        {allSituationKeys(own).map((key) => (
           <Chip
             key={key}
             icon={situationIcon(key)}

@@ -1,9 +1,5 @@
 import type { Locale } from '@pado/core/model/settings';
-import {
-  BUILT_IN_SITUATIONS,
-  type OwnSituation,
-  type SituationKey,
-} from '@pado/core/model/situation';
+import { allSituationKeys, type OwnSituation, type SituationKey } from '@pado/core/model/situation';
 import { EVERYDAY_WORDS, FEELINGS, type Octant } from '@pado/core/mood/feelings';
 import { tidyText } from '@pado/core/text/typedText';
 import type { EntryFilter } from '../../database/findEntries';
@@ -29,11 +25,10 @@ export function historyFilter(
   const t = translatorFor(locale, 'mood');
   const text = tidyText(choices.text).slice(0, LONGEST_SEARCH);
   const holdsText = (name: string): boolean => name.toLowerCase().includes(text.toLowerCase());
-  const situationKeys = [...BUILT_IN_SITUATIONS, ...own.map(({ id }) => id)];
   const search = {
     text,
     labels: FEELINGS.filter((feeling) => holdsText(t(`feeling.${feeling}`))),
-    situations: situationKeys.filter((key) => holdsText(situationName(locale, own, key))),
+    situations: allSituationKeys(own).filter((key) => holdsText(situationName(locale, own, key))),
   };
   return {
     situations: choices.situations,

@@ -1,8 +1,4 @@
-import {
-  BUILT_IN_SITUATIONS,
-  type OwnSituation,
-  type SituationKey,
-} from '@pado/core/model/situation';
+import { allSituationKeys, type OwnSituation, type SituationKey } from '@pado/core/model/situation';
 import { tidyText } from '@pado/core/text/typedText';
 import { foldName } from '@pado/core/transfer/stableIds';
 import { v4 as uuid } from 'uuid';
@@ -16,7 +12,7 @@ export const SITUATION_NAME_LIMIT = 24;
 export function findSituation(session: Session, name: string): SituationKey | undefined {
   const own = session.situations.getState();
   const { locale } = session.preferences.getState();
-  return [...BUILT_IN_SITUATIONS, ...own.map(({ id }) => id)].find(
+  return allSituationKeys(own).find(
     (key) => foldName(situationName(locale, own, key)) === foldName(name),
   );
 }
